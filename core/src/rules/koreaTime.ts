@@ -1,0 +1,32 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** Korea has no daylight saving, so a fixed offset is exact and needs no time zone data. */
+export const KOREA_OFFSET = "+09:00";
+const OFFSET_MS = 9 * HOUR;
+
+export const toIso = (instant: number): string => new Date(instant).toISOString();
+
+/** The calendar day in Korea, as `YYYY-MM-DD`. */
+export const koreaDay = (instant: number): string => toIso(instant + OFFSET_MS).slice(0, 10);
+
+/** The time on a clock in Korea, as `HH:mm`. */
+export const koreaClock = (instant: number): string => toIso(instant + OFFSET_MS).slice(11, 16);
+
+/** The instant at which Korean clocks show `clock` on `day`. */
+export const koreaInstant = (day: string, clock = "00:00"): number =>
+  Date.parse(`${day}T${clock}:00${KOREA_OFFSET}`);
+
+export const startOfKoreaDay = (instant: number): number =>
+  Math.floor((instant + OFFSET_MS) / DAY) * DAY - OFFSET_MS;
+
+/** The last millisecond of the Korean day that holds `instant`. */
+export const endOfKoreaDay = (instant: number): number => startOfKoreaDay(instant) + DAY - 1;
+
+export const addDays = (day: string, days: number): string =>
+  koreaDay(koreaInstant(day) + days * DAY);
+
+/** 0 for Sunday to 6 for Saturday. */
+export const weekdayOf = (day: string): number => new Date(day).getUTCDay();

@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { instantSchema } from "./common";
+
+export const newsKindSchema = z.enum(["cityPress", "localPaper"]);
+export type NewsKind = z.infer<typeof newsKindSchema>;
+
+export const newsItemSchema = z.object({
+  id: z.uuid(),
+  source: newsKindSchema,
+  publisherId: z.string().describe("The id of the news source in the city file"),
+  publisher: z.string(),
+  headline: z.string(),
+  summary: z.string().nullable(),
+  url: z.string(),
+  publishedAt: instantSchema,
+  hasTime: z.boolean().describe("False when the publisher gave only the day"),
+  firstSeenAt: instantSchema,
+  storyId: z.uuid().describe("Shared by reprints of one story"),
+  sortKey: z.string().describe("The feed is in descending string order of this key"),
+});
+export type NewsItem = z.infer<typeof newsItemSchema>;
+
+export const newsQuerySchema = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: z.coerce.number().int().min(1).max(100).optional(),
+  kind: newsKindSchema.optional(),
+  publisher: z.string().max(1000).optional().describe("Publisher ids, separated by commas"),
+  q: z.string().max(100).optional().describe("Words to find in the headline or summary"),
+});
+export type NewsQuery = z.infer<typeof newsQuerySchema>;
+
+export const newsPageSchema = z.object({
+  items: z.array(newsItemSchema),
+  nextCursor: z.string().nullable(),
+});
+export type NewsPage = z.infer<typeof newsPageSchema>;

@@ -1,0 +1,21 @@
+import { z } from "zod";
+import { sourceHealthSchema } from "./city";
+import { instantSchema } from "./common";
+
+export const scrapeRunSchema = z.object({
+  id: z.uuid(),
+  topic: sourceHealthSchema.shape.topic,
+  sourceId: z.string(),
+  sourceName: z.string(),
+  startedAt: instantSchema,
+  finishedAt: instantSchema,
+  status: sourceHealthSchema.shape.lastStatus,
+  reason: z.string().nullable(),
+  warnings: z.array(z.string()),
+  found: z.int(),
+  added: z.int(),
+  changed: z.int(),
+  removed: z.int(),
+});
+export type ScrapeRun = z.infer<typeof scrapeRunSchema>;
+export type ScrapeCounts = Pick<ScrapeRun, "found" | "added" | "changed" | "removed">;

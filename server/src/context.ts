@@ -1,0 +1,17 @@
+import type { City } from "./config/city";
+import type { Log } from "./log";
+import type { Db } from "./models/database";
+import type { Fetcher } from "./scraper/fetching/page";
+
+/** Everything that controllers depend on, so that tests can swap the clock, city and database. */
+export interface Context {
+  db: Db;
+  city: City;
+  now(): number;
+  fetcher: Fetcher;
+  log: Log;
+  /** Aborted at shutdown. */
+  stopping: AbortSignal;
+  /** The address at which residents open a source's link. Only the sample city's links differ. */
+  publicLink(url: string): string;
+}

@@ -1,0 +1,49 @@
+import { courseStatus, isListed, nextStatusChange } from "@local-courses/core/rules/courseStatus";
+import type { Course, CourseList, Institution } from "@local-courses/core/schemas/course";
+import type { Context } from "../../context";
+import { findCourse, recentCoursesOf } from "../../models/courses/courses";
+import type { StoredCourse } from "../../models/courses/tables";
+import { notFound } from "../Refusal";
+import { sourceHealth } from "../sources/cityStatus";
+
+export function publicCourse(context: Context, course: StoredCourse, now: number): Course {
+  return {
+    ...course,
+    applyUrl: context.publicLink(course.applyUrl),
+    status: courseStatus(course, now),
+  };
+}
+
+/** Any course, also one that has left the lists: links and alerts outlive them. */
+export async function getCourse(context: Context, id: string): Promise<Course> {
+  const course = await findCourse(context.db, id);
+  if (!course) throw notFound("course");
+  return publicCourse(context, course, context.now());
+}
+
+async function listInstitutions(context: Context): Promise<Institution[]> {
+  const health = (await sourceHealth(context)).filter(({ topic }) => topic === "courses");
+  return context.city.institutions.map(({ id, name, kind, url }) => {
+    const { lastFetchedAt = null, lastStatus = "ok" } = health.find((row) => row.id === id) ?? {};
+    return { id, name, kind, sourceUrl: context.publicLink(url), lastFetchedAt, lastStatus };
+  });
+}
+
+/** The listed courses, and the instant at which the clock alone would change the answer. */
+export async function listCourses(context: Context): Promise<CourseList & { validUntil: number }> {
+  const now = context.now();
+  const institutions = await listInstitutions(context);
+  const courses: Course[] = [];
+  let validUntil = Infinity;
+  for (const { id } of institutions) {
+    const listed = (await recentCoursesOf(context.db, id, now))
+      .filter((course) => isListed(course, now))
+      // Sorted here because the two databases collate differently, and the ETag must not.
+      .sort((a, b) => (a.externalId < b.externalId ? -1 : 1));
+    for (const course of listed) {
+      courses.push(publicCourse(context, course, now));
+      validUntil = Math.min(validUntil, nextStatusChange(course, now));
+    }
+  }
+  return { courses, institutions, validUntil };
+}

@@ -1,0 +1,25 @@
+import { toIso } from "@local-courses/core/rules/koreaTime";
+import type { CityStatus, SourceHealth } from "@local-courses/core/schemas/city";
+import type { Context } from "../../context";
+import { allSources } from "../../models/sources/sources";
+import { sourceTasks } from "./sourceTasks";
+
+const MISSED_RUNS_WHEN_STALE = 2;
+
+export async function sourceHealth(context: Context): Promise<SourceHealth[]> {
+  const rows = await allSources(context.db);
+  return sourceTasks(context).flatMap(({ topic, id, name, url, interval }) => {
+    const row = rows.find((candidate) => candidate.topic === topic && candidate.id === id);
+    if (!row) return [];
+    const { lastFetchedAt, lastStatus, registeredAt } = row;
+    const age = context.now() - Date.parse(lastFetchedAt ?? registeredAt);
+    const stale = lastStatus === "failed" || age > MISSED_RUNS_WHEN_STALE * interval;
+    return { id, topic, name, url: context.publicLink(url), lastFetchedAt, lastStatus, stale };
+  });
+}
+
+export async function cityStatus(context: Context): Promise<CityStatus> {
+  const sources = await sourceHealth(context);
+  const { name, sample } = context.city;
+  return { name, sample, now: toIso(context.now()), sources };
+}

@@ -1,0 +1,124 @@
+import { randomUUID } from "node:crypto";
+import { SECOND, toIso } from "@local-courses/core/rules/koreaTime";
+import type { ScrapeCounts, ScrapeRun } from "@local-courses/core/schemas/scrapeLog";
+import type { Context } from "../../context";
+import { inTransaction, type Db } from "../../models/database";
+import { markChanged } from "../../models/marks";
+import { insertScrapeRun } from "../../models/sources/scrapeRuns";
+import { takeLease, updateLeased, type Lease } from "../../models/sources/sources";
+import type { SourceKey, SourceRow } from "../../models/sources/tables";
+import { SourceFailure } from "../../scraper/SourceFailure";
+
+export interface RunResult extends ScrapeCounts {
+  warnings: string[];
+  nextRunAt: number;
+  /** Kept as JSON for the source's next run. */
+  memory?: unknown;
+  /** Set when a read that looked complete is not trusted yet. */
+  failure?: string;
+}
+
+export interface RunStart {
+  source: SourceRow;
+  startedAt: number;
+  force: boolean;
+}
+
+/** One source of the city, as the schedule and the CLI see it. */
+export interface SourceTask extends SourceKey {
+  name: string;
+  url: string;
+  /** The usual time between reads. */
+  interval: number;
+  /** Fetches outside any transaction, and returns the step that stores the result inside one. */
+  read(start: RunStart): Promise<(trx: Db) => Promise<RunResult>>;
+  /** Reads the source, stores nothing, and says what it found. */
+  check(): Promise<{ found: number; warnings: string[] }>;
+  /** The wait after this many failures in a row. */
+  retryDelay(failures: number): number;
+}
+
+const LEASE = 30 * SECOND;
+const WARNINGS_KEPT = 20;
+export const NO_COUNTS: ScrapeCounts = { found: 0, added: 0, changed: 0, removed: 0 };
+
+export function failureReason(context: Context, error: unknown): string {
+  if (error instanceof SourceFailure) return error.message;
+  context.log.error(error);
+  return `Unexpected error: ${(error as Error).message}`;
+}
+
+/** Stores the result, the source's state and the log entry together, if the lease still holds. */
+function finish(
+  context: Context,
+  task: SourceTask,
+  lease: Lease,
+  { source, startedAt }: RunStart,
+  store: (trx: Db) => Promise<RunResult>,
+): Promise<ScrapeRun | null> {
+  return inTransaction(context.db, async (trx) => {
+    if (!(await updateLeased(trx, lease, { leaseUntil: null }))) return null;
+    const { warnings, nextRunAt, memory, failure, ...counts } = await store(trx);
+    const run: ScrapeRun = {
+      id: randomUUID(),
+      topic: task.topic,
+      sourceId: task.id,
+      sourceName: task.name,
+      startedAt: toIso(startedAt),
+      finishedAt: toIso(context.now()),
+      status: failure ? "failed" : "ok",
+      reason: failure ?? null,
+      warnings: warnings.slice(0, WARNINGS_KEPT),
+      ...counts,
+    };
+    await updateLeased(trx, lease, {
+      leaseId: null,
+      lastStatus: run.status,
+      lastFetchedAt: failure ? source.lastFetchedAt : run.finishedAt,
+      failures: failure ? source.failures + 1 : 0,
+      nextRunAt: toIso(nextRunAt),
+      memory: memory === undefined ? source.memory : JSON.stringify(memory),
+    });
+    await insertScrapeRun(trx, run);
+    await markChanged(trx, task.topic);
+    return run;
+  });
+}
+
+/**
+ * Reads one source under a lease, so that servers and the CLI never store two reads of it at once.
+ * Returns null when the source is not due, or when a forced run took it over.
+ */
+export async function runSource(
+  context: Context,
+  task: SourceTask,
+  { startedAt, force }: Omit<RunStart, "source">,
+): Promise<ScrapeRun | null> {
+  const { db, now, log, stopping } = context;
+  const lease = { topic: task.topic, id: task.id, leaseId: randomUUID() };
+  const source = await takeLease(db, lease, { now: now(), until: now() + LEASE, force });
+  if (!source) return null;
+
+  const start = { source, startedAt, force };
+  const renewal = setInterval(() => {
+    updateLeased(db, lease, { leaseUntil: toIso(now() + LEASE) }).catch((error) =>
+      log.error(error),
+    );
+  }, LEASE / 3);
+  try {
+    return await finish(context, task, lease, start, await task.read(start));
+  } catch (error) {
+    if (stopping.aborted) {
+      await updateLeased(db, lease, { leaseId: null, leaseUntil: null });
+      return null;
+    }
+    return await finish(context, task, lease, start, async () => ({
+      ...NO_COUNTS,
+      warnings: [],
+      failure: failureReason(context, error),
+      nextRunAt: now() + task.retryDelay(source.failures + 1),
+    }));
+  } finally {
+    clearInterval(renewal);
+  }
+}

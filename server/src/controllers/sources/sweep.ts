@@ -1,0 +1,69 @@
+import { DAY, toIso } from "@local-courses/core/rules/koreaTime";
+import type { ScrapeRun } from "@local-courses/core/schemas/scrapeLog";
+import type { Context } from "../../context";
+import { deleteScrapeRunsBefore } from "../../models/sources/scrapeRuns";
+import { allSources } from "../../models/sources/sources";
+import { announceNewCourses } from "../alerts/announceNewCourses";
+import { failureReason, runSource, type SourceTask } from "./sourceRun";
+import { sourceTasks } from "./sourceTasks";
+
+const LOG_KEPT = 30 * DAY;
+
+export interface SweepOptions {
+  /** Reads every source, whatever its schedule or back-off says. */
+  force?: boolean;
+  onRun?(run: ScrapeRun, total: number): void;
+}
+
+async function dueTasks(context: Context): Promise<SourceTask[]> {
+  const now = toIso(context.now());
+  const due = (await allSources(context.db)).filter((source) => source.nextRunAt <= now);
+  return sourceTasks(context).filter((task) =>
+    due.some(({ topic, id }) => topic === task.topic && id === task.id),
+  );
+}
+
+/** Reads the sources side by side; the fetcher keeps requests to one host apart. */
+export async function sweep(
+  context: Context,
+  { force = false, onRun }: SweepOptions = {},
+): Promise<ScrapeRun[]> {
+  const startedAt = context.now();
+  const tasks = force ? sourceTasks(context) : await dueTasks(context);
+  const runs: ScrapeRun[] = [];
+  const outcomes = await Promise.allSettled(
+    tasks.map(async (task) => {
+      const run = await runSource(context, task, { startedAt, force });
+      if (!run) return;
+      runs.push(run);
+      onRun?.(run, tasks.length);
+    }),
+  );
+  if (runs.some((run) => run.topic === "courses")) await announceNewCourses(context);
+  const rejected = outcomes.find((outcome) => outcome.status === "rejected");
+  if (rejected) throw rejected.reason;
+  return runs;
+}
+
+export interface SourceCheck extends Pick<SourceTask, "topic" | "id" | "name"> {
+  found: number | null;
+  warnings: string[];
+  failure: string | null;
+}
+
+export function checkSources(context: Context): Promise<SourceCheck[]> {
+  return Promise.all(
+    sourceTasks(context).map(async ({ topic, id, name, check }) => {
+      try {
+        return { topic, id, name, failure: null, ...(await check()) };
+      } catch (error) {
+        const failure = failureReason(context, error);
+        return { topic, id, name, failure, found: null, warnings: [] };
+      }
+    }),
+  );
+}
+
+export function pruneScrapeLog(context: Context): Promise<void> {
+  return deleteScrapeRunsBefore(context.db, context.now() - LOG_KEPT);
+}

@@ -1,0 +1,21 @@
+import type { Context } from "../context";
+import { pruneScrapeLog, sweep } from "../controllers/sources/sweep";
+import { describeRun } from "../controllers/sources/describeRun";
+
+export interface TimedJob {
+  /** A cron pattern with seconds, in Korea time. */
+  every: string;
+  /** For a job that guards against itself, so that one slow run does not hold up the next. */
+  mayOverlap?: boolean;
+  run(context: Context): Promise<unknown>;
+}
+
+/** Every timed job. Each also runs at start, and is safe to run on two servers at once. */
+export const TIMED_JOBS = {
+  readDueSources: {
+    every: "*/15 * * * * *",
+    mayOverlap: true,
+    run: (context) => sweep(context, { onRun: (run) => context.log.info(describeRun(run)) }),
+  },
+  pruneScrapeLog: { every: "0 10 4 * * *", run: pruneScrapeLog },
+} satisfies Record<string, TimedJob>;

@@ -1,0 +1,73 @@
+import { LINGER } from "@local-courses/core/rules/courseStatus";
+import { toIso } from "@local-courses/core/rules/koreaTime";
+import { batches, type Db } from "../database";
+import type { CourseRow, StoredCourse } from "./tables";
+
+export function courseFromRow({ announced: _announced, ...row }: CourseRow): StoredCourse {
+  return {
+    ...row,
+    audiences: JSON.parse(row.audiences),
+    sessions: JSON.parse(row.sessions),
+    applyStartHasTime: row.applyStartHasTime === 1,
+    applyEndHasTime: row.applyEndHasTime === 1,
+  };
+}
+
+function toRow(course: StoredCourse): Omit<CourseRow, "announced"> {
+  return {
+    ...course,
+    audiences: JSON.stringify(course.audiences),
+    sessions: JSON.stringify(course.sessions),
+    applyStartHasTime: Number(course.applyStartHasTime),
+    applyEndHasTime: Number(course.applyEndHasTime),
+  };
+}
+
+export async function findCourse(db: Db, id: string): Promise<StoredCourse | undefined> {
+  const row = await db.selectFrom("courses").selectAll().where("id", "=", id).executeTakeFirst();
+  return row && courseFromRow(row);
+}
+
+export async function coursesOf(db: Db, institutionId: string): Promise<StoredCourse[]> {
+  const rows = await db
+    .selectFrom("courses")
+    .selectAll()
+    .where("institutionId", "=", institutionId)
+    .execute();
+  return rows.map(courseFromRow);
+}
+
+/** One institution's courses without its archive: a superset of those that `isListed` accepts. */
+export async function recentCoursesOf(
+  db: Db,
+  institutionId: string,
+  now: number,
+): Promise<StoredCourse[]> {
+  const cutoff = toIso(now - LINGER);
+  const rows = await db
+    .selectFrom("courses")
+    .selectAll()
+    .where("institutionId", "=", institutionId)
+    .where((row) => row.or([row("applyEnd", "is", null), row("applyEnd", ">", cutoff)]))
+    .where((row) => row.or([row("removedAt", "is", null), row("removedAt", ">", cutoff)]))
+    .execute();
+  return rows.map(courseFromRow);
+}
+
+export async function insertCourses(
+  db: Db,
+  courses: StoredCourse[],
+  { announced }: { announced: boolean },
+): Promise<void> {
+  for (const batch of batches(courses)) {
+    const rows = batch.map((course) => ({ ...toRow(course), announced: Number(announced) }));
+    await db.insertInto("courses").values(rows).execute();
+  }
+}
+
+export async function updateCourses(db: Db, courses: StoredCourse[]): Promise<void> {
+  for (const course of courses) {
+    const { id, ...columns } = toRow(course);
+    await db.updateTable("courses").set(columns).where("id", "=", id).execute();
+  }
+}

@@ -1,0 +1,24 @@
+import type { Kysely } from "kysely";
+import type { AccountTables } from "./accounts/tables";
+import type { CourseTables } from "./courses/tables";
+import type { MarketTables } from "./market/tables";
+import type { NewsTables } from "./news/tables";
+import type { SourceTables } from "./sources/tables";
+
+/**
+ * Columns use only what SQLite and PostgreSQL agree on: instants are ISO text, booleans are 0 or 1,
+ * and lists are JSON text.
+ */
+export type Tables = SourceTables & CourseTables & NewsTables & AccountTables & MarketTables;
+
+/** The database, or a transaction on it. Inside a transaction, use only the transaction. */
+export type Db = Kysely<Tables>;
+
+export function inTransaction<Result>(db: Db, work: (trx: Db) => Promise<Result>): Promise<Result> {
+  return db.transaction().execute(work);
+}
+
+/** Splits rows so that one statement stays under both databases' limits on parameters. */
+export function* batches<Row>(rows: readonly Row[], size = 200): Generator<Row[]> {
+  for (let start = 0; start < rows.length; start += size) yield rows.slice(start, start + size);
+}

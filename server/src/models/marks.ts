@@ -1,0 +1,27 @@
+import { randomUUID } from "node:crypto";
+import type { Db } from "./database";
+
+export async function readMarks(db: Db): Promise<Map<string, string>> {
+  const rows = await db.selectFrom("marks").selectAll().execute();
+  return new Map(rows.map(({ name, value }) => [name, value]));
+}
+
+/** Call in the transaction that changes `subject`, so that every server rebuilds its replies. */
+export async function markChanged(db: Db, subject: string): Promise<void> {
+  const value = randomUUID();
+  await db
+    .insertInto("marks")
+    .values({ name: subject, value })
+    .onConflict((conflict) => conflict.column("name").doUpdateSet({ value }))
+    .execute();
+}
+
+/** Sets the mark unless it is already set, and returns the value that holds. */
+export async function markOnce(db: Db, name: string, value: string): Promise<string | undefined> {
+  await db
+    .insertInto("marks")
+    .values({ name, value })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return (await readMarks(db)).get(name);
+}

@@ -1,0 +1,15 @@
+import type { Migration } from "kysely";
+import * as sources from "./001-sources";
+import * as courses from "./002-courses";
+import * as news from "./003-news";
+import * as accounts from "./004-accounts";
+import * as market from "./005-market";
+
+/** A released migration never changes: a new format is a new entry at the end. */
+export const MIGRATIONS: Record<string, Migration> = {
+  "001-sources": sources,
+  "002-courses": courses,
+  "003-news": news,
+  "004-accounts": accounts,
+  "005-market": market,
+};

@@ -1,0 +1,41 @@
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import fastify from "fastify";
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from "fastify-type-provider-zod";
+import type { Context } from "../context";
+import { registerApi } from "./api";
+import { sendProblem } from "./problems";
+import type { Api } from "./routeTypes";
+import { registerWebApp } from "./webApp";
+
+const BODY_LIMIT = 64 * 1024;
+
+export async function buildApp(context: Context, trustProxy?: string): Promise<Api> {
+  const app = fastify({ bodyLimit: BODY_LIMIT, requestTimeout: 60_000, trustProxy })
+    .withTypeProvider<ZodTypeProvider>()
+    .setValidatorCompiler(validatorCompiler)
+    .setSerializerCompiler(serializerCompiler)
+    .setErrorHandler(sendProblem(context));
+
+  // Any origin may call: the API reads no cookies, so a foreign page gains nothing.
+  await app.register(cors, { methods: ["GET", "POST", "PUT", "PATCH", "DELETE"] });
+  await app.register(helmet, {
+    crossOriginResourcePolicy: { policy: "cross-origin" },
+    contentSecurityPolicy: {
+      directives: {
+        // HTTPS is the proxy's job; upgrading would break the app on a LAN address.
+        upgradeInsecureRequests: null,
+        imgSrc: ["'self'", "data:", "blob:"],
+        connectSrc: ["'self'", "data:", "blob:"],
+        frameSrc: ["'self'", "https:"],
+      },
+    },
+  });
+  await registerApi(app, context);
+  await registerWebApp(app);
+  return app;
+}

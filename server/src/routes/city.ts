@@ -1,0 +1,34 @@
+import { cityStatusSchema } from "@local-courses/core/schemas/city";
+import { z } from "zod";
+import { revisionOf } from "../controllers/changes";
+import { cityStatus } from "../controllers/sources/cityStatus";
+import type { FeatureRoutes } from "./routeTypes";
+
+export const cityRoutes: FeatureRoutes = {
+  guest(api, context) {
+    api.get(
+      "/health",
+      {
+        schema: {
+          summary: "Whether the server and its database answer",
+          response: { 200: z.object({ status: z.literal("ok") }) },
+        },
+      },
+      async () => {
+        await revisionOf(context, "courses");
+        return { status: "ok" as const };
+      },
+    );
+
+    api.get(
+      "/city",
+      {
+        schema: {
+          summary: "The city, the server's clock and the state of each source",
+          response: { 200: cityStatusSchema },
+        },
+      },
+      () => cityStatus(context),
+    );
+  },
+};

@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from "../routeTypes";
+
+export const marketRoutes: FeatureRoutes[] = [];

@@ -1,0 +1,110 @@
+import { createHash } from "node:crypto";
+import type { OutgoingHttpHeaders } from "node:http";
+import { promisify } from "node:util";
+import { brotliCompress, constants, gzip } from "node:zlib";
+import { negotiate } from "@fastify/accept-negotiator";
+import type { FastifyReply, FastifyRequest } from "fastify";
+import type { Context } from "../context";
+import { revisionOf } from "../controllers/changes";
+
+export interface Preparation {
+  json: string;
+  /** What the ETag covers, where that is less than the whole body. */
+  identity?: string;
+  /** When the clock alone makes the body wrong. */
+  validUntil?: number;
+}
+
+type Encoding = "br" | "gzip" | "identity";
+const ENCODINGS: Encoding[] = ["br", "gzip", "identity"];
+
+interface Prepared {
+  revision: string | undefined;
+  validUntil: number;
+  etag: string;
+  headers: OutgoingHttpHeaders;
+  variants: Record<Encoding, { body: Buffer; headers: OutgoingHttpHeaders }>;
+}
+
+/** How long another process's change can go unnoticed. */
+const RECHECK_MS = 250;
+// Level 11 takes a hundred times as long to save a few per cent.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
+
+async function encode(preparation: Preparation, revision: string | undefined): Promise<Prepared> {
+  const plain = Buffer.from(preparation.json);
+  const [br, gzipped] = await Promise.all([
+    promisify(brotliCompress)(plain, BROTLI),
+    promisify(gzip)(plain),
+  ]);
+  const digest = createHash("sha256").update(preparation.identity ?? plain);
+  const etag = `W/"${digest.digest("base64url").slice(0, 22)}"`;
+  const headers = {
+    etag,
+    vary: "accept-encoding",
+    "cache-control": "no-cache",
+    "access-control-allow-origin": "*",
+    "access-control-expose-headers": "etag",
+    "x-content-type-options": "nosniff",
+  };
+  const variant = (body: Buffer, encoding?: Encoding): Prepared["variants"][Encoding] => ({
+    body,
+    headers: {
+      ...headers,
+      "content-type": "application/json; charset=utf-8",
+      "content-length": body.length,
+      ...(encoding && { "content-encoding": encoding }),
+    },
+  });
+  return {
+    revision,
+    validUntil: preparation.validUntil ?? Infinity,
+    etag,
+    headers,
+    variants: { br: variant(br, "br"), gzip: variant(gzipped, "gzip"), identity: variant(plain) },
+  };
+}
+
+function send(prepared: Prepared, request: FastifyRequest, reply: FastifyReply): void {
+  const response = reply.hijack().raw;
+  if (request.headers["if-none-match"]?.includes(prepared.etag.slice(2))) {
+    response.writeHead(304, prepared.headers).end();
+    return;
+  }
+  const encoding = negotiate(request.headers["accept-encoding"] ?? "", ENCODINGS) ?? "identity";
+  const { body, headers } = prepared.variants[encoding];
+  response.writeHead(200, headers).end(body);
+}
+
+/**
+ * A handler for a public list that is serialised and compressed once per change of `subject`
+ * (see `markChanged`), not once per request.
+ */
+export function preparedReply(
+  context: Context,
+  subject: string,
+  prepare: () => Promise<Preparation>,
+): (request: FastifyRequest, reply: FastifyReply) => void | Promise<void> {
+  let current: Prepared | undefined;
+  let checkedAt = -Infinity;
+  let refreshing: Promise<Prepared> | undefined;
+
+  async function refresh(): Promise<Prepared> {
+    const startedAt = performance.now();
+    const revision = await revisionOf(context, subject);
+    if (!current || current.revision !== revision || context.now() >= current.validUntil) {
+      current = await encode(await prepare(), revision);
+    }
+    checkedAt = startedAt;
+    return current;
+  }
+
+  return (request, reply) => {
+    const trusted = performance.now() - checkedAt < RECHECK_MS;
+    if (current && trusted && context.now() < current.validUntil) {
+      return send(current, request, reply);
+    }
+    refreshing ??= refresh().finally(() => (refreshing = undefined));
+    return refreshing.then((prepared) => send(prepared, request, reply));
+  };
+}

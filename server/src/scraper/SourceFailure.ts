@@ -1,0 +1,11 @@
+export type FailureKind = "unreachable" | "refused" | "tooLarge" | "unrecognised" | "incomplete";
+
+/** A source could not be read. The message is the reason that the operator sees in the scrape log. */
+export class SourceFailure extends Error {
+  constructor(
+    readonly kind: FailureKind,
+    message: string,
+  ) {
+    super(message);
+  }
+}

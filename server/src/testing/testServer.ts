@@ -1,0 +1,71 @@
+import { cityFileSchema, loadCity, type CityFile } from "../config/city";
+import { consoleLog } from "../log";
+import { insertCourses } from "../models/courses/courses";
+import type { StoredCourse } from "../models/courses/tables";
+import { markChanged } from "../models/marks";
+import type { DatabaseLocation } from "../models/openDatabase";
+import { startServer, type RunningServer } from "../startServer";
+import { storedCourse, TEST_CITY, TEST_NOW } from "./fixedRecords";
+import { createTestDatabase } from "./testDatabase";
+
+export interface TestServerOptions {
+  /** Keys to replace in the test city, or "sample" for the sample city. */
+  city?: Partial<CityFile> | "sample";
+  now?: number;
+  /** A database to share with another server; by default a new, empty one. */
+  database?: DatabaseLocation;
+}
+
+export interface TestServer extends RunningServer {
+  /** The server's clock stands still until a test assigns to `clock.now`. */
+  clock: { now: number };
+  addCourses(...courses: Partial<StoredCourse>[]): Promise<StoredCourse[]>;
+  /** Calls the API in process: `call("POST", "/api/orders", { token, body })`. */
+  call(
+    method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE",
+    url: string,
+    options?: { token?: string; body?: object },
+    // eslint-disable-next-line @typescript-eslint/no-explicit-any -- tests assert on the shape
+  ): Promise<{ status: number; body: any }>;
+}
+
+/** The real server on a free loopback port, with an injected clock and its timed jobs left off. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const clock = { now: options.now ?? TEST_NOW };
+  const own = options.database ? undefined : await createTestDatabase();
+  const server = await startServer({
+    host: "127.0.0.1",
+    port: 0,
+    city:
+      options.city === "sample"
+        ? loadCity("sample")
+        : {
+            ...cityFileSchema.parse({ ...TEST_CITY, ...options.city }),
+            sample: false,
+            folder: ".",
+          },
+    database: options.database ?? own!.location,
+    now: () => clock.now,
+    log: { ...consoleLog, info: () => {} },
+  });
+
+  return {
+    ...server,
+    clock,
+    async addCourses(...overrides) {
+      const courses = overrides.map(storedCourse);
+      await insertCourses(server.context.db, courses, { announced: true });
+      await markChanged(server.context.db, "courses");
+      return courses;
+    },
+    async call(method, url, { token, body } = {}) {
+      const headers = token ? { authorization: `Bearer ${token}` } : {};
+      const reply = await server.app.inject({ method, url, headers, payload: body });
+      return { status: reply.statusCode, body: reply.body ? reply.json() : undefined };
+    },
+    async close() {
+      await server.close();
+      await own?.drop();
+    },
+  };
+}
