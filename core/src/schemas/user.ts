@@ -1,5 +1,7 @@
 import { z } from "zod";
+import { PASSWORD_LENGTH, USERNAME_LENGTH } from "../rules/accountLimits";
 import { instantSchema } from "./common";
+import { fault, typedText, withinLimits } from "./typedText";
 
 export const userSchema = z.object({
   id: z.uuid(),
@@ -10,3 +12,33 @@ export const userSchema = z.object({
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;
+export type Role = User["role"];
+
+// Keyboards differ in case, width and Unicode form; the same keys must open the same account.
+const username = z.string("required").normalize("NFKC").trim().toLowerCase();
+const password = z.string("required").normalize("NFKC");
+
+const currentPassword = withinLimits(password, { max: PASSWORD_LENGTH.max });
+export const newPasswordSchema = withinLimits(password, PASSWORD_LENGTH);
+
+export const signInSchema = z.object({
+  username: withinLimits(username, { max: USERNAME_LENGTH.max }),
+  password: currentPassword,
+});
+export type Credentials = z.infer<typeof signInSchema>;
+
+export const signUpSchema = z.object({
+  username: withinLimits(username, USERNAME_LENGTH).regex(
+    /^[\p{L}\p{N}._@+-]+$/u,
+    fault("badUsername"),
+  ),
+  password: newPasswordSchema,
+});
+
+export const passwordChangeSchema = z.object({ currentPassword, newPassword: newPasswordSchema });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const pushTokenSchema = z.object({ pushToken: typedText({ max: 512 }).nullable() });
+
+export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;

@@ -1,3 +1,4 @@
 import type { FeatureRoutes } from "../routeTypes";
+import { authRoutes } from "./auth";
 
-export const accountRoutes: FeatureRoutes[] = [];
+export const accountRoutes: FeatureRoutes[] = [authRoutes];

@@ -1,0 +1,46 @@
+import { z } from "zod";
+import { FEEDBACK_LENGTH } from "../rules/accountLimits";
+import { instantSchema } from "./common";
+import { typedText } from "./typedText";
+
+export const FEEDBACK_CATEGORIES = ["bug", "missing", "request"] as const;
+export const FEEDBACK_STATUSES = ["open", "planned", "done"] as const;
+
+/** A post as the board shows it: nothing in it names the author. */
+export const feedbackSchema = z.object({
+  id: z.uuid(),
+  category: z.enum(FEEDBACK_CATEGORIES),
+  body: z.string(),
+  status: z.enum(FEEDBACK_STATUSES),
+  reply: z.string().nullable(),
+  createdAt: instantSchema,
+  mine: z.boolean(),
+});
+export type Feedback = z.infer<typeof feedbackSchema>;
+
+export const feedbackInputSchema = z.object({
+  category: z.enum(FEEDBACK_CATEGORIES, "required"),
+  body: typedText(FEEDBACK_LENGTH),
+});
+export type FeedbackInput = z.infer<typeof feedbackInputSchema>;
+
+export const feedbackAnswerSchema = z.object({
+  status: z.enum(FEEDBACK_STATUSES, "required"),
+  reply: typedText({ min: 0, max: FEEDBACK_LENGTH.max }).describe("Empty for no reply"),
+});
+export type FeedbackAnswer = z.infer<typeof feedbackAnswerSchema>;
+
+export const feedbackQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^[\w:.-]{24}_[\w-]{36}$/)
+    .optional(),
+  status: z.enum(FEEDBACK_STATUSES).optional(),
+});
+export type FeedbackQuery = z.infer<typeof feedbackQuerySchema>;
+
+export const feedbackPageSchema = z.object({
+  posts: z.array(feedbackSchema),
+  nextCursor: z.string().nullable(),
+});
+export type FeedbackPage = z.infer<typeof feedbackPageSchema>;
