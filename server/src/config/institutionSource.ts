@@ -2,10 +2,60 @@ import { institutionSchema } from "@local-courses/core/schemas/course";
 import { z } from "zod";
 import { siteSourceSchema } from "./siteSource";
 
-export const institutionSourceSchema = siteSourceSchema.extend({
-  kind: institutionSchema.shape.kind,
-  reader: z
-    .enum(["course-list", "gseek", "hdream", "hnyouth", "standard-csv"])
-    .default("course-list"),
-});
+export const READER_NAMES = ["course-list", "gseek", "hdream", "hnyouth", "standard-csv"] as const;
+export type ReaderName = (typeof READER_NAMES)[number];
+
+/** What a column, or a labelled value, can say about a course. */
+export const COLUMNS = [
+  "title",
+  "applyPeriod",
+  "applyStart",
+  "applyEnd",
+  "classPeriod",
+  "classStart",
+  "classEnd",
+  "schedule",
+  "audience",
+  "subject",
+  "fee",
+  "seats",
+  "applied",
+  "selection",
+  "venue",
+  "state",
+] as const;
+export type Column = (typeof COLUMNS)[number];
+
+const text = z.string().trim().min(1);
+const webAddress = siteSourceSchema.shape.url;
+
+export const institutionSourceSchema = siteSourceSchema
+  .extend({
+    kind: institutionSchema.shape.kind,
+    reader: z.enum(READER_NAMES).default("course-list"),
+    /** For `standard-csv`, also the path of a file, relative to the city file. */
+    url: text,
+    /** The page for people, where `url` is an API or a file. */
+    homepage: webAddress.optional(),
+    /** A course's page, with `{1}`, `{2}`… for a script link's arguments, or `{id}`. */
+    linkTemplate: text.regex(/\{(\d+|id)\}/, "Mark the course's place with {id} or {1}").optional(),
+    /** The parameter of a course's link that holds its id. */
+    idParameter: text.optional(),
+    pageParameter: text.optional(),
+    /** The table's columns in order, for headers that cannot be trusted. */
+    columns: z
+      .array(z.enum([...COLUMNS, "skip"]))
+      .refine((columns) => columns.includes("title"), 'One column must be "title"')
+      .optional(),
+    /** CSS selectors: `item` for each course, and the others within it. */
+    selectors: z.partialRecord(z.enum(["item", ...COLUMNS]), text).optional(),
+    /** Added to each list request of a platform that serves several cities or centres. */
+    params: z.record(z.string(), z.string()).optional(),
+    /** For `standard-csv`: keeps the rows whose address or organiser has one of these words. */
+    include: z.array(text).min(1).optional(),
+  })
+  .refine(({ reader, url }) => reader === "standard-csv" || webAddress.safeParse(url).success, {
+    path: ["url"],
+    message: "Use an http or https address; only standard-csv reads a file",
+  });
 export type InstitutionSource = z.infer<typeof institutionSourceSchema>;
