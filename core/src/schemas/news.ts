@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { SEARCH_LENGTH_LIMIT } from "../rules/newsSearch";
 import { instantSchema } from "./common";
 
 export const newsKindSchema = z.enum(["cityPress", "localPaper"]);
@@ -12,7 +13,7 @@ export const newsItemSchema = z.object({
   headline: z.string(),
   summary: z.string().nullable(),
   url: z.string(),
-  publishedAt: instantSchema,
+  publishedAt: instantSchema.describe("Midnight in Korea when `hasTime` is false"),
   hasTime: z.boolean().describe("False when the publisher gave only the day"),
   firstSeenAt: instantSchema,
   storyId: z.uuid().describe("Shared by reprints of one story"),
@@ -21,11 +22,18 @@ export const newsItemSchema = z.object({
 export type NewsItem = z.infer<typeof newsItemSchema>;
 
 export const newsQuerySchema = z.object({
-  cursor: z.string().max(200).optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{1,200}$/, "Use the nextCursor of the previous page")
+    .optional(),
   limit: z.coerce.number().int().min(1).max(100).optional(),
   kind: newsKindSchema.optional(),
   publisher: z.string().max(1000).optional().describe("Publisher ids, separated by commas"),
-  q: z.string().max(100).optional().describe("Words to find in the headline or summary"),
+  q: z
+    .string()
+    .max(SEARCH_LENGTH_LIMIT)
+    .optional()
+    .describe("Words to find in the headline or summary"),
 });
 export type NewsQuery = z.infer<typeof newsQuerySchema>;
 
@@ -34,3 +42,11 @@ export const newsPageSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 export type NewsPage = z.infer<typeof newsPageSchema>;
+
+export const newsHiddenSchema = z.object({ hidden: z.boolean() });
+
+export const staffNewsItemSchema = newsItemSchema.extend(newsHiddenSchema.shape);
+export type StaffNewsItem = z.infer<typeof staffNewsItemSchema>;
+
+export const staffNewsPageSchema = newsPageSchema.extend({ items: z.array(staffNewsItemSchema) });
+export type StaffNewsPage = z.infer<typeof staffNewsPageSchema>;

@@ -1,0 +1,39 @@
+import { randomUUID } from "node:crypto";
+import { HOUR, toIso } from "@local-courses/core/rules/koreaTime";
+import { newsSortKey } from "@local-courses/core/rules/newsOrder";
+import { markChanged } from "../models/marks";
+import { insertNews } from "../models/news/newsItems";
+import type { StoredNews } from "../models/news/tables";
+import type { TestServer } from "./testServer";
+
+/**
+ * Stores news items, by default the city's releases of an hour ago. Items of one instant are listed
+ * in the order given, and items given one `storyId` are reprints of each other.
+ */
+export async function addNews(
+  server: TestServer,
+  ...overrides: Partial<StoredNews>[]
+): Promise<StoredNews[]> {
+  const items = overrides.map((given, place): StoredNews => {
+    const { id = randomUUID(), publishedAt = toIso(server.clock.now - HOUR) } = given;
+    const { hasTime = true, firstSeenAt = toIso(server.clock.now) } = given;
+    const published = { at: Date.parse(publishedAt), hasTime };
+    return {
+      id,
+      publisherId: "press",
+      headline: "한빛시, 겨울철 도로 제설 대책 가동",
+      summary: "한빛시가 3월까지 제설 상황실을 24시간 운영한다.",
+      url: `http://127.0.0.1:9/news/${id}`,
+      publishedAt,
+      hasTime,
+      firstSeenAt,
+      storyId: id,
+      sortKey: newsSortKey({ id, published, firstSeen: Date.parse(firstSeenAt), place }),
+      hidden: false,
+      ...given,
+    };
+  });
+  await insertNews(server.context.db, items);
+  await markChanged(server.context.db, "news");
+  return items;
+}
