@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { isKnownEncoding } from "../scraper/fetching/decode";
 
 /** The keys that every source in a city file has, whatever is read from it. */
 export const siteSourceSchema = z.strictObject({
@@ -8,7 +9,10 @@ export const siteSourceSchema = z.strictObject({
   name: z.string().trim().min(1),
   url: z.url({ protocol: /^https?$/ }),
   /** For a site that declares no encoding, or the wrong one. */
-  encoding: z.string().optional(),
+  encoding: z
+    .string()
+    .refine(isKnownEncoding, "Not a known encoding; try utf-8 or cp949")
+    .optional(),
   /** A PEM file of extra certificates to trust, relative to the city file. */
   caFile: z.string().optional(),
 });
