@@ -1,6 +1,7 @@
 import { Command } from "commander";
 import { VERSION } from "../config/packageInfo";
 import { SetupError } from "../config/SetupError";
+import { addPreviewTopic } from "./previewCommand";
 
 // Each action imports its own code, so that a command loads only what it uses.
 const program = new Command("local-courses").version(VERSION);
@@ -19,6 +20,16 @@ program
   .command("check-sources")
   .description("try every source, store nothing, and say what worked")
   .action(async () => (await import("./sources")).checkAllSources());
+
+const preview = program
+  .command("preview")
+  .description("show what a reader makes of a page, and store nothing");
+
+addPreviewTopic(preview, "courses")
+  .option("--reader <name>", "the reader to use", "course-list")
+  .action(async (location, flags) =>
+    (await import("./previewCourses")).printCourses(location, flags),
+  );
 
 try {
   await program.parseAsync();
