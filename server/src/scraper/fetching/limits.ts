@@ -11,7 +11,7 @@ export const FETCH_LIMITS = {
   /** For a file on this machine, such as the national data set. */
   maxFileBytes: 32 * MEGABYTE,
   /** The pages that one read of a source may ask for. */
-  maxPages: 600,
+  maxPages: 1000,
   maxRedirects: 5,
   retries: 2,
   /** Doubles with each retry. */
