@@ -42,4 +42,4 @@ export type InboxNotification = z.infer<typeof notificationSchema>;
 
 export const INBOX_SIZE = 100;
 export const inboxSchema = z.object({ notifications: z.array(notificationSchema) });
-export const deliveredSchema = z.object({ ids: z.array(z.uuid()).min(1).max(INBOX_SIZE) });
+export const deliveredSchema = z.object({ ids: z.array(z.uuid()).max(INBOX_SIZE) });

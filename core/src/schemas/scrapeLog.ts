@@ -19,3 +19,11 @@ export const scrapeRunSchema = z.object({
 });
 export type ScrapeRun = z.infer<typeof scrapeRunSchema>;
 export type ScrapeCounts = Pick<ScrapeRun, "found" | "added" | "changed" | "removed">;
+
+export const scrapeLogQuerySchema = z.object({ status: scrapeRunSchema.shape.status.optional() });
+
+export const scrapeLogSchema = z.object({
+  runs: z.array(scrapeRunSchema),
+  reading: z.int().describe("How many sources are being read now"),
+});
+export type ScrapeLog = z.infer<typeof scrapeLogSchema>;

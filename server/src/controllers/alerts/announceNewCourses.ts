@@ -1,3 +1,36 @@
+import { canFollow } from "@local-courses/core/rules/courseAlerts";
+import { MINUTE, toIso } from "@local-courses/core/rules/koreaTime";
 import type { Context } from "../../context";
+import { allKeywordAlerts } from "../../models/accounts/keywordAlerts";
+import { claimUnannounced, unannouncedSince } from "../../models/accounts/newCourses";
+import { notifyAll } from "../../models/accounts/notifications";
+import { allSources } from "../../models/sources/sources";
+import { inAlertTurn } from "./inAlertTurn";
+import { keywordNotices } from "./keywordNotices";
 
-export async function announceNewCourses(_context: Context): Promise<void> {}
+/** A sweep that never ends may hold new courses back for this long. */
+export const LONGEST_HOLD = 30 * MINUTE;
+
+/** A source that is due but not held belongs to a sweep that a restart cut short. */
+async function isSweeping({ db, city, now }: Context): Promise<boolean> {
+  const instant = toIso(now());
+  return (await allSources(db)).some(
+    ({ topic, id, nextRunAt, leaseUntil }) =>
+      topic === "courses" &&
+      city.institutions.some((institution) => institution.id === id) &&
+      (nextRunAt <= instant || (leaseUntil ?? "") >= instant),
+  );
+}
+
+/** Matches keyword alerts against new courses, once every source of their sweep has been read. */
+export async function announceNewCourses(context: Context): Promise<void> {
+  const now = context.now();
+  const since = await unannouncedSince(context.db);
+  if (since === undefined) return;
+  if (now < since + LONGEST_HOLD && (await isSweeping(context))) return;
+  await inAlertTurn(context.db, async (trx) => {
+    const courses = (await claimUnannounced(trx)).filter((course) => canFollow(course, now));
+    if (courses.length === 0) return;
+    await notifyAll(trx, keywordNotices(await allKeywordAlerts(trx), courses), now);
+  });
+}

@@ -62,6 +62,7 @@ export async function findNotification(
 
 /** Returns the ids that this call marked, so that only one caller shows each as a push. */
 export async function markDelivered(db: Db, userId: string, ids: string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
   const rows = await db
     .updateTable("notifications")
     .set({ delivered: 1 })

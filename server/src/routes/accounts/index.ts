@@ -1,4 +1,18 @@
 import type { FeatureRoutes } from "../routeTypes";
+import { ownAccountRoutes } from "./account";
 import { authRoutes } from "./auth";
+import { feedbackRoutes } from "./feedback";
+import { followRoutes } from "./follows";
+import { inboxRoutes } from "./inbox";
+import { keywordAlertRoutes } from "./keywordAlerts";
+import { scrapeLogRoutes } from "./scrapeLog";
 
-export const accountRoutes: FeatureRoutes[] = [authRoutes];
+export const accountRoutes: FeatureRoutes[] = [
+  authRoutes,
+  ownAccountRoutes,
+  followRoutes,
+  keywordAlertRoutes,
+  inboxRoutes,
+  feedbackRoutes,
+  scrapeLogRoutes,
+];

@@ -1,0 +1,68 @@
+import { randomUUID } from "node:crypto";
+import { toIso } from "@local-courses/core/rules/koreaTime";
+import type {
+  Feedback,
+  FeedbackAnswer,
+  FeedbackInput,
+  FeedbackPage,
+  FeedbackQuery,
+} from "@local-courses/core/schemas/feedback";
+import type { User } from "@local-courses/core/schemas/user";
+import type { Context } from "../../context";
+import { deletePost, insertPost, latestPosts, updatePost } from "../../models/accounts/feedback";
+import type { FeedbackRow } from "../../models/accounts/tables";
+import { notFound } from "../Refusal";
+
+export const PAGE_SIZE = 30;
+
+function shownTo(reader: User, row: FeedbackRow | undefined): Feedback {
+  if (!row) throw notFound("post");
+  const { userId, ...post } = row;
+  return { ...post, mine: userId === reader.id };
+}
+
+export async function readBoard(
+  { db }: Context,
+  reader: User,
+  { cursor, status }: FeedbackQuery,
+): Promise<FeedbackPage> {
+  const before = cursor?.split("_") as [string, string] | undefined;
+  const rows = await latestPosts(db, { limit: PAGE_SIZE + 1, status, before });
+  const posts = rows.slice(0, PAGE_SIZE).map((row) => shownTo(reader, row));
+  const last = rows.length > PAGE_SIZE && posts.at(-1);
+  return { posts, nextCursor: last ? `${last.createdAt}_${last.id}` : null };
+}
+
+export async function createPost(
+  { db, now }: Context,
+  author: User,
+  input: FeedbackInput,
+): Promise<Feedback> {
+  const identity = { id: randomUUID(), userId: author.id, createdAt: toIso(now()) };
+  const post: FeedbackRow = { ...input, ...identity, status: "open", reply: null };
+  await insertPost(db, post);
+  return shownTo(author, post);
+}
+
+export async function editPost(
+  { db }: Context,
+  author: User,
+  id: string,
+  input: FeedbackInput,
+): Promise<Feedback> {
+  return shownTo(author, await updatePost(db, { id, userId: author.id }, input));
+}
+
+/** Removes the post if `userId` wrote it; with no `userId`, whoever did. */
+export async function removePost({ db }: Context, id: string, userId?: string): Promise<void> {
+  if (!(await deletePost(db, userId ? { id, userId } : { id }))) throw notFound("post");
+}
+
+export async function answerPost(
+  { db }: Context,
+  staff: User,
+  id: string,
+  { status, reply }: FeedbackAnswer,
+): Promise<Feedback> {
+  return shownTo(staff, await updatePost(db, { id }, { status, reply: reply || null }));
+}

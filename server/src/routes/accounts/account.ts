@@ -1,0 +1,46 @@
+import { passwordChangeSchema, pushTokenSchema, userSchema } from "@local-courses/core/schemas/user";
+import { deleteAccount, savePushToken } from "../../controllers/accounts/account";
+import { changePassword } from "../../controllers/accounts/passwords";
+import { bearerToken } from "../access";
+import type { FeatureRoutes } from "../routeTypes";
+import { NO_CONTENT } from "./noContent";
+
+export const ownAccountRoutes: FeatureRoutes = {
+  resident(api, context) {
+    api.get(
+      "/account",
+      { schema: { summary: "The signed-in user", response: { 200: userSchema } } },
+      (request) => request.user,
+    );
+
+    api.put(
+      "/account/password",
+      {
+        schema: {
+          summary: "Change the password, and sign out everywhere else",
+          body: passwordChangeSchema,
+          response: NO_CONTENT,
+        },
+      },
+      async (request, reply) => {
+        await changePassword(context, request.user, bearerToken(request), request.body);
+        return reply.code(204).send();
+      },
+    );
+
+    api.put(
+      "/account/push-token",
+      {
+        schema: { summary: "Save the device's push token", body: pushTokenSchema, response: NO_CONTENT },
+      },
+      async ({ user, body }, reply) =>
+        reply.code(204).send(await savePushToken(context, user, body.pushToken)),
+    );
+
+    api.delete(
+      "/account",
+      { schema: { summary: "Delete the account; its orders stay, anonymised", response: NO_CONTENT } },
+      async ({ user }, reply) => reply.code(204).send(await deleteAccount(context, user)),
+    );
+  },
+};

@@ -1,0 +1,62 @@
+import { idParamsSchema } from "@local-courses/core/schemas/common";
+import {
+  feedbackAnswerSchema,
+  feedbackInputSchema,
+  feedbackPageSchema,
+  feedbackQuerySchema,
+  feedbackSchema,
+} from "@local-courses/core/schemas/feedback";
+import { answerPost, createPost, editPost, readBoard, removePost } from "../../controllers/feedback/board";
+import type { FeatureRoutes } from "../routeTypes";
+import { NO_CONTENT } from "./noContent";
+
+const params = idParamsSchema;
+
+export const feedbackRoutes: FeatureRoutes = {
+  resident(api, context) {
+    api.get(
+      "/feedback",
+      {
+        schema: {
+          summary: "The feedback board, newest first",
+          querystring: feedbackQuerySchema,
+          response: { 200: feedbackPageSchema },
+        },
+      },
+      ({ user, query }) => readBoard(context, user, query),
+    );
+
+    api.post(
+      "/feedback",
+      { schema: { summary: "Post feedback", body: feedbackInputSchema, response: { 201: feedbackSchema } } },
+      async ({ user, body }, reply) => reply.code(201).send(await createPost(context, user, body)),
+    );
+
+    api.put(
+      "/feedback/:id",
+      { schema: { summary: "Edit your post", params, body: feedbackInputSchema, response: { 200: feedbackSchema } } },
+      (request) => editPost(context, request.user, request.params.id, request.body),
+    );
+
+    api.delete(
+      "/feedback/:id",
+      { schema: { summary: "Delete your post", params, response: NO_CONTENT } },
+      async (request, reply) =>
+        reply.code(204).send(await removePost(context, request.params.id, request.user.id)),
+    );
+  },
+
+  staff(api, context) {
+    api.put(
+      "/feedback/:id",
+      { schema: { summary: "Set a post's reply and status", params, body: feedbackAnswerSchema, response: { 200: feedbackSchema } } },
+      (request) => answerPost(context, request.user, request.params.id, request.body),
+    );
+
+    api.delete(
+      "/feedback/:id",
+      { schema: { summary: "Take down anyone's post", params, response: NO_CONTENT } },
+      async (request, reply) => reply.code(204).send(await removePost(context, request.params.id)),
+    );
+  },
+};

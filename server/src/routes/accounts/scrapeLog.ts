@@ -1,0 +1,40 @@
+import { scrapeLogQuerySchema, scrapeLogSchema } from "@local-courses/core/schemas/scrapeLog";
+import { z } from "zod";
+import { scrapeLog } from "../../controllers/sources/scrapeLog";
+import { sweep } from "../../controllers/sources/sweep";
+import type { FeatureRoutes } from "../routeTypes";
+
+export const scrapeLogRoutes: FeatureRoutes = {
+  staff(api, context) {
+    let running: Promise<unknown> | undefined;
+    api.addHook("onClose", async () => running);
+
+    api.get(
+      "/scrape-runs",
+      {
+        schema: {
+          summary: "The latest reads of the sources",
+          querystring: scrapeLogQuerySchema,
+          response: { 200: scrapeLogSchema },
+        },
+      },
+      (request) => scrapeLog(context, request.query.status),
+    );
+
+    api.post(
+      "/scrape-runs",
+      {
+        schema: {
+          summary: "Start reading every source; a second request joins the first",
+          response: { 202: z.void().describe("Started") },
+        },
+      },
+      (_request, reply) => {
+        running ??= sweep(context, { force: true })
+          .catch((error) => context.log.error(error, "Run now"))
+          .finally(() => (running = undefined));
+        return reply.code(202).send();
+      },
+    );
+  },
+};

@@ -1,0 +1,24 @@
+import rateLimit, { normalizeIP } from "@fastify/rate-limit";
+import { MINUTE } from "@local-courses/core/rules/koreaTime";
+import type { Api } from "./routeTypes";
+
+/**
+ * Limits the writes of the routes declared after it. A mobile carrier puts many people behind one
+ * address, so an address counts only where there is no user, and for each route apart.
+ */
+export async function limitWrites(app: Api, writesPerMinute: number): Promise<void> {
+  // Reads skip the limiter altogether: a whole city may read from a few addresses.
+  app.addHook("onRoute", (route) => {
+    if (["GET", "HEAD"].includes(String(route.method))) {
+      route.config = { ...route.config, rateLimit: false };
+    }
+  });
+  await app.register(rateLimit, {
+    max: writesPerMinute,
+    timeWindow: MINUTE,
+    // After the token is checked, and before the body is read.
+    hook: "preParsing",
+    keyGenerator: ({ user, ip, routeOptions }) =>
+      user?.id ?? `${routeOptions.url} ${normalizeIP(ip)}`,
+  });
+}
