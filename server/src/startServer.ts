@@ -13,7 +13,7 @@ import { seedSampleCity } from "./sample/seedSampleCity";
 export interface ServerOptions
   extends
     Omit<ContextOptions, "publicOrigin">,
-    Pick<Settings, "host" | "port" | "publicUrl" | "trustProxy"> {}
+    Pick<Settings, "host" | "port" | "publicUrl" | "trustProxy" | "writesPerMinute"> {}
 
 export interface RunningServer {
   url: string;
@@ -35,10 +35,10 @@ function serveSampleSites(app: Api, context: Context): void {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { host, port, publicUrl, trustProxy } = options;
+  const { host, port, publicUrl } = options;
   let url = publicUrl ?? originOf(host, port);
   const context = await openContext({ ...options, publicOrigin: () => url });
-  const app = await buildApp(context, trustProxy);
+  const app = await buildApp(context, options);
   if (context.city.sample) {
     serveSampleSites(app, context);
     await seedSampleCity(context);

@@ -25,7 +25,9 @@ async function choosePassword({ passwordStdin }: PasswordOptions): Promise<strin
   if (!passwordStdin) return randomBytes(12).toString("base64url");
   const { data } = newPasswordSchema.safeParse((await text(process.stdin)).replace(/\r?\n$/, ""));
   if (data) return data;
-  throw new SetupError(`A password is ${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters.`);
+  throw new SetupError(
+    `A password is ${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters.`,
+  );
 }
 
 async function existingAccount(context: Context, username: string): Promise<User> {

@@ -21,6 +21,21 @@ program
   .description("try every source, store nothing, and say what worked")
   .action(async () => (await import("./sources")).checkAllSources());
 
+const PASSWORD_STDIN = ["--password-stdin", "read the password from standard input"] as const;
+
+program
+  .command("make-staff <username>")
+  .description("create a staff account, and print its password")
+  .option(...PASSWORD_STDIN)
+  .option("--existing", "promote an account that already exists")
+  .action(async (username, flags) => (await import("./accounts")).makeStaff(username, flags));
+
+program
+  .command("reset-password <username>")
+  .description("give an account a new password, and print it")
+  .option(...PASSWORD_STDIN)
+  .action(async (username, flags) => (await import("./accounts")).resetPassword(username, flags));
+
 const preview = program
   .command("preview")
   .description("show what a reader makes of a page, and store nothing");

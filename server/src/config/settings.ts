@@ -8,6 +8,7 @@ const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   TRUST_PROXY: z.string().optional(),
+  WRITES_PER_MINUTE: z.coerce.number().int().min(0).default(300),
   DATA_DIR: z.string().default("data"),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   CITY: z.string().default(SAMPLE_CITY),
@@ -20,6 +21,8 @@ export interface Settings {
   publicUrl?: string;
   /** Addresses or ranges of the proxies whose X-Forwarded-For is believed. */
   trustProxy?: string;
+  /** For each user, and for each address on each guest route. 0 or none lifts the limit. */
+  writesPerMinute?: number;
   dataDir: string;
   databaseUrl?: string;
   city: string;
@@ -34,6 +37,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     host: data.HOST,
     publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
     trustProxy: data.TRUST_PROXY,
+    writesPerMinute: data.WRITES_PER_MINUTE,
     dataDir: data.DATA_DIR,
     databaseUrl: data.DATABASE_URL,
     city: data.CITY,

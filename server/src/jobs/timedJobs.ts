@@ -1,4 +1,7 @@
 import type { Context } from "../context";
+import { pruneAccountRecords } from "../controllers/accounts/account";
+import { announceNewCourses } from "../controllers/alerts/announceNewCourses";
+import { sendCourseAlerts } from "../controllers/alerts/sendCourseAlerts";
 import { pruneScrapeLog, sweep } from "../controllers/sources/sweep";
 import { describeRun } from "../controllers/sources/describeRun";
 
@@ -18,4 +21,7 @@ export const TIMED_JOBS = {
     run: (context) => sweep(context, { onRun: (run) => context.log.info(describeRun(run)) }),
   },
   pruneScrapeLog: { every: "0 10 4 * * *", run: pruneScrapeLog },
+  sendCourseAlerts: { every: "1 * * * * *", run: sendCourseAlerts },
+  announceNewCourses: { every: "40 * * * * *", run: announceNewCourses },
+  pruneAccountRecords: { every: "0 20 4 * * *", run: pruneAccountRecords },
 } satisfies Record<string, TimedJob>;

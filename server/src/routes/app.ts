@@ -6,15 +6,20 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from "fastify-type-provider-zod";
+import type { Settings } from "../config/settings";
 import type { Context } from "../context";
 import { registerApi } from "./api";
+import { limitWrites } from "./limitWrites";
 import { sendProblem } from "./problems";
 import type { Api } from "./routeTypes";
 import { registerWebApp } from "./webApp";
 
 const BODY_LIMIT = 64 * 1024;
 
-export async function buildApp(context: Context, trustProxy?: string): Promise<Api> {
+export async function buildApp(
+  context: Context,
+  { trustProxy, writesPerMinute }: Pick<Settings, "trustProxy" | "writesPerMinute"> = {},
+): Promise<Api> {
   const app = fastify({ bodyLimit: BODY_LIMIT, requestTimeout: 60_000, trustProxy })
     .withTypeProvider<ZodTypeProvider>()
     .setValidatorCompiler(validatorCompiler)
@@ -35,6 +40,7 @@ export async function buildApp(context: Context, trustProxy?: string): Promise<A
       },
     },
   });
+  if (writesPerMinute) await limitWrites(app, writesPerMinute);
   await registerApi(app, context);
   await registerWebApp(app);
   return app;

@@ -4,11 +4,11 @@ import { insertCourses } from "../models/courses/courses";
 import type { StoredCourse } from "../models/courses/tables";
 import { markChanged } from "../models/marks";
 import type { DatabaseLocation } from "../models/openDatabase";
-import { startServer, type RunningServer } from "../startServer";
+import { startServer, type RunningServer, type ServerOptions } from "../startServer";
 import { storedCourse, TEST_CITY, TEST_NOW } from "./fixedRecords";
 import { createTestDatabase } from "./testDatabase";
 
-export interface TestServerOptions {
+export interface TestServerOptions extends Pick<ServerOptions, "trustProxy" | "writesPerMinute"> {
   /** Keys to replace in the test city, or "sample" for the sample city. */
   city?: Partial<CityFile> | "sample";
   now?: number;
@@ -36,6 +36,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const server = await startServer({
     host: "127.0.0.1",
     port: 0,
+    trustProxy: options.trustProxy,
+    writesPerMinute: options.writesPerMinute,
     city:
       options.city === "sample"
         ? loadCity("sample")

@@ -4,7 +4,12 @@ import type { Context } from "../../context";
 import { deleteNotificationsBefore } from "../../models/accounts/notifications";
 import { deleteExpiredAttempts } from "../../models/accounts/passwordAttempts";
 import { deleteExpiredTokens } from "../../models/accounts/tokens";
-import { deleteUser, findUserByName, releasePushToken, updateUser } from "../../models/accounts/users";
+import {
+  deleteUser,
+  findUserByName,
+  releasePushToken,
+  updateUser,
+} from "../../models/accounts/users";
 import { inTransaction } from "../../models/database";
 
 export const INBOX_KEPT = 90 * DAY;
@@ -18,7 +23,11 @@ export function promoteToStaff({ db }: Context, user: User): Promise<void> {
 }
 
 /** A phone's token belongs to whoever signed in on it last. */
-export function savePushToken({ db }: Context, user: User, pushToken: string | null): Promise<void> {
+export function savePushToken(
+  { db }: Context,
+  user: User,
+  pushToken: string | null,
+): Promise<void> {
   return inTransaction(db, async (trx) => {
     if (pushToken) await releasePushToken(trx, pushToken);
     await updateUser(trx, user.id, { pushToken });

@@ -2,7 +2,11 @@ import type { KeywordMatches } from "@local-courses/core/schemas/alert";
 import type { InboxNotification } from "@local-courses/core/schemas/notification";
 import type { Context } from "../../context";
 import { findCourses } from "../../models/accounts/newCourses";
-import { findNotification, markDelivered, notificationsOf } from "../../models/accounts/notifications";
+import {
+  findNotification,
+  markDelivered,
+  notificationsOf,
+} from "../../models/accounts/notifications";
 import { publicCourse } from "../courses/courseList";
 import { notFound } from "../Refusal";
 

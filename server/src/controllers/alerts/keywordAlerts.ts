@@ -42,6 +42,10 @@ export async function addKeywordAlert(
   });
 }
 
-export async function removeKeywordAlert({ db }: Context, userId: string, id: string): Promise<void> {
+export async function removeKeywordAlert(
+  { db }: Context,
+  userId: string,
+  id: string,
+): Promise<void> {
   if (!(await deleteKeywordAlert(db, userId, id))) throw notFound("keyword alert");
 }

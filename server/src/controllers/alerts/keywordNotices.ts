@@ -22,7 +22,9 @@ export function keywordNotices(
   for (const [folded, sharing] of groupBy(alerts, ({ keyword }) => foldKeyword(keyword))) {
     const named = courses.filter((_course, index) => titles[index]!.includes(folded));
     for (const [userId, own] of groupBy(sharing, (alert) => alert.userId)) {
-      const matches = named.filter((course) => own.some((alert) => passesAlertFilters(alert, course)));
+      const matches = named.filter((course) =>
+        own.some((alert) => passesAlertFilters(alert, course)),
+      );
       if (!matches[0]) continue;
       notices.push({
         userId,

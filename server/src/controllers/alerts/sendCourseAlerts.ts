@@ -15,7 +15,11 @@ interface Wave extends Pick<CourseAlert, "at" | "occasion">, Pick<CourseNotice, 
   noticeByCourse: Map<string, CourseNotice>;
 }
 
-function isDue(course: FollowedCourse, { at, occasion, notice }: CourseAlert, now: number): boolean {
+function isDue(
+  course: FollowedCourse,
+  { at, occasion, notice }: CourseAlert,
+  now: number,
+): boolean {
   const notifiedFor = course[NOTIFIED_COLUMN[notice.kind]];
   if (at === null) return notifiedFor === null;
   return at <= now && notifiedFor !== occasion && Date.parse(course.firstFollowedAt) < at;

@@ -6,7 +6,10 @@ import { allSources } from "../../models/sources/sources";
 
 const RUNS_SHOWN = 100;
 
-export async function scrapeLog(context: Context, status?: ScrapeRun["status"]): Promise<ScrapeLog> {
+export async function scrapeLog(
+  context: Context,
+  status?: ScrapeRun["status"],
+): Promise<ScrapeLog> {
   const now = toIso(context.now());
   // Sources first: a run that ends in between then shows twice, rather than not at all.
   const held = (await allSources(context.db)).filter(({ leaseUntil }) => (leaseUntil ?? "") >= now);

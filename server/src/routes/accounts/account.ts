@@ -1,4 +1,8 @@
-import { passwordChangeSchema, pushTokenSchema, userSchema } from "@local-courses/core/schemas/user";
+import {
+  passwordChangeSchema,
+  pushTokenSchema,
+  userSchema,
+} from "@local-courses/core/schemas/user";
 import { deleteAccount, savePushToken } from "../../controllers/accounts/account";
 import { changePassword } from "../../controllers/accounts/passwords";
 import { bearerToken } from "../access";
@@ -31,7 +35,11 @@ export const ownAccountRoutes: FeatureRoutes = {
     api.put(
       "/account/push-token",
       {
-        schema: { summary: "Save the device's push token", body: pushTokenSchema, response: NO_CONTENT },
+        schema: {
+          summary: "Save the device's push token",
+          body: pushTokenSchema,
+          response: NO_CONTENT,
+        },
       },
       async ({ user, body }, reply) =>
         reply.code(204).send(await savePushToken(context, user, body.pushToken)),
@@ -39,7 +47,12 @@ export const ownAccountRoutes: FeatureRoutes = {
 
     api.delete(
       "/account",
-      { schema: { summary: "Delete the account; its orders stay, anonymised", response: NO_CONTENT } },
+      {
+        schema: {
+          summary: "Delete the account; its orders stay, anonymised",
+          response: NO_CONTENT,
+        },
+      },
       async ({ user }, reply) => reply.code(204).send(await deleteAccount(context, user)),
     );
   },

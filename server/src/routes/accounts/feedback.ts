@@ -6,7 +6,13 @@ import {
   feedbackQuerySchema,
   feedbackSchema,
 } from "@local-courses/core/schemas/feedback";
-import { answerPost, createPost, editPost, readBoard, removePost } from "../../controllers/feedback/board";
+import {
+  answerPost,
+  createPost,
+  editPost,
+  readBoard,
+  removePost,
+} from "../../controllers/feedback/board";
 import type { FeatureRoutes } from "../routeTypes";
 import { NO_CONTENT } from "./noContent";
 
@@ -28,13 +34,26 @@ export const feedbackRoutes: FeatureRoutes = {
 
     api.post(
       "/feedback",
-      { schema: { summary: "Post feedback", body: feedbackInputSchema, response: { 201: feedbackSchema } } },
+      {
+        schema: {
+          summary: "Post feedback",
+          body: feedbackInputSchema,
+          response: { 201: feedbackSchema },
+        },
+      },
       async ({ user, body }, reply) => reply.code(201).send(await createPost(context, user, body)),
     );
 
     api.put(
       "/feedback/:id",
-      { schema: { summary: "Edit your post", params, body: feedbackInputSchema, response: { 200: feedbackSchema } } },
+      {
+        schema: {
+          summary: "Edit your post",
+          params,
+          body: feedbackInputSchema,
+          response: { 200: feedbackSchema },
+        },
+      },
       (request) => editPost(context, request.user, request.params.id, request.body),
     );
 
@@ -49,7 +68,14 @@ export const feedbackRoutes: FeatureRoutes = {
   staff(api, context) {
     api.put(
       "/feedback/:id",
-      { schema: { summary: "Set a post's reply and status", params, body: feedbackAnswerSchema, response: { 200: feedbackSchema } } },
+      {
+        schema: {
+          summary: "Set a post's reply and status",
+          params,
+          body: feedbackAnswerSchema,
+          response: { 200: feedbackSchema },
+        },
+      },
       (request) => answerPost(context, request.user, request.params.id, request.body),
     );
 

@@ -35,7 +35,9 @@ export const keywordAlertRoutes: FeatureRoutes = {
 
     api.delete(
       "/keyword-alerts/:id",
-      { schema: { summary: "Delete a keyword alert", params: idParamsSchema, response: NO_CONTENT } },
+      {
+        schema: { summary: "Delete a keyword alert", params: idParamsSchema, response: NO_CONTENT },
+      },
       async ({ user, params }, reply) =>
         reply.code(204).send(await removeKeywordAlert(context, user.id, params.id)),
     );

@@ -29,7 +29,7 @@ export const scrapeLogRoutes: FeatureRoutes = {
           response: { 202: z.void().describe("Started") },
         },
       },
-      (_request, reply) => {
+      async (_request, reply) => {
         running ??= sweep(context, { force: true })
           .catch((error) => context.log.error(error, "Run now"))
           .finally(() => (running = undefined));
