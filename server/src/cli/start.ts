@@ -1,7 +1,7 @@
 import { readSettings } from "../config/settings";
 import { describeRun } from "../controllers/sources/describeRun";
-import { sweep } from "../controllers/sources/sweep";
 import { contextOptions } from "../openContext";
+import { readSampleCity } from "../sample/readSampleCity";
 import { startServer } from "../startServer";
 
 export async function start(): Promise<void> {
@@ -12,7 +12,7 @@ export async function start(): Promise<void> {
 
   // The sample sites answer at once, so the app is full by the time its address shows.
   if (context.city.sample) {
-    await sweep(context, { force: true, onRun: (run) => context.log.info(describeRun(run)) });
+    await readSampleCity(context, (run) => context.log.info(describeRun(run)));
   }
   if (context.stopping.aborted) return;
   server.startJobs();

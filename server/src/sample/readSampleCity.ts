@@ -1,0 +1,37 @@
+import { DAY } from "@local-courses/core/rules/koreaTime";
+import type { ScrapeRun } from "@local-courses/core/schemas/scrapeLog";
+import type { Context } from "../context";
+import { sourceHealth } from "../controllers/sources/cityStatus";
+import { sweep, type SweepOptions } from "../controllers/sources/sweep";
+import { createFetcher } from "../scraper/fetching/fetcher";
+import { fetchFromSampleSites } from "./sampleOrigin";
+import { MOVE_NOTICE } from "./sites/calendar/registration";
+
+/** Reads the course sites as they stood at `instant`, unless they have been read since. */
+async function readAsOf(context: Context, instant: number): Promise<void> {
+  const health = await sourceHealth(context);
+  if (health.some(({ lastFetchedAt }) => Date.parse(lastFetchedAt ?? "") >= instant)) return;
+
+  const now = (): number => instant;
+  const finished = new AbortController();
+  const fetcher = createFetcher({ ...context.city, signal: context.stopping });
+  const earlier: Context = {
+    ...context,
+    now,
+    city: { ...context.city, news: [] },
+    fetcher: await fetchFromSampleSites(fetcher, now, finished.signal),
+  };
+  await sweep(earlier, { force: true }).finally(() => finished.abort());
+}
+
+/**
+ * Reads every sample site now. A moved deadline shows only between two reads, so a new or
+ * long-idle database first reads the sites as they stood before the latest moves.
+ */
+export async function readSampleCity(
+  context: Context,
+  onRun?: SweepOptions["onRun"],
+): Promise<ScrapeRun[]> {
+  await readAsOf(context, context.now() - MOVE_NOTICE - DAY);
+  return sweep(context, { force: true, onRun });
+}
