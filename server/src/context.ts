@@ -1,4 +1,5 @@
 import type { City } from "./config/city";
+import type { PaymentGateway } from "./gateways/paymentGateway";
 import type { Log } from "./log";
 import type { Db } from "./models/database";
 import type { Fetcher } from "./scraper/fetching/page";
@@ -9,6 +10,10 @@ export interface Context {
   city: City;
   now(): number;
   fetcher: Fetcher;
+  /** Absent while card payment is not set up. */
+  payments?: PaymentGateway;
+  /** PUBLIC_URL, where it is set. */
+  publicUrl?: string;
   log: Log;
   /** Aborted at shutdown. */
   stopping: AbortSignal;

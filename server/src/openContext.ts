@@ -3,7 +3,9 @@ import { loadCity, type City } from "./config/city";
 import type { Settings } from "./config/settings";
 import { SetupError } from "./config/SetupError";
 import type { Context } from "./context";
+import { standInOf } from "./controllers/market/gateways";
 import { sourceTasks } from "./controllers/sources/sourceTasks";
+import type { PaymentGateway } from "./gateways/paymentGateway";
 import { consoleLog, type Log } from "./log";
 import { markOnce } from "./models/marks";
 import { openDatabase, type DatabaseLocation } from "./models/openDatabase";
@@ -16,6 +18,9 @@ export interface ContextOptions {
   database: DatabaseLocation;
   now?: () => number;
   log?: Log;
+  /** A real card payment service. It takes the place of the city's test payments. */
+  payments?: PaymentGateway;
+  publicUrl?: string;
   /** The server's address as residents reach it, which is known only once it listens. */
   publicOrigin?: () => string;
 }
@@ -38,6 +43,8 @@ export async function openContext({
   database,
   now = Date.now,
   log = consoleLog,
+  payments,
+  publicUrl,
   publicOrigin = () => SAMPLE_ORIGIN,
 }: ContextOptions): Promise<OpenContext> {
   const db = await openDatabase(database);
@@ -58,6 +65,8 @@ export async function openContext({
     now,
     log,
     stopping,
+    publicUrl,
+    payments: payments ?? (city.market.testPayments ? standInOf({ db, now }) : undefined),
     fetcher: city.sample ? await fetchFromSampleSites(fetcher, now, stopping) : fetcher,
     publicLink: (url) => (city.sample ? swapOrigin(url, SAMPLE_ORIGIN, publicOrigin()) : url),
     stop: () => shutdown.abort(),

@@ -1,7 +1,11 @@
 import { z } from "zod";
 
+const text = z.string().trim().min(1);
+
 export const marketSettingsSchema = z.strictObject({
-  pickup: z.strictObject({ place: z.string(), time: z.string() }).optional(),
-  postcodeSearchUrl: z.url({ protocol: /^https?$/ }).optional(),
+  /** Without it, every order is delivered. */
+  pickup: z.strictObject({ place: text, time: text }).optional(),
+  postcodeSearchUrl: z.url({ protocol: /^https?$/ }).default("https://www.juso.go.kr/"),
+  /** Lets anyone "pay" on the test page, where no money moves. */
   testPayments: z.boolean().default(false),
 });

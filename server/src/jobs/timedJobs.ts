@@ -2,6 +2,8 @@ import type { Context } from "../context";
 import { pruneAccountRecords } from "../controllers/accounts/account";
 import { announceNewCourses } from "../controllers/alerts/announceNewCourses";
 import { sendCourseAlerts } from "../controllers/alerts/sendCourseAlerts";
+import { pruneImages } from "../controllers/market/images";
+import { followUpOrders } from "../controllers/market/settleOrder";
 import { pruneScrapeLog, sweep } from "../controllers/sources/sweep";
 import { describeRun } from "../controllers/sources/describeRun";
 
@@ -24,4 +26,6 @@ export const TIMED_JOBS = {
   sendCourseAlerts: { every: "1 * * * * *", run: sendCourseAlerts },
   announceNewCourses: { every: "40 * * * * *", run: announceNewCourses },
   pruneAccountRecords: { every: "0 20 4 * * *", run: pruneAccountRecords },
+  followUpOrders: { every: "*/20 * * * * *", run: followUpOrders },
+  pruneImages: { every: "0 20 4 * * *", run: pruneImages },
 } satisfies Record<string, TimedJob>;

@@ -1,4 +1,5 @@
 import { cityFileSchema, loadCity, type CityFile } from "../config/city";
+import type { PaymentGateway } from "../gateways/paymentGateway";
 import { consoleLog } from "../log";
 import { insertCourses } from "../models/courses/courses";
 import type { StoredCourse } from "../models/courses/tables";
@@ -14,6 +15,8 @@ export interface TestServerOptions extends Pick<ServerOptions, "trustProxy" | "w
   now?: number;
   /** A database to share with another server; by default a new, empty one. */
   database?: DatabaseLocation;
+  /** A gateway in place of the stand-in. */
+  payments?: PaymentGateway;
 }
 
 export interface TestServer extends RunningServer {
@@ -48,6 +51,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
           },
     database: options.database ?? own!.location,
     now: () => clock.now,
+    payments: options.payments,
     log: { ...consoleLog, info: () => {} },
   });
 

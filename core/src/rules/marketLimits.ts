@@ -1,0 +1,17 @@
+export const MAX_QTY = 99;
+export const MAX_CART_LINES = 30;
+export const MAX_ADDRESSES = 10;
+export const MAX_PRODUCTS_ON_SALE = 100;
+export const MAX_PRODUCT_IMAGES = 5;
+export const MAX_IMAGE_MEGABYTES = 10;
+export const MAX_IMAGE_MEGAPIXELS = 25;
+
+/** Card issuers take no charge under 100 won. */
+export const PRICE = { min: 100, max: 10_000_000 };
+export const STOCK = { min: 0, max: 100_000 };
+
+export const RECIPIENT_LENGTH = { max: 40 };
+export const ADDRESS_LINE_LENGTH = { max: 120 };
+export const PRODUCT_NAME_LENGTH = { max: 60 };
+export const REGION_LENGTH = { max: 60 };
+export const DESCRIPTION_LENGTH = { min: 0, max: 2000 };

@@ -1,0 +1,111 @@
+import { toIso } from "@local-courses/core/rules/koreaTime";
+import type { OrderStatus } from "@local-courses/core/rules/orderSteps";
+import type { Db } from "../database";
+import type { OrderRow, StoredOrder } from "./tables";
+
+function toRow({ items: _items, ...order }: StoredOrder): OrderRow {
+  return {
+    ...order,
+    addressSnapshot: order.addressSnapshot && JSON.stringify(order.addressSnapshot),
+    pickup: order.pickup && JSON.stringify(order.pickup),
+    timeline: JSON.stringify(order.timeline),
+    test: Number(order.test),
+  };
+}
+
+export async function ordersFromRows(db: Db, rows: OrderRow[]): Promise<StoredOrder[]> {
+  if (rows.length === 0) return [];
+  const ids = rows.map((row) => row.id);
+  const items = await db
+    .selectFrom("orderItems")
+    .selectAll()
+    .where("orderId", "in", ids)
+    .orderBy("position")
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    items: items
+      .filter((item) => item.orderId === row.id)
+      .map(({ productId, name, price, qty }) => ({ productId, name, price, qty })),
+    addressSnapshot: row.addressSnapshot && JSON.parse(row.addressSnapshot),
+    pickup: row.pickup && JSON.parse(row.pickup),
+    timeline: JSON.parse(row.timeline),
+    test: row.test === 1,
+  }));
+}
+
+export type OrderKey =
+  | { id: string; userId?: string }
+  | { paymentRef: string }
+  | { userId: string; idempotencyKey: string };
+
+export async function findOrder(db: Db, key: OrderKey): Promise<StoredOrder | undefined> {
+  const rows = await db
+    .selectFrom("orders")
+    .selectAll()
+    .where((row) => row.and(key))
+    .execute();
+  return (await ordersFromRows(db, rows))[0];
+}
+
+/** Makes other transactions on the order wait for this one, and returns it as it now is. */
+export async function lockOrder(trx: Db, id: string): Promise<StoredOrder> {
+  const row = await trx
+    .updateTable("orders")
+    .set((row) => ({ test: row.ref("test") }))
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return (await ordersFromRows(trx, [row]))[0]!;
+}
+
+export async function insertOrder(trx: Db, order: StoredOrder): Promise<void> {
+  await trx.insertInto("orders").values(toRow(order)).execute();
+  const items = order.items.map((item, position) => ({ ...item, orderId: order.id, position }));
+  await trx.insertInto("orderItems").values(items).execute();
+}
+
+export async function updateOrder(trx: Db, order: StoredOrder): Promise<void> {
+  const { id, ...columns } = toRow(order);
+  await trx.updateTable("orders").set(columns).where("id", "=", id).execute();
+}
+
+export async function hasOrderIn(
+  db: Db,
+  userId: string,
+  statuses: readonly OrderStatus[],
+): Promise<boolean> {
+  // Filtered here: given both conditions, SQLite may walk every order of that status instead.
+  const rows = await db
+    .selectFrom("orders")
+    .select("status")
+    .where("userId", "=", userId)
+    .execute();
+  return rows.some(({ status }) => statuses.includes(status));
+}
+
+export async function ordersToFollowUp(db: Db, now: number): Promise<StoredOrder[]> {
+  const rows = await db
+    .selectFrom("orders")
+    .selectAll()
+    .where("followUpAt", "<=", toIso(now))
+    .orderBy("followUpAt")
+    .limit(200)
+    .execute();
+  return ordersFromRows(db, rows);
+}
+
+export async function anonymiseOrders(trx: Db, userId: string): Promise<void> {
+  await trx
+    .updateTable("orders")
+    .set({
+      userId: null,
+      recipient: null,
+      phone: null,
+      addressSnapshot: null,
+      idempotencyKey: null,
+      requestDigest: null,
+    })
+    .where("userId", "=", userId)
+    .execute();
+}

@@ -1,0 +1,81 @@
+import { idParamsSchema } from "@local-courses/core/schemas/common";
+import {
+  orderInputSchema,
+  orderPageSchema,
+  orderSchema,
+  paymentPageSchema,
+} from "@local-courses/core/schemas/order";
+import { pageQuerySchema } from "@local-courses/core/schemas/page";
+import {
+  abandonOwnOrder,
+  cancelOwnOrder,
+  getOwnOrder,
+  listOwnOrders,
+} from "../../controllers/market/buyerOrders";
+import { startPayment } from "../../controllers/market/payOrder";
+import { placeOrder } from "../../controllers/market/placeOrder";
+import type { FeatureRoutes } from "../routeTypes";
+
+export const ONE_ORDER = { params: idParamsSchema, response: { 200: orderSchema } };
+
+export const orderRoutes: FeatureRoutes = {
+  resident(api, context) {
+    api.get(
+      "/orders",
+      {
+        schema: {
+          summary: "My orders, newest first",
+          querystring: pageQuerySchema,
+          response: { 200: orderPageSchema },
+        },
+      },
+      ({ user, query }) => listOwnOrders(context, user.id, query.cursor),
+    );
+
+    api.post(
+      "/orders",
+      {
+        schema: {
+          summary: "Place an order, priced by the server",
+          body: orderInputSchema,
+          response: { 201: orderSchema },
+        },
+      },
+      async ({ user, body }, reply) =>
+        reply.code(201).send(await placeOrder(context, user.id, body)),
+    );
+
+    api.get(
+      "/orders/:id",
+      { schema: { summary: "One of my orders", ...ONE_ORDER } },
+      ({ user, params }) => getOwnOrder(context, { ...params, userId: user.id }),
+    );
+
+    api.post(
+      "/orders/:id/pay",
+      {
+        schema: {
+          summary: "Check stock, price and deadline again, and open the payment page",
+          params: idParamsSchema,
+          response: { 200: paymentPageSchema },
+        },
+      },
+      ({ user, params, protocol, host }) => {
+        const origin = context.publicUrl ?? `${protocol}://${host}`;
+        return startPayment(context, { ...params, userId: user.id }, origin);
+      },
+    );
+
+    api.post(
+      "/orders/:id/abandon",
+      { schema: { summary: "Give up paying for a pending order", ...ONE_ORDER } },
+      ({ user, params }) => abandonOwnOrder(context, { ...params, userId: user.id }),
+    );
+
+    api.post(
+      "/orders/:id/cancel",
+      { schema: { summary: "Cancel a paid order before its deadline", ...ONE_ORDER } },
+      ({ user, params }) => cancelOwnOrder(context, { ...params, userId: user.id }),
+    );
+  },
+};
