@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { Pressable, View, type PressableProps } from "react-native";
+import { AppText } from "../text/AppText";
+import { Icon, type Glyph } from "../text/Icon";
+
+interface Props extends Omit<PressableProps, "children"> {
+  label: string;
+  selected?: boolean;
+  endIcon?: Glyph;
+}
+
+/** Drawn 40 high inside a touch target of 48. */
+export function Chip({ label, selected, endIcon, ...props }: Props): ReactNode {
+  const tone = selected ? "onAccent" : "ink";
+  const look = selected
+    ? "border-accent bg-accent group-active:bg-accentPressed"
+    : "border-outline group-active:bg-pressed";
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className="group min-h-12 max-w-full justify-center py-1"
+      {...props}
+    >
+      <View
+        className={`min-h-10 min-w-12 flex-row items-center justify-center gap-0.5 rounded-full border pl-3 ${endIcon ? "pr-2" : "pr-3"} ${look}`}
+      >
+        <AppText size={14} bold tone={tone} className="shrink">
+          {label}
+        </AppText>
+        {endIcon && <Icon glyph={endIcon} size={18} tone={tone} />}
+      </View>
+    </Pressable>
+  );
+}

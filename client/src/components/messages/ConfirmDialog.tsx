@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useConfirmation } from "../../stores/confirmation";
+import { Button } from "../controls/Button";
+import { Sheet } from "../layout/Sheet";
+import { AppText } from "../text/AppText";
+
+export function ConfirmDialog(): ReactNode {
+  const { t } = useTranslation();
+  const { question } = useConfirmation();
+  if (!question) return null;
+  const { title, body, action, answer } = question;
+  return (
+    <Sheet title={title} onClose={() => answer(false)}>
+      {body && <AppText>{body}</AppText>}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          kind="outlined"
+          label={t("common.cancel")}
+          className="grow"
+          onPress={() => answer(false)}
+        />
+        <Button label={action} className="grow" onPress={() => answer(true)} />
+      </View>
+    </Sheet>
+  );
+}

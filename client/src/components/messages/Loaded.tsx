@@ -1,0 +1,26 @@
+import CloudOff from "@material-design-icons/svg/filled/cloud_off.svg";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { problemText } from "../../services/problemText";
+import { EmptyState } from "./EmptyState";
+import { Loading } from "./Loading";
+
+interface Props<Data> {
+  query: { data: Data | undefined; error: unknown; refetch(): unknown };
+  children(data: Data): ReactNode;
+}
+
+/** Shows a query's data whenever it has any, even after a failed refetch; otherwise why not. */
+export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
+  const { t } = useTranslation();
+  if (query.data !== undefined) return children(query.data);
+  if (!query.error) return <Loading />;
+  return (
+    <EmptyState
+      icon={CloudOff}
+      title={t("common.loadFailed")}
+      body={problemText(query.error)}
+      action={{ label: t("common.retry"), onPress: () => query.refetch() }}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { usePreferences } from "../../stores/preferences";
+import { RadioGroup } from "../controls/RadioGroup";
+
+const THEMES = ["system", "light", "dark"] as const;
+const LANGUAGES = ["system", "ko", "en"] as const;
+
+export function DisplaySettings(): ReactNode {
+  const { t } = useTranslation();
+  const preferences = usePreferences();
+  return (
+    <>
+      <RadioGroup
+        title={t("shell.theme")}
+        choices={THEMES.map((value) => ({ value, label: t(`shell.themes.${value}`) }))}
+        value={preferences.theme}
+        onChange={(theme) => usePreferences.setState({ theme })}
+      />
+      <RadioGroup
+        title={t("shell.language")}
+        choices={LANGUAGES.map((value) => ({ value, label: t(`shell.languages.${value}`) }))}
+        value={preferences.language}
+        onChange={(language) => usePreferences.setState({ language })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { CityStatus } from "@local-courses/core/schemas/city";
+import { useQuery } from "@tanstack/react-query";
+import { cityQuery } from "../services/city";
+
+export const useCity = (): CityStatus | undefined => useQuery(cityQuery).data;

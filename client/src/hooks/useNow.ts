@@ -1,0 +1,35 @@
+import { HOUR } from "@local-courses/core/rules/koreaTime";
+import { useLayoutEffect, useState } from "react";
+import { AppState } from "react-native";
+import { trueNow } from "../services/clock";
+import { useClockOffset } from "../stores/clockOffset";
+
+/**
+ * The time, renewed only when it matters: at `nextChange(now)`, on return from the background and
+ * when the clock is corrected. `nextChange` must be stable between renders and later than `now`.
+ */
+export function useNow(nextChange: (now: number) => number): number {
+  const [now, setNow] = useState(trueNow);
+
+  useLayoutEffect(() => {
+    const renew = (): void => setNow(trueNow());
+    const due = Math.min(nextChange(now), now + HOUR);
+    let timer: ReturnType<typeof setTimeout>;
+    // Checks again on waking, because a timer may fire early or the device's clock be set back.
+    const wait = (): void => {
+      const left = due - trueNow();
+      if (left <= 0 || left > HOUR) renew();
+      else timer = setTimeout(wait, left);
+    };
+    wait();
+    const appState = AppState.addEventListener("change", (state) => state === "active" && renew());
+    const stopListening = useClockOffset.subscribe(renew);
+    return () => {
+      clearTimeout(timer);
+      appState.remove();
+      stopListening();
+    };
+  }, [now, nextChange]);
+
+  return now;
+}

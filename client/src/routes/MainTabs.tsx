@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { TabParams } from "../screenParams";
+import { Courses } from "../screens/courses/Courses";
+import { Market } from "../screens/market/Market";
+import { More } from "../screens/more/More";
+import { News } from "../screens/news/News";
+import { ScreenBoundary } from "./ScreenBoundary";
+import { TabBar } from "./TabBar";
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function MainTabs(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(`shell.tabs.${route.name}`) })}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+    >
+      <Tabs.Screen name="Courses" component={Courses} />
+      <Tabs.Screen name="News" component={News} />
+      <Tabs.Screen name="Market" component={Market} />
+      <Tabs.Screen name="More" component={More} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,11 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { watchConnection } from "../services/connectionWatch";
+import { startUp } from "../services/startUp";
+
+/** Holds the app back until saved choices and lists are read, so that nothing flashes or jumps. */
+export function StartGate({ children }: { children: ReactNode }): ReactNode {
+  const [ready, setReady] = useState(false);
+  useEffect(() => void startUp().finally(() => setReady(true)), []);
+  useEffect(() => (ready ? watchConnection() : undefined), [ready]);
+  return ready ? children : null;
+}

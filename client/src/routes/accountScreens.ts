@@ -1,0 +1,3 @@
+import type { StackScreens } from "./stackScreen";
+
+export const ACCOUNT_SCREENS: StackScreens = {};

@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { StackScreenProps } from "@react-navigation/stack";
+
+export type TabParams = {
+  Courses: undefined;
+  News: undefined;
+  Market: undefined;
+  More: undefined;
+};
+
+/** Every screen that covers the tabs, with its parameters. These appear in deep links. */
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  CourseDetail: { id: string };
+  Settings: undefined;
+  About: undefined;
+  Licences: undefined;
+
+  SignIn: undefined;
+  Alerts: undefined;
+  Feedback: undefined;
+  Admin: undefined;
+
+  Orders: undefined;
+  Addresses: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how the library takes its types
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,45 @@
+import type { Problem } from "@local-courses/core/schemas/common";
+import { create, isAxiosError, isCancel } from "axios";
+import { useConnection } from "../stores/connection";
+import { endSession, useSession } from "../stores/session";
+import { SERVER_URL } from "./serverAddress";
+import { askToSignIn } from "./signInFlow";
+
+const GATEWAY_FAILURES = [502, 503, 504];
+
+export const api = create({ baseURL: `${SERVER_URL}/api`, timeout: 15_000 });
+
+/** The server's reason for a refusal, or a reason of the same shape when it gave none. */
+export function problemOf(error: unknown): Problem {
+  if (!isAxiosError<Problem>(error)) return { code: "internal", message: String(error) };
+  const { response, message } = error;
+  if (response?.data?.code) return response.data;
+  const answered = response && !GATEWAY_FAILURES.includes(response.status);
+  return { code: answered ? "internal" : "unreachable", message };
+}
+
+api.interceptors.request.use((request) => {
+  const token = useSession.getState().session?.token;
+  if (token) request.headers.setAuthorization(`Bearer ${token}`);
+  return request;
+});
+
+api.interceptors.response.use(
+  (response) => {
+    useConnection.setState({ reachable: true });
+    return response;
+  },
+  (error: unknown) => {
+    if (isCancel(error) || !isAxiosError(error)) throw error;
+    const { code } = problemOf(error);
+    useConnection.setState({ reachable: code !== "unreachable" });
+
+    // A late refusal of an earlier token must not end the session that replaced it.
+    const token = useSession.getState().session?.token;
+    if (code === "signInRequired" && error.config?.headers.Authorization === `Bearer ${token}`) {
+      endSession();
+      askToSignIn();
+    }
+    throw error;
+  },
+);

@@ -1,0 +1,45 @@
+import { MINUTE } from "@local-courses/core/rules/koreaTime";
+import type { Course, CourseList } from "@local-courses/core/schemas/course";
+import { queryOptions } from "@tanstack/react-query";
+import { api } from "./api";
+import { cityQuery } from "./city";
+import { PUBLIC_LIST } from "./queryClient";
+
+export const COURSES_KEY = "courses";
+
+export interface CourseCatalogue extends CourseList {
+  etag: string | undefined;
+}
+
+async function fetchIfChanged(cached: CourseCatalogue | undefined): Promise<CourseCatalogue> {
+  const { status, data, headers } = await api.get<CourseList>("/courses", {
+    headers: { "If-None-Match": cached?.etag },
+    validateStatus: (code) => code === 200 || code === 304,
+  });
+  if (status === 304 && cached) return cached;
+  return { ...data, etag: headers.etag };
+}
+
+export const coursesQuery = queryOptions({
+  ...PUBLIC_LIST,
+  queryKey: [COURSES_KEY],
+  refetchInterval: 5 * MINUTE,
+  async queryFn({ client, queryKey }): Promise<CourseCatalogue> {
+    const [catalogue, city] = await Promise.all([
+      fetchIfChanged(client.getQueryData(queryKey)),
+      client.fetchQuery({ ...cityQuery, staleTime: 0 }),
+    ]);
+    // A 304 says that the seats are unchanged; the city's reply says as of when.
+    const institutions = catalogue.institutions.map((institution) => {
+      const source = city.sources.find(
+        ({ topic, id }) => topic === "courses" && id === institution.id,
+      );
+      return { ...institution, lastFetchedAt: source?.lastFetchedAt ?? institution.lastFetchedAt };
+    });
+    return { ...catalogue, institutions };
+  },
+});
+
+export async function fetchCourse(id: string): Promise<Course> {
+  return (await api.get<Course>(`/courses/${encodeURIComponent(id)}`)).data;
+}

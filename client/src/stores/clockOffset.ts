@@ -1,0 +1,4 @@
+import { persistedStore } from "./persistedStore";
+
+/** How far the server's clock is ahead of the device's. Kept, so that it also holds offline. */
+export const useClockOffset = persistedStore("clockOffset", { offset: 0 });

@@ -1,0 +1,24 @@
+import { create } from "zustand";
+
+export interface Question {
+  title: string;
+  body?: string;
+  /** The label of the button that says yes. */
+  action: string;
+}
+
+export const useConfirmation = create<{
+  question: (Question & { answer(yes: boolean): void }) | null;
+}>(() => ({ question: null }));
+
+/** Asks in the app's own dialog, since `Alert.alert` does nothing on the web. */
+export function confirm(question: Question): Promise<boolean> {
+  useConfirmation.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (yes: boolean): void => {
+      useConfirmation.setState({ question: null });
+      resolve(yes);
+    };
+    useConfirmation.setState({ question: { ...question, answer } });
+  });
+}

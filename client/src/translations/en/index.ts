@@ -1,0 +1,12 @@
+import { common, dates, fieldProblems, problems } from "./common";
+import { courses } from "./courses";
+import { shell } from "./shell";
+
+export const en = {
+  common,
+  dates,
+  shell,
+  courses,
+  problems: { ...problems },
+  fieldProblems: { ...fieldProblems },
+};

@@ -1,0 +1,58 @@
+export const common = {
+  back: "뒤로",
+  cancel: "취소",
+  close: "닫기",
+  done: "완료",
+  save: "저장",
+  edit: "수정",
+  delete: "삭제",
+  share: "공유",
+  clear: "지우기",
+  clearSearch: "검색어 지우기",
+  retry: "다시 시도",
+  loading: "불러오는 중…",
+  loadFailed: "불러오지 못했어요",
+  refresh: "새로 고침",
+  lastUpdated: "{{time}} 업데이트",
+  offline: "오프라인이라 저장된 내용을 보여 드려요. 알림, 주문, 의견은 연결된 뒤에 쓸 수 있어요.",
+  sampleData: "예시 데이터입니다. 실제 도시가 아니에요.",
+  staleSources: "일부 기관의 정보가 최신이 아닐 수 있어요",
+  copied: "복사했어요. 원하는 곳에 붙여 넣으세요.",
+  cannotShare: "이 브라우저에서는 공유하거나 복사할 수 없어요.",
+  cannotOpen: "페이지를 열지 못했어요.",
+  discardQuestion: "입력한 내용을 버릴까요?",
+  discard: "버리기",
+  signIn: "로그인",
+  signInNeeded: "로그인하면 쓸 수 있어요",
+  staffOnly: "운영자만 볼 수 있는 화면이에요",
+  won: "{{amount}}원",
+};
+
+export const dates = {
+  weekdays: "일 월 화 수 목 금 토",
+  months: "1월 2월 3월 4월 5월 6월 7월 8월 9월 10월 11월 12월",
+  monthDay: "{{month}} {{day}}일",
+  withWeekday: "{{date}}({{weekday}})",
+  withYear: "{{year}}년 {{date}}",
+  today: "오늘",
+  tomorrow: "내일",
+  yesterday: "어제",
+};
+
+export const problems = {
+  unreachable:
+    "서버에 연결할 수 없어요. 저장된 목록은 볼 수 있고, 변경은 연결된 뒤에 할 수 있어요.",
+  internal: "문제가 생겼어요. 다시 시도해 주세요.",
+  invalid: "입력한 내용을 확인해 주세요.",
+  notFound: "더 이상 찾을 수 없어요.",
+  tooLarge: "크기가 너무 커요.",
+  tooManyRequests: "시도가 너무 많아요. 잠시 뒤에 다시 해 주세요.",
+  signInRequired: "다시 로그인해 주세요.",
+};
+
+export const fieldProblems = {
+  invalid: "다시 확인해 주세요.",
+  required: "꼭 입력해 주세요.",
+  tooShort: "너무 짧아요.",
+  tooLong: "너무 길어요.",
+};

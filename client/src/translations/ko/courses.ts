@@ -1,0 +1,1 @@
+export const courses = { detailTitle: "강좌 상세" };
