@@ -1,4 +1,5 @@
 import type { Config } from "tailwindcss";
+import nativewind from "nativewind/preset";
 import { PALETTES } from "./src/theme/palette";
 
 const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10, 12, 14, 16, 20, 24, 28, 32, 40, 48, 64];
@@ -8,7 +9,7 @@ const type = (size: number, line: number): [string, string] => [rem(size), rem(l
 export default {
   content: ["./src/**/*.{ts,tsx}"],
   darkMode: "class",
-  presets: [require("nativewind/preset")],
+  presets: [nativewind],
   theme: {
     // The values are set by `Themed`, so no class needs a dark twin.
     colors: {

@@ -1,10 +1,10 @@
-import i18next from "i18next";
+import { t } from "i18next";
 import { problemOf } from "./api";
 import { showToast } from "./toast";
 
 function translate(group: "problems" | "fieldProblems", code: string, fallback: string): string {
   // The codes come from the server, so the compiler cannot check them.
-  return i18next.t([`${group}.${code}`, `${group}.${fallback}`] as never);
+  return t([`${group}.${code}`, `${group}.${fallback}`] as never);
 }
 
 /** Why a call failed, in the resident's language. */
