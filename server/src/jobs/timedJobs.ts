@@ -6,6 +6,7 @@ import { pruneImages } from "../controllers/market/images";
 import { followUpOrders } from "../controllers/market/settleOrder";
 import { pruneScrapeLog, sweep } from "../controllers/sources/sweep";
 import { describeRun } from "../controllers/sources/describeRun";
+import { seedSampleProducts } from "../sample/sampleProducts";
 
 export interface TimedJob {
   /** A cron pattern with seconds, in Korea time. */
@@ -28,4 +29,8 @@ export const TIMED_JOBS = {
   pruneAccountRecords: { every: "0 20 4 * * *", run: pruneAccountRecords },
   followUpOrders: { every: "*/20 * * * * *", run: followUpOrders },
   pruneImages: { every: "0 20 4 * * *", run: pruneImages },
+  renewSampleProducts: {
+    every: "0 1 * * * *",
+    run: async (context) => context.city.sample && seedSampleProducts(context),
+  },
 } satisfies Record<string, TimedJob>;
