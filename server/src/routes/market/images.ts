@@ -35,7 +35,10 @@ export const imageRoutes: FeatureRoutes = {
       async (request, reply) => {
         const file = request.isMultipart() && (await request.file());
         if (!file) throw new Refusal(400, "badImage", "Send one file as multipart/form-data");
-        return reply.code(201).send({ path: await storeImage(context, await file.toBuffer()) });
+        const bytes = await file.toBuffer();
+        // toBuffer misses a limit that is passed at the very end of a chunk.
+        if (file.file.truncated) throw new api.multipartErrors.RequestFileTooLargeError();
+        return reply.code(201).send({ path: await storeImage(context, bytes) });
       },
     );
   },
