@@ -10,6 +10,7 @@ header { font-weight: 700; border-bottom: 2px solid }
 footer { font-size: .9rem }
 aside { padding: .5rem 1rem; background: #ffe9a8; color: #000; text-align: center }
 h1 { margin: .5rem 0 1rem; font-size: 1.4rem; line-height: 1.35 }
+h2 { margin: 2rem 0 0; font-size: 1.15rem }
 table { width: 100%; border-collapse: collapse }
 th, td, dt, dd { margin: 0; padding: .6rem .4rem; border-bottom: 1px solid #8886; text-align: left }
 th, dt { font-weight: 700; white-space: nowrap }

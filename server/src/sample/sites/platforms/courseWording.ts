@@ -30,8 +30,8 @@ export const selectionText = ({ lottery }: SampleCourse): string => (lottery ? "
 
 /** What a course's page tells people, under the labels that most sites use. */
 export const courseFacts = (course: SampleCourse): Facts => ({
-  신청기간: applyPeriod(course),
-  학습기간: classPeriod(course),
+  신청기간: dotted(applyPeriod(course)),
+  학습기간: dotted(classPeriod(course)),
   교육시간: classTime(course),
   교육대상: course.audience,
   모집인원: `${course.capacity}명`,
@@ -46,6 +46,6 @@ export const definitionList = (facts: Facts): Markup =>
 export const courseLinks = (courses: SampleCourse[], link: (id: number) => string): Markup =>
   markup`${courses.map(
     (course) => markup`<div class="cont_area"><a href="${link(course.id)}">
-<span class="post_title">${course.title}</span><p>${course.audience} · ${applyPeriod(course)}</p>
+<span class="post_title">${course.title}</span><p>${course.audience} · ${dotted(applyPeriod(course))}</p>
 </a></div>`,
   )}`;
