@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { FEEDBACK_LENGTH } from "../rules/accountLimits";
 import { instantSchema } from "./common";
+import { pageQuerySchema } from "./page";
 import { typedText } from "./typedText";
 
 export const FEEDBACK_CATEGORIES = ["bug", "missing", "request"] as const;
@@ -30,11 +31,7 @@ export const feedbackAnswerSchema = z.object({
 });
 export type FeedbackAnswer = z.infer<typeof feedbackAnswerSchema>;
 
-export const feedbackQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^[\w:.-]{24}_[\w-]{36}$/)
-    .optional(),
+export const feedbackQuerySchema = pageQuerySchema.extend({
   status: z.enum(FEEDBACK_STATUSES).optional(),
 });
 export type FeedbackQuery = z.infer<typeof feedbackQuerySchema>;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { ORDER_STATUSES } from "../rules/orderSteps";
 import { instantSchema } from "./common";
 
 const courseMoment = z.object({
@@ -20,7 +21,7 @@ const keywordMatch = z.object({
 const orderStep = z.object({
   kind: z.literal("order"),
   refId: z.uuid().describe("The order"),
-  status: z.string().describe("The order's new status"),
+  status: z.enum(ORDER_STATUSES).describe("The order's new status"),
 });
 
 /** What a notification says. It holds facts, not sentences: the app words them in its language. */

@@ -1,16 +1,13 @@
 import { spawnSync } from "node:child_process";
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { signedIn } from "../testing/accounts";
+import { folderForTest } from "../testing/folderForTest";
 import { serverForTest } from "../testing/serverForTest";
 
 async function city() {
-  const folder = mkdtempSync(join(tmpdir(), "accounts-"));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const folder = folderForTest({ "city.json": JSON.stringify({ name: "한빛" }) });
   const env = { DATA_DIR: folder, CITY: join(folder, "city.json") };
-  writeFileSync(env.CITY, JSON.stringify({ name: "한빛" }));
   const server = await serverForTest({ database: { sqlitePath: join(folder, "city.sqlite") } });
   const main = join(import.meta.dirname, "main.ts");
   return {

@@ -11,6 +11,7 @@ import {
   updateUser,
 } from "../../models/accounts/users";
 import { inTransaction } from "../../models/database";
+import { forgetBuyer } from "../market/forgetBuyer";
 
 export const INBOX_KEPT = 90 * DAY;
 
@@ -36,6 +37,7 @@ export function savePushToken(
 
 export function deleteAccount({ db }: Context, user: User): Promise<void> {
   return inTransaction(db, async (trx) => {
+    await forgetBuyer(trx, user.id);
     await deleteUser(trx, user.id);
   });
 }

@@ -9,11 +9,15 @@ import type {
 } from "@local-courses/core/schemas/feedback";
 import type { User } from "@local-courses/core/schemas/user";
 import type { Context } from "../../context";
-import { deletePost, insertPost, latestPosts, updatePost } from "../../models/accounts/feedback";
+import {
+  deletePost,
+  findPost,
+  insertPost,
+  latestPosts,
+  updatePost,
+} from "../../models/accounts/feedback";
 import type { FeedbackRow } from "../../models/accounts/tables";
 import { notFound } from "../Refusal";
-
-export const PAGE_SIZE = 30;
 
 function shownTo(reader: User, row: FeedbackRow | undefined): Feedback {
   if (!row) throw notFound("post");
@@ -24,13 +28,14 @@ function shownTo(reader: User, row: FeedbackRow | undefined): Feedback {
 export async function readBoard(
   { db }: Context,
   reader: User,
-  { cursor, status }: FeedbackQuery,
+  query: FeedbackQuery,
 ): Promise<FeedbackPage> {
-  const before = cursor?.split("_") as [string, string] | undefined;
-  const rows = await latestPosts(db, { limit: PAGE_SIZE + 1, status, before });
-  const posts = rows.slice(0, PAGE_SIZE).map((row) => shownTo(reader, row));
-  const last = rows.length > PAGE_SIZE && posts.at(-1);
-  return { posts, nextCursor: last ? `${last.createdAt}_${last.id}` : null };
+  const { rows, nextCursor } = await latestPosts(db, query);
+  return { posts: rows.map((row) => shownTo(reader, row)), nextCursor };
+}
+
+export async function readPost({ db }: Context, reader: User, id: string): Promise<Feedback> {
+  return shownTo(reader, await findPost(db, id));
 }
 
 export async function createPost(

@@ -1,4 +1,6 @@
+import type { FeedbackQuery } from "@local-courses/core/schemas/feedback";
 import type { Db } from "../database";
+import { newestFirst } from "../newestFirst";
 import type { FeedbackRow } from "./tables";
 
 /** With `userId`, only that user's post matches. */
@@ -8,17 +10,16 @@ export async function insertPost(db: Db, post: FeedbackRow): Promise<void> {
   await db.insertInto("feedback").values(post).execute();
 }
 
+export function findPost(db: Db, id: string): Promise<FeedbackRow | undefined> {
+  return db.selectFrom("feedback").selectAll().where("id", "=", id).executeTakeFirst();
+}
+
 export function latestPosts(
   db: Db,
-  options: { limit: number; status?: FeedbackRow["status"]; before?: [string, string] },
-): Promise<FeedbackRow[]> {
-  const { limit, status, before } = options;
-  let query = db.selectFrom("feedback").selectAll();
-  if (status) query = query.where("status", "=", status);
-  if (before) {
-    query = query.where((row) => row(row.refTuple("createdAt", "id"), "<", row.tuple(...before)));
-  }
-  return query.orderBy("createdAt", "desc").orderBy("id", "desc").limit(limit).execute();
+  { cursor, status }: FeedbackQuery,
+): Promise<{ rows: FeedbackRow[]; nextCursor: string | null }> {
+  const posts = db.selectFrom("feedback").selectAll();
+  return newestFirst(status ? posts.where("status", "=", status) : posts, cursor);
 }
 
 export function updatePost(

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { announceNewCourses } from "../../controllers/alerts/announceNewCourses";
 import { signedIn } from "../../testing/accounts";
+import { ADDRESS, addProduct, shopper } from "../../testing/marketRecords";
 import { addNewCourses } from "../../testing/newCourses";
 import { serverForTest } from "../../testing/serverForTest";
 
@@ -67,6 +68,26 @@ test("deleting an account leaves no trace of it in any table, and spares others"
   expect((await server.call("DELETE", "/api/account", leaver)).status).toBe(204);
   expect([await mentions(leaver), await mentions(stayer)]).toEqual([0, 6]);
   expect(await everyRow(server)).not.toContain(leaver.username);
+});
+
+test("an undelivered order blocks deletion; afterwards it is kept with no name, phone or address", async () => {
+  const server = await serverForTest();
+  const buyer = await shopper(server);
+  const product = await addProduct(server);
+  const addressId = (await buyer.call("POST", "/addresses", ADDRESS)).body.id;
+  const order = await buyer.buy([[product, 1]], { method: "delivery", addressId });
+  await buyer.call("PUT", `/cart/${product.id}`, { qty: 1 });
+
+  expect((await buyer.call("DELETE", "/account")).body.code).toBe("ordersUnderWay");
+  expect((await buyer.call("GET", "/addresses")).body.addresses).toHaveLength(1);
+  await buyer.call("POST", `/orders/${order.id}/cancel`);
+  expect((await buyer.call("DELETE", "/account")).status).toBe(204);
+
+  const rows = await everyRow(server);
+  expect(rows).toContain(order.id);
+  for (const trace of [buyer.user.id, ADDRESS.recipient, ADDRESS.phone, ADDRESS.line1]) {
+    expect(rows).not.toContain(trace);
+  }
 });
 
 test("only the sample city has accounts from the start", async () => {

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { PAGE_SIZE } from "../../controllers/feedback/board";
+import { PAGE_SIZE } from "../../models/newestFirst";
 import { signedIn } from "../../testing/accounts";
 import { serverForTest } from "../../testing/serverForTest";
 

@@ -11,6 +11,7 @@ import {
   createPost,
   editPost,
   readBoard,
+  readPost,
   removePost,
 } from "../../controllers/feedback/board";
 import type { FeatureRoutes } from "../routeTypes";
@@ -30,6 +31,12 @@ export const feedbackRoutes: FeatureRoutes = {
         },
       },
       ({ user, query }) => readBoard(context, user, query),
+    );
+
+    api.get(
+      "/feedback/:id",
+      { schema: { summary: "One post", params, response: { 200: feedbackSchema } } },
+      (request) => readPost(context, request.user, request.params.id),
     );
 
     api.post(
