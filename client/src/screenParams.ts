@@ -17,9 +17,19 @@ export type StackParams = {
   Licences: undefined;
 
   SignIn: undefined;
+  SignUp: undefined;
+  ChangePassword: undefined;
   Alerts: undefined;
+  NewKeywordAlert: undefined;
+  KeywordMatches: { id: string };
   Feedback: undefined;
+  WriteFeedback: undefined;
+  EditFeedback: { id: string };
   Admin: undefined;
+  AdminScrapeLog: undefined;
+  AdminNews: undefined;
+  AdminFeedback: undefined;
+  AnswerFeedback: { id: string };
 
   Orders: undefined;
   Addresses: undefined;

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from "react";
+import { watchAlerts } from "../services/alerts/watchAlerts";
 import { watchConnection } from "../services/connectionWatch";
 import { startUp } from "../services/startUp";
 
@@ -7,5 +8,6 @@ export function StartGate({ children }: { children: ReactNode }): ReactNode {
   const [ready, setReady] = useState(false);
   useEffect(() => void startUp().finally(() => setReady(true)), []);
   useEffect(() => (ready ? watchConnection() : undefined), [ready]);
+  useEffect(() => (ready ? watchAlerts() : undefined), [ready]);
   return ready ? children : null;
 }

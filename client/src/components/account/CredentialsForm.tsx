@@ -1,0 +1,78 @@
+import { PASSWORD_LENGTH, USERNAME_LENGTH } from "@local-courses/core/rules/accountLimits";
+import { signInSchema, signUpSchema } from "@local-courses/core/schemas/user";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useServerForm } from "../../hooks/useServerForm";
+import { enter } from "../../services/account";
+import { problemOf } from "../../services/api";
+import { resumeInterrupted } from "../../services/signInFlow";
+import { useRememberedName } from "../../stores/rememberedName";
+import { Button } from "../controls/Button";
+import { FormField } from "../forms/FormField";
+import { ScrollPage } from "../layout/ScrollPage";
+import { AppText } from "../text/AppText";
+import { PasswordField } from "./PasswordField";
+
+const PASSWORD_PROBLEMS = ["wrongCredentials", "tooManyAttempts"];
+
+export function CredentialsForm({ isNew }: { isNew: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const remembered = useRememberedName(({ username }) => (isNew ? "" : username));
+  const { form, control, submit } = useServerForm({
+    schema: isNew ? signUpSchema : signInSchema,
+    defaults: { username: remembered, password: "" },
+    guardDraft: false,
+    async save(credentials): Promise<void> {
+      try {
+        await enter(isNew ? "sign-up" : "sign-in", credentials);
+      } catch (error) {
+        const { code } = problemOf(error);
+        if (!PASSWORD_PROBLEMS.includes(code)) throw error;
+        return form.setError("password", { message: code });
+      }
+      if (!navigation.isFocused()) return;
+      navigation.goBack();
+      resumeInterrupted();
+    },
+  });
+
+  return (
+    <ScrollPage>
+      <AppText>{t(isNew ? "account.signUpIntro" : "account.signInIntro")}</AppText>
+      <FormField
+        control={control}
+        name="username"
+        label={t("account.username")}
+        hint={isNew ? t("account.usernameHint", USERNAME_LENGTH) : undefined}
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t("account.password")}
+        hint={isNew ? t("account.passwordHint", PASSWORD_LENGTH) : undefined}
+        autoComplete={isNew ? "new-password" : "current-password"}
+        autoFocus={remembered !== ""}
+        enterKeyHint="go"
+        onSubmitEditing={submit.onPress}
+      />
+      <Button label={t(isNew ? "account.signUp" : "common.signIn")} {...submit} />
+      <Button
+        kind="outlined"
+        label={t(isNew ? "account.toSignIn" : "account.toSignUp")}
+        onPress={() => navigation.dispatch(StackActions.replace(isNew ? "SignIn" : "SignUp"))}
+      />
+      {!isNew && (
+        <AppText size={14} tone="inkSoft">
+          {t("account.forgotten")}
+        </AppText>
+      )}
+    </ScrollPage>
+  );
+}

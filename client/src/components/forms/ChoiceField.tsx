@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
+import { ChipChoice } from "../controls/ChipChoice";
+
+interface Props<Input extends FieldValues, Output> {
+  control: Control<Input, unknown, Output>;
+  name: Path<Input>;
+  label: string;
+  choices: { value: string | null; label: string }[];
+}
+
+/** A choice of a `useServerForm`. It starts with a valid value, so it has no mistake to show. */
+export function ChoiceField<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  choices,
+}: Props<Input, Output>): ReactNode {
+  const { value, onChange } = useController({ control, name }).field;
+  return <ChipChoice title={label} choices={choices} value={value} onChange={onChange} />;
+}

@@ -1,0 +1,53 @@
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { showProblem } from "../../services/problemText";
+import { Button } from "../controls/Button";
+import { Loaded } from "../messages/Loaded";
+
+interface Props<Page> {
+  queryKey: QueryKey;
+  fetchPage(cursor: string | undefined): Promise<Page>;
+  cards(page: Page): ReactNode[];
+  empty: ReactNode;
+}
+
+/** A list of the server's pages, each fetched when the reader asks for more. */
+export function PagedCards<Page extends { nextCursor: string | null }>({
+  queryKey,
+  fetchPage,
+  cards,
+  empty,
+}: Props<Page>): ReactNode {
+  const { t } = useTranslation();
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }: Page) => nextCursor,
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+  });
+  const showMore = (): void => void query.fetchNextPage({ throwOnError: true }).catch(showProblem);
+  return (
+    <Loaded query={query}>
+      {({ pages }) => {
+        const all = pages.flatMap(cards);
+        return (
+          <View className="gap-3">
+            {all.length > 0 ? all : empty}
+            {query.hasNextPage && (
+              <Button
+                kind="outlined"
+                label={t("feedback.showMore")}
+                busy={query.isFetchingNextPage}
+                onPress={showMore}
+              />
+            )}
+          </View>
+        );
+      }}
+    </Loaded>
+  );
+}

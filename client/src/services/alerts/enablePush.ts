@@ -1,0 +1,43 @@
+import { queryOptions } from "@tanstack/react-query";
+import { t } from "i18next";
+import { confirm } from "../../stores/confirmation";
+import { useSession } from "../../stores/session";
+import { api } from "../api";
+import { openSystemSettings } from "../systemSettings";
+import { notifier } from "./notifier";
+import { pushGateway } from "./pushGateway";
+
+export const pushPermissionQuery = queryOptions({
+  queryKey: ["pushPermission"],
+  staleTime: 0,
+  queryFn: () => pushGateway.permissionStatus(),
+});
+
+/** Saves this device's push token to the account. False when permission is denied. */
+export async function registerDevice(): Promise<boolean> {
+  const pushToken = await pushGateway.register();
+  const { session } = useSession.getState();
+  if (pushToken && session && session.user.pushToken !== pushToken) {
+    await api.put("/account/push-token", { pushToken });
+    if (useSession.getState().session === session) {
+      useSession.setState({ session: { ...session, user: { ...session.user, pushToken } } });
+    }
+  }
+  return pushToken !== null;
+}
+
+/** Asks where the system still lets the app ask, and otherwise leads to its settings. */
+export async function allowPush(): Promise<void> {
+  if ((await pushGateway.permissionStatus()) === "denied") return openSystemSettings();
+  await notifier.askPermission();
+  if ((await pushGateway.permissionStatus()) === "granted") await registerDevice();
+}
+
+export async function promptToEnablePush(): Promise<void> {
+  const question = {
+    title: t("alerts.enableTitle"),
+    body: t("alerts.enableBody"),
+    action: t("alerts.openSettings"),
+  };
+  if (await confirm(question)) openSystemSettings();
+}

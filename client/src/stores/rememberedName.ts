@@ -1,0 +1,3 @@
+import { persistedStore } from "./persistedStore";
+
+export const useRememberedName = persistedStore("rememberedName", { username: "" });

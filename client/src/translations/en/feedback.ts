@@ -1,0 +1,18 @@
+export const feedback = {
+  write: "Write feedback",
+  editTitle: "Edit feedback",
+  post: "Post",
+  category: "Category",
+  categories: { bug: "Bug", missing: "Missing info", request: "Request" },
+  status: "Status",
+  statuses: { open: "Open", planned: "Planned", done: "Done" },
+  body: "Your feedback",
+  bodyHint: "{{min}} to {{max}} characters. Other residents can read it, but not who wrote it.",
+  mine: "My post",
+  reply: "Operator's reply",
+  answer: "Reply",
+  empty: "No feedback yet",
+  emptyBody: "Tell us what is wrong, missing or worth adding.",
+  deleteQuestion: "Delete this post?",
+  showMore: "Show more",
+};

@@ -1,0 +1,18 @@
+export const feedback = {
+  write: "의견 쓰기",
+  editTitle: "의견 수정",
+  post: "올리기",
+  category: "종류",
+  categories: { bug: "오류", missing: "빠진 정보", request: "기능 제안" },
+  status: "상태",
+  statuses: { open: "접수됨", planned: "반영 예정", done: "완료" },
+  body: "내용",
+  bodyHint: "{{min}}~{{max}}자. 다른 주민도 읽을 수 있지만 누가 썼는지는 보이지 않아요.",
+  mine: "내 글",
+  reply: "운영자 답변",
+  answer: "답변",
+  empty: "아직 의견이 없어요",
+  emptyBody: "잘못됐거나 빠졌거나 있으면 좋을 것을 알려 주세요.",
+  deleteQuestion: "이 글을 삭제할까요?",
+  showMore: "더 보기",
+};
