@@ -36,5 +36,6 @@ export const isListed = (course: CourseTimes, now: number): boolean =>
 /** The first instant after `now` at which the course changes status or leaves the lists. */
 export function nextStatusChange(course: CourseTimes, now: number): number {
   const end = endsAt(course);
-  return Math.min(...[parse(course.applyStart), end + 1, end + LINGER].filter((at) => at > now));
+  const ifAhead = (instant: number): number => (instant > now ? instant : Infinity);
+  return Math.min(ifAhead(parse(course.applyStart)), ifAhead(end + 1), ifAhead(end + LINGER));
 }

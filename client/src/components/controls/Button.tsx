@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable, type PressableProps } from "react-native";
 import { usePalette } from "../../hooks/useTheme";
-import { AppText } from "../text/AppText";
+import { AppText, type Tone } from "../text/AppText";
 import { Icon, type Glyph } from "../text/Icon";
 
 const KINDS = {
@@ -11,8 +11,12 @@ const KINDS = {
   onCard: "border-transparent bg-canvas active:bg-pressed",
   /** Any other action on the canvas. */
   outlined: "border-outline active:bg-pressed",
+  /** A toggle that is on. */
+  chosen: "border-transparent bg-ink active:bg-inkSoft",
   bare: "border-transparent active:bg-pressed",
 };
+
+const TONES: Partial<Record<keyof typeof KINDS, Tone>> = { main: "onAccent", chosen: "canvas" };
 
 export interface ButtonProps extends Omit<PressableProps, "children"> {
   label: string;
@@ -37,7 +41,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const palette = usePalette();
-  const tone = disabled ? "inkSoft" : kind === "main" ? "onAccent" : "ink";
+  const tone = disabled ? "inkSoft" : (TONES[kind] ?? "ink");
   const look = disabled ? "border-dashed border-inkSoft" : KINDS[kind];
   return (
     <Pressable

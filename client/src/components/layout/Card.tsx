@@ -2,6 +2,18 @@ import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { CARD_SHADOW } from "../../theme/palette";
 
-export function Card({ className = "", ...props }: Omit<ViewProps, "style">): ReactNode {
-  return <View className={`rounded-md bg-panel ${className}`} style={CARD_SHADOW} {...props} />;
+interface Props extends Omit<ViewProps, "style"> {
+  /** An outline in place of the fill, for something that is over. */
+  quiet?: boolean;
+}
+
+export function Card({ quiet, className = "", ...props }: Props): ReactNode {
+  const look = quiet ? "border border-panel" : "bg-panel";
+  return (
+    <View
+      className={`rounded-md ${look} ${className}`}
+      style={quiet ? undefined : CARD_SHADOW}
+      {...props}
+    />
+  );
 }

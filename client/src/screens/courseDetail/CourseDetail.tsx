@@ -1,5 +1,14 @@
 import type { ReactNode } from "react";
+import { CoursePage } from "../../components/courseDetail/CoursePage";
+import { Loaded } from "../../components/messages/Loaded";
+import { useCourse } from "../../hooks/useCourse";
+import type { ScreenProps } from "../../screenParams";
 
-export function CourseDetail(): ReactNode {
-  return null;
+export function CourseDetail({ route }: ScreenProps<"CourseDetail">): ReactNode {
+  const query = useCourse(route.params.id);
+  return (
+    <Loaded query={query}>
+      {(course) => <CoursePage course={course} institution={query.institution} />}
+    </Loaded>
+  );
 }

@@ -1,0 +1,69 @@
+import { weekdayOf } from "@local-courses/core/rules/koreaTime";
+import type { ClosingDay } from "@local-courses/core/rules/weekOutlook";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { dayHeading, weekdayName } from "../../translations/formats";
+import { AppText } from "../text/AppText";
+
+const DayColumn = memo(function DayColumn({
+  day,
+  count,
+  today,
+}: {
+  day: string;
+  count: number;
+  today: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const tone = day < today ? "inkSoft" : "ink";
+  return (
+    <View
+      className={`items-center border-b-4 px-0.5 pb-1 ${day === today ? "border-accent" : "border-transparent"}`}
+    >
+      <AppText size={14} tone={tone} bold={day === today}>
+        {day === today ? t("dates.today") : weekdayName(t, weekdayOf(day))}
+      </AppText>
+      <AppText size={14} tone={tone} bold={day === today}>
+        {Number(day.slice(8))}
+      </AppText>
+      <View
+        className={`min-w-6 items-center rounded-full px-1.5 ${count > 0 ? "bg-urgent" : "bg-transparent"}`}
+      >
+        <AppText size={14} bold tone={count > 0 ? "onBadge" : "inkSoft"}>
+          {count > 0 ? count : "·"}
+        </AppText>
+      </View>
+    </View>
+  );
+});
+
+interface Props {
+  days: ClosingDay[];
+  today: string;
+  onPick(day: string): void;
+}
+
+/** Monday to Sunday with a count each. At large text the days wrap onto a second line. */
+export function WeekStrip({ days, today, onPick }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="-mx-4 flex-row flex-wrap gap-y-2">
+      {days.map(({ day, courses }, index) => (
+        <Pressable
+          key={day}
+          role="button"
+          aria-label={t("courses.dayCount", {
+            date: dayHeading(t, day, today),
+            count: courses.length,
+          })}
+          disabled={courses.length === 0}
+          className={`min-w-[14%] grow active:bg-pressed ${index > 0 ? "border-l border-panel" : ""}`}
+          onPress={() => onPick(day)}
+        >
+          <DayColumn day={day} count={courses.length} today={today} />
+        </Pressable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { courseMatcher } from "@local-courses/core/rules/courseFilter";
+import {
+  buildSections,
+  filterSections,
+  nextBoundary,
+  type CourseSections,
+} from "@local-courses/core/rules/courseSections";
+import { koreaDay } from "@local-courses/core/rules/koreaTime";
+import { weekOutlook, type WeekOutlook } from "@local-courses/core/rules/weekOutlook";
+import type { CourseList } from "@local-courses/core/schemas/course";
+import { useCallback, useMemo } from "react";
+import { useCourseFilter, useCourseSearch } from "../stores/courseFilter";
+import { useNow } from "./useNow";
+
+export interface CourseBoard {
+  now: number;
+  today: string;
+  sections: CourseSections;
+  outlook: WeekOutlook;
+  /** How many courses the filters hide: those closing this week, and all. */
+  hidden: { thisWeek: number; all: number };
+}
+
+const size = (sections: CourseSections): number =>
+  Object.values(sections).reduce((sum, courses) => sum + courses.length, 0);
+
+/** The list as it stands now, filtered. One timer waits for the next boundary. */
+export function useCourseBoard({ courses, institutions }: CourseList): CourseBoard {
+  const now = useNow(useCallback((from) => nextBoundary(courses, from), [courses]));
+  const filter = useCourseFilter();
+  const { search } = useCourseSearch();
+  const all = useMemo(() => buildSections(courses, now), [courses, now]);
+
+  return useMemo(() => {
+    // An institution that has left the city has no chip to clear, so it must not filter.
+    const institutionIds = filter.institutionIds.filter((id) =>
+      institutions.some((one) => one.id === id),
+    );
+    const sections = filterSections(all, courseMatcher({ ...filter, institutionIds }, search));
+    const hidden = {
+      thisWeek: all.closingThisWeek.length - sections.closingThisWeek.length,
+      all: size(all) - size(sections),
+    };
+    return { now, today: koreaDay(now), sections, outlook: weekOutlook(sections, now), hidden };
+  }, [all, filter, institutions, search, now]);
+}

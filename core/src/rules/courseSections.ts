@@ -1,0 +1,59 @@
+import type { Course } from "../schemas/course";
+import { closesThisWeek, weekOf } from "./closingWeek";
+import { byDeadline, byLatestEnded, byNewest, byOpening } from "./courseOrder";
+import { courseStatus, isListed, nextStatusChange } from "./courseStatus";
+import { endOfKoreaDay } from "./koreaTime";
+
+/** Each listed course is in exactly one of these. */
+export interface CourseSections {
+  closingThisWeek: Course[];
+  open: Course[];
+  openingSoon: Course[];
+  recentlyClosed: Course[];
+}
+
+/** Sorts by the clock alone: the `status` that the server sent may be hours old. */
+export function buildSections(courses: readonly Course[], now: number): CourseSections {
+  const week = weekOf(now);
+  const sections: CourseSections = {
+    closingThisWeek: [],
+    open: [],
+    openingSoon: [],
+    recentlyClosed: [],
+  };
+  for (const course of courses) {
+    if (closesThisWeek(course, now, week)) {
+      sections.closingThisWeek.push(course);
+      continue;
+    }
+    const status = courseStatus(course, now);
+    if (status === "open") sections.open.push(course);
+    else if (status === "upcoming") sections.openingSoon.push(course);
+    else if (isListed(course, now)) sections.recentlyClosed.push(course);
+  }
+  sections.closingThisWeek.sort(byDeadline);
+  sections.open.sort(byNewest);
+  sections.openingSoon.sort(byOpening);
+  sections.recentlyClosed.sort(byLatestEnded);
+  return sections;
+}
+
+export function filterSections(
+  sections: CourseSections,
+  keep: (course: Course) => boolean,
+): CourseSections {
+  return {
+    closingThisWeek: sections.closingThisWeek.filter(keep),
+    open: sections.open.filter(keep),
+    openingSoon: sections.openingSoon.filter(keep),
+    recentlyClosed: sections.recentlyClosed.filter(keep),
+  };
+}
+
+/** The next instant at which a course changes section or the day, and with it the week, turns. */
+export function nextBoundary(courses: readonly Course[], now: number): number {
+  return courses.reduce(
+    (next, course) => Math.min(next, nextStatusChange(course, now)),
+    endOfKoreaDay(now) + 1,
+  );
+}
