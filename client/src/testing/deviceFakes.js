@@ -22,3 +22,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
   };
 });
+
+jest.mock("expo-calendar/legacy", () => require("./calendarFake"));
+jest.mock("expo-notifications", () => require("./notificationsFake"));
+jest.mock("expo-secure-store", () => require("./secureStoreFake"));

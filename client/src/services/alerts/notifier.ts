@@ -21,10 +21,10 @@ const ensureChannel = (): Promise<unknown> =>
   });
 
 async function permissionStatus(): Promise<PermissionStatus> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return "granted";
-  // Android 13 says "denied" before it has ever asked.
-  return canAskAgain ? "undetermined" : "denied";
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === "granted") return "granted";
+  // Android 13 says "denied" before it has asked, and `granted` with notifications switched off.
+  return canAskAgain && !granted ? "undetermined" : "denied";
 }
 
 async function askPermission(): Promise<void> {
