@@ -36,7 +36,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             role="tab"
             aria-selected={selected}
             aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
-            className="min-h-14 min-w-[22%] shrink grow items-center justify-center py-1.5 active:bg-pressed"
+            className="min-h-14 flex-1 items-center justify-center py-1.5 active:bg-pressed"
             onPress={onPress}
           >
             <View>
@@ -45,7 +45,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                 <View className="absolute -right-1.5 top-0 h-2.5 w-2.5 rounded-full bg-accent" />
               ) : null}
             </View>
-            <AppText size={14} tone={tone} bold={selected}>
+            {/* Four labels share the width, so they grow only as far as they fit. */}
+<AppText size={14} tone={tone} bold={selected} maxFontSizeMultiplier={1.35} className="web:text-[length:min(0.875rem,5.8vw)]">
               {title}
             </AppText>
           </Pressable>

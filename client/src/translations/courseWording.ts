@@ -12,11 +12,12 @@ import { joinFacts, monthDay, nearDay, shortDate, weekdayName, won } from "./for
 
 type DayWording = (day: string) => string;
 
-/** "Today" where that applies, and otherwise "Fri, Jan 8". */
-export const relativeTo =
-  (t: TFunction, today: string): DayWording =>
-  (day) =>
-    nearDay(t, day, today) ?? shortDate(t, day);
+/** "today" or "tomorrow" where one applies; otherwise the date, or within this week the weekday. */
+export function relativeTo(t: TFunction, today: string, thisWeek = false): DayWording {
+  return (day) =>
+    nearDay(t, day, today)?.toLowerCase() ??
+    (thisWeek ? weekdayName(t, weekdayOf(day)) : shortDate(t, day));
+}
 
 /** A day with its time, never an invented one. Midnight reads 24:00 of the day that ends. */
 export function momentText(
@@ -24,39 +25,29 @@ export function momentText(
   instant: string,
   hasTime: boolean,
   dayText: DayWording,
+  phrase?: "opens" | "closes" | "closed",
 ): string {
   const at = Date.parse(instant);
-  const day = dayText(koreaDay(at));
-  if (!hasTime) return t("courses.timeNotStated", { day });
-  return `${day} ${at === endOfKoreaDay(at) ? "24:00" : koreaClock(at)}`;
+  const clock = at === endOfKoreaDay(at) ? "24:00" : koreaClock(at);
+  const when = dayText(koreaDay(at)) + (hasTime ? ` ${clock}` : "");
+  const text = phrase ? t(`courses.${phrase}`, { when }) : when;
+  return hasTime || phrase === "closed" ? text : joinFacts(text, t("courses.timeNotStated"));
 }
 
-export function deadlineText(
-  t: TFunction,
-  course: Course,
-  status: CourseStatus,
-  dayText: DayWording,
-): string {
+export function deadlineText(t: TFunction, course: Course, status: CourseStatus, dayText: DayWording): string {
   if (status === "removed") return "";
   if (!course.applyEnd) return status === "closed" ? "" : t("courses.noDeadline");
-  const when = momentText(t, course.applyEnd, course.applyEndHasTime, dayText);
-  return t(status === "closed" ? "courses.closed" : "courses.closes", { when });
+  const phrase = status === "closed" ? "closed" : "closes";
+  return momentText(t, course.applyEnd, course.applyEndHasTime, dayText, phrase);
 }
 
-export function statusText(
-  t: TFunction,
-  course: Course,
-  status: CourseStatus,
-  dayText: DayWording,
-): string {
+export function statusText(t: TFunction, course: Course, status: CourseStatus, dayText: DayWording): string {
   if (status !== "upcoming" || !course.applyStart) return t(`courses.statuses.${status}`);
-  return t("courses.opens", {
-    when: momentText(t, course.applyStart, course.applyStartHasTime, dayText),
-  });
+  return momentText(t, course.applyStart, course.applyStartHasTime, dayText, "opens");
 }
 
 export function timeLeftText(t: TFunction, left: TimeLeft): string {
-  if ("days" in left) return left.days === 0 ? t("courses.closesToday") : t("courses.dDay", left);
+  if ("days" in left) return left.days === 0 ? t("courses.lastDay") : t("courses.dDay", left);
   const [hours, minutes] = [Math.floor(left.minutes / 60), left.minutes % 60];
   if (hours > 0) return t("courses.hoursLeft", { hours, minutes });
   return minutes > 0 ? t("courses.minutesLeft", { minutes }) : t("courses.lastMinute");

@@ -28,7 +28,7 @@ export function ClosingMonday({ courses, institutionName }: Props): ReactNode {
       <Notice
         icon={Event}
         text={title}
-        action={{ label: t("courses.see"), onPress: () => setOpen(true) }}
+        action={{ label: t("common.see"), onPress: () => setOpen(true) }}
       />
       {open && (
         <Sheet title={title} onClose={() => setOpen(false)}>

@@ -33,7 +33,7 @@ export const isOver = (status: CourseStatus): boolean =>
 /** Time left, state and cautions, with the exact deadline at the end of the line. */
 export function CourseBadges({ course, status, pinned, today }: CourseState): ReactNode {
   const { t } = useTranslation();
-  const dayText = relativeTo(t, today);
+  const dayText = relativeTo(t, today, pinned);
   const over = isOver(status);
   // On Sunday, Monday's deadlines are not pinned yet but are just as near.
   const closesTomorrow =

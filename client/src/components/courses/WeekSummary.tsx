@@ -34,7 +34,7 @@ function QuietWeek({ next, today }: { next: Course | undefined; today: string })
       icon={EventAvailable}
       text={t("courses.quietWeek")}
       detail={t("courses.nextDeadline", { title: next.title, when })}
-      action={{ label: t("courses.see"), onPress: () => navigate("CourseDetail", { id: next.id }) }}
+      action={{ label: t("common.see"), onPress: () => navigate("CourseDetail", { id: next.id }) }}
     />
   );
 }

@@ -17,6 +17,8 @@ export const common = {
   offline: "Offline. Showing what was saved; alerts, orders and feedback wait until you are back.",
   sampleData: "Sample data: this city is made up.",
   staleSources: "Some sources may be out of date",
+  andMore: "{{names}} and {{count}} more",
+  see: "See",
   copied: "Copied. Paste it anywhere to share.",
   cannotShare: "This browser can neither share nor copy.",
   cannotOpen: "The page could not be opened.",

@@ -1,7 +1,7 @@
 export const courses = {
   title: "{{city}} courses",
   detailTitle: "Course",
-  search: "Search course titles",
+  search: "Search titles",
   filters: { audience: "Audience", institution: "Institution", field: "Field" },
   audiences: {
     toddler: "Toddlers",
@@ -42,9 +42,8 @@ export const courses = {
   nextDeadline: "Next deadline: {{title}}, {{when}}",
   closingMonday_one: "{{count}} course closes on Monday",
   closingMonday_other: "{{count}} courses close on Monday",
-  see: "See",
 
-  closesToday: "Closes today",
+  lastDay: "D-day",
   dDay: "D-{{days}}",
   hoursLeft: "{{hours}} h {{minutes}} min left",
   minutesLeft: "{{minutes}} min left",
@@ -52,7 +51,7 @@ export const courses = {
   closes: "Closes {{when}}",
   opens: "Opens {{when}}",
   closed: "Closed {{when}}",
-  timeNotStated: "{{day}}, time not stated",
+  timeNotStated: "time not stated",
   noDeadline: "No deadline stated",
   statuses: {
     upcoming: "Opening soon",
