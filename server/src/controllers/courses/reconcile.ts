@@ -24,10 +24,11 @@ function deadlineMoved(before: CourseFacts, after: CourseFacts): boolean {
 
 function revise(stored: StoredCourse, facts: CourseFacts, now: number): StoredCourse {
   const closedAt = stored.sourceState === "closed" ? stored.closedAt : toIso(now);
+  const formerDeadline = deadlineMoved(stored, facts) ? stored.applyEnd : stored.previousApplyEnd;
   return {
     ...stored,
     ...facts,
-    previousApplyEnd: deadlineMoved(stored, facts) ? stored.applyEnd : stored.previousApplyEnd,
+    previousApplyEnd: facts.applyEnd ? formerDeadline : null,
     closedAt: facts.sourceState === "closed" ? closedAt : null,
     removedAt: null,
   };
