@@ -46,7 +46,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               ) : null}
             </View>
             {/* Four labels share the width, so they grow only as far as they fit. */}
-<AppText size={14} tone={tone} bold={selected} maxFontSizeMultiplier={1.35} className="web:text-[length:min(0.875rem,5.8vw)]">
+            <AppText
+              size={14}
+              tone={tone}
+              bold={selected}
+              maxFontSizeMultiplier={1.35}
+              className="web:text-[length:min(0.875rem,5.8vw)]"
+            >
               {title}
             </AppText>
           </Pressable>

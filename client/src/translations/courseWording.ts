@@ -34,14 +34,24 @@ export function momentText(
   return hasTime || phrase === "closed" ? text : joinFacts(text, t("courses.timeNotStated"));
 }
 
-export function deadlineText(t: TFunction, course: Course, status: CourseStatus, dayText: DayWording): string {
+export function deadlineText(
+  t: TFunction,
+  course: Course,
+  status: CourseStatus,
+  dayText: DayWording,
+): string {
   if (status === "removed") return "";
   if (!course.applyEnd) return status === "closed" ? "" : t("courses.noDeadline");
   const phrase = status === "closed" ? "closed" : "closes";
   return momentText(t, course.applyEnd, course.applyEndHasTime, dayText, phrase);
 }
 
-export function statusText(t: TFunction, course: Course, status: CourseStatus, dayText: DayWording): string {
+export function statusText(
+  t: TFunction,
+  course: Course,
+  status: CourseStatus,
+  dayText: DayWording,
+): string {
   if (status !== "upcoming" || !course.applyStart) return t(`courses.statuses.${status}`);
   return momentText(t, course.applyStart, course.applyStartHasTime, dayText, "opens");
 }

@@ -1,7 +1,7 @@
-import { tz } from "@date-fns/tz";
-import { startOfISOWeek } from "date-fns/startOfISOWeek";
+import { getISODay } from "date-fns/getISODay";
+import { parseISO } from "date-fns/parseISO";
 import type { Course } from "../schemas/course";
-import { DAY, KOREA_OFFSET } from "./koreaTime";
+import { DAY, koreaDay, startOfKoreaDay } from "./koreaTime";
 
 /** Monday 00:00 up to, but not including, the next Monday 00:00, in Korea. */
 export interface Week {
@@ -10,7 +10,9 @@ export interface Week {
 }
 
 export function weekOf(now: number): Week {
-  const start = startOfISOWeek(now, { in: tz(KOREA_OFFSET) }).getTime();
+  // A calendar date has the same weekday in every zone, so the device's own never enters.
+  const daysSinceMonday = getISODay(parseISO(koreaDay(now))) - 1;
+  const start = startOfKoreaDay(now) - daysSinceMonday * DAY;
   return { start, end: start + 7 * DAY };
 }
 

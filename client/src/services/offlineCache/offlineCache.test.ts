@@ -1,0 +1,58 @@
+import { listedCourse } from "@local-courses/core/testing/courses";
+import { dehydrate, QueryClient } from "@tanstack/react-query";
+import { deviceStorage } from "../deviceStorage";
+import { deserializeCache, serializeCache } from "./cacheFormat";
+import { chunkedStorage } from "./chunkedStorage";
+
+beforeEach(() => deviceStorage.clear());
+
+function cacheOf(courses) {
+  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  client.setQueryData(["courses"], { courses, institutions: [], etag: "a" });
+  client.setQueryData(["city"], { name: "한빛\n" });
+  return { timestamp: 1, buster: "", clientState: dehydrate(client) };
+}
+
+test("the saved lists open whole", () => {
+  const courses = [
+    listedCourse({ title: '줄\n바꿈 "1" 😀', fee: null }),
+    listedCourse({ title: "1", fee: 1, sessions: [], audiences: [] }),
+  ];
+  const { queries } = deserializeCache(serializeCache(cacheOf(courses))).clientState;
+  expect(queries.map(({ state }) => state.data)).toEqual([
+    { courses, institutions: [], etag: "a" },
+    { name: "한빛\n" },
+  ]);
+});
+
+test("the first format stays readable", () => {
+  const saved = [
+    '{"fields":["id","fee"],"values":["a",null],"sessions":[{"date":"2027-02-02","start":"10:00","end":null}],"rows":[[[0],0,1]]}',
+    '{"clientState":{"queries":[{"queryKey":["courses"],"state":{"data":{"courses":[]}}}]}}',
+  ].join("\n");
+  expect(deserializeCache(saved).clientState.queries[0].state.data.courses).toEqual([
+    { id: "a", fee: null, sessions: [{ date: "2027-02-02", start: "10:00", end: null }] },
+  ]);
+});
+
+test("a long value goes into rows that Android can read, and no character is cut in two", async () => {
+  const value = `가${"😀".repeat(500_000)}`;
+  await chunkedStorage().setItem("lists", value);
+  for (const [, row] of await deviceStorage.multiGet(await deviceStorage.getAllKeys())) {
+    expect(Buffer.byteLength(row)).toBeLessThan(2_000_000);
+    expect(row.isWellFormed()).toBe(true);
+  }
+  expect((await chunkedStorage().getItem("lists")) === value).toBe(true);
+});
+
+test("only changed rows are written, and surplus ones are deleted", async () => {
+  const storage = chunkedStorage();
+  const start = "a".repeat(400_000);
+  await storage.setItem("lists", `${start}${start}1`);
+  await storage.setItem("lists", `${start}2`);
+  expect(deviceStorage.multiSet.mock.lastCall[0]).toEqual([
+    ["lists.1", "2"],
+    ["lists", "2"],
+  ]);
+  expect((await deviceStorage.getAllKeys()).sort()).toEqual(["lists", "lists.0", "lists.1"]);
+});

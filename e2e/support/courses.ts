@@ -1,0 +1,30 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+/** The mounted course titles from top to bottom. The list recycles rows, so DOM order says nothing. */
+export function shownTitles(page: Page): Promise<string[]> {
+  return page.getByTestId("course-title").evaluateAll((titles) =>
+    titles
+      .filter((title) => title.checkVisibility({ opacityProperty: true }))
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((title) => title.textContent ?? ""),
+  );
+}
+
+export const expectTitles = (page: Page, titles: string[]): Promise<void> =>
+  expect.poll(() => shownTitles(page)).toEqual(titles);
+
+export const courseCard = (page: Page, title: string): Locator =>
+  page.getByTestId("course-card").filter({ has: page.getByText(title, { exact: true }) });
+
+export const heading = (page: Page, name: string): Locator =>
+  page.getByRole("heading", { name, exact: true });
+
+export async function chooseFilter(page: Page, group: string, choice: string): Promise<void> {
+  await page.getByRole("button", { name: new RegExp(`^${group}`) }).click();
+  await page.getByRole("checkbox", { name: choice }).click();
+  await page.getByRole("button", { name: "Done" }).click();
+}
+
+/** Waits until the device holds `text` among its saved lists. */
+export const expectSaved = (page: Page, text: string): Promise<void> =>
+  expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(text);
