@@ -4,9 +4,10 @@ import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
 import { useCourseBoard } from "../../hooks/useCourseBoard";
+import { usePlaceKeepingRows } from "../../hooks/usePlaceKeepingRows";
 import type { PullToRefresh } from "../../hooks/usePullToRefresh";
 import { BoardHeading } from "./BoardHeading";
-import { boardRows, isHeading, type BoardRow } from "./boardRows";
+import { boardRows, FILLER, isHeading, type BoardRow } from "./boardRows";
 import { ClosingMonday } from "./ClosingMonday";
 import { CourseCard } from "./CourseCard";
 import { CourseFilters } from "./CourseFilters";
@@ -24,7 +25,10 @@ export function CourseBoardList({ catalogue, ...refresh }: Props): ReactNode {
   const list = useRef<FlashListRef<BoardRow>>(null);
   useScrollToTop(list);
   const board = useCourseBoard(catalogue);
-  const rows = useMemo(() => boardRows(board), [board]);
+  const rows = usePlaceKeepingRows(
+    useMemo(() => boardRows(board), [board]),
+    FILLER,
+  );
   const headings = useMemo(
     () => rows.flatMap((row, index) => (isHeading(row) ? index : [])),
     [rows],
@@ -38,7 +42,7 @@ export function CourseBoardList({ catalogue, ...refresh }: Props): ReactNode {
     void list.current?.scrollToIndex({ index, animated: false });
   }
 
-  function renderRow({ item: row, target }: ListRenderItemInfo<BoardRow>): ReactElement {
+  function renderRow({ item: row, target }: ListRenderItemInfo<BoardRow>): ReactElement | null {
     switch (row.type) {
       case "week":
         return <WeekSummary board={board} institutionName={institutionName} onJump={jumpTo} />;
@@ -49,6 +53,8 @@ export function CourseBoardList({ catalogue, ...refresh }: Props): ReactNode {
         return (
           <ClosingMonday courses={board.outlook.closingMonday} institutionName={institutionName} />
         );
+      case "filler":
+        return null;
       case "nothing":
         return <NoCourses filtered={board.hidden.all > 0} />;
       case "pinnedCourse":

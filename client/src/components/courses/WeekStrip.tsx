@@ -44,26 +44,25 @@ interface Props {
   onPick(day: string): void;
 }
 
-/** Monday to Sunday with a count each. At large text the days wrap onto a second line. */
+/** Monday to Sunday with a count each. At large text, Friday to Sunday move to a second line. */
 export function WeekStrip({ days, today, onPick }: Props): ReactNode {
   const { t } = useTranslation();
+  const columns = days.map(({ day, courses }, index) => (
+    <Pressable
+      key={day}
+      role="button"
+      aria-label={t("courses.dayCount", { date: dayHeading(t, day, today), count: courses.length })}
+      disabled={courses.length === 0}
+      className={`min-w-[44px] grow active:bg-pressed ${index > 0 ? "border-l border-panel" : ""}`}
+      onPress={() => onPick(day)}
+    >
+      <DayColumn day={day} count={courses.length} today={today} />
+    </Pressable>
+  ));
   return (
     <View className="-mx-4 flex-row flex-wrap gap-y-2">
-      {days.map(({ day, courses }, index) => (
-        <Pressable
-          key={day}
-          role="button"
-          aria-label={t("courses.dayCount", {
-            date: dayHeading(t, day, today),
-            count: courses.length,
-          })}
-          disabled={courses.length === 0}
-          className={`min-w-[14%] grow active:bg-pressed ${index > 0 ? "border-l border-panel" : ""}`}
-          onPress={() => onPick(day)}
-        >
-          <DayColumn day={day} count={courses.length} today={today} />
-        </Pressable>
-      ))}
+      <View className="max-w-full grow-[4] flex-row flex-wrap">{columns.slice(0, 4)}</View>
+      <View className="max-w-full grow-[3] flex-row flex-wrap">{columns.slice(4)}</View>
     </View>
   );
 }

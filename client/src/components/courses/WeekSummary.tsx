@@ -51,6 +51,9 @@ export function WeekSummary({ board, institutionName, onJump }: Props): ReactNod
   const city = useCity()?.name ?? "";
   const { sections, outlook, hidden, today } = board;
   const pinned = sections.closingThisWeek;
+  // With nothing listed at all the sources may be down, and a calm week would be a false promise.
+  const quiet =
+    pinned.length + hidden.thisWeek === 0 && sections.open.length + sections.openingSoon.length > 0;
   const jumps: LaterSection[] =
     pinned.length > CROWDED_WEEK ? ["open", "openingSoon"] : ["openingSoon"];
 
@@ -97,9 +100,7 @@ export function WeekSummary({ board, institutionName, onJump }: Props): ReactNod
           action={{ label: t("courses.clearFilters"), onPress: clearCourseFilters }}
         />
       )}
-      {pinned.length + hidden.thisWeek === 0 && (
-        <QuietWeek next={outlook.nextToClose} today={today} />
-      )}
+      {quiet && <QuietWeek next={outlook.nextToClose} today={today} />}
     </View>
   );
 }

@@ -4,11 +4,13 @@ import type { CourseBoard } from "../../hooks/useCourseBoard";
 export type LaterSection = "open" | "openingSoon" | "recentlyClosed";
 
 export type BoardRow = { key: string } & (
-  | { type: "week" | "closingMonday" | "nothing" }
+  | { type: "week" | "closingMonday" | "nothing" | "filler" }
   | { type: "day"; day: string }
   | { type: "section"; section: LaterSection; count: number }
   | { type: "pinnedCourse" | "course"; course: Course }
 );
+
+export const FILLER: BoardRow = { type: "filler", key: "filler" };
 
 const LATER_SECTIONS: LaterSection[] = ["open", "openingSoon", "recentlyClosed"];
 
