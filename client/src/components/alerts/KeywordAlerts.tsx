@@ -28,7 +28,7 @@ function KeywordRow({ id, keyword, audience, institutionId }: KeywordAlert): Rea
         </AppText>
         <AppText size={14} tone="inkSoft">
           {joinFacts(
-            audience ? t(`alerts.audiences.${audience}`) : t("alerts.anyAudience"),
+            audience ? t(`courses.audiences.${audience}`) : t("alerts.anyAudience"),
             institution?.name ?? institutionId ?? t("alerts.anyInstitution"),
           )}
         </AppText>

@@ -35,7 +35,7 @@ export function NewKeywordAlert({ navigation }: ScreenProps<"NewKeywordAlert">):
         label={t("alerts.audience")}
         choices={[
           { value: null, label: t("alerts.anyAudience") },
-          ...AUDIENCES.map((value) => ({ value, label: t(`alerts.audiences.${value}`) })),
+          ...AUDIENCES.map((value) => ({ value, label: t(`courses.audiences.${value}`) })),
         ]}
       />
       <ChoiceField

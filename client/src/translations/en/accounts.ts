@@ -80,13 +80,6 @@ export const alerts = {
     cancelled: "It has been cancelled.",
     failed: "Its payment did not go through.",
   },
-  audiences: {
-    toddler: "Toddlers",
-    elementary: "Elementary",
-    teen: "Teens",
-    adult: "Adults",
-    senior: "Seniors",
-  },
 };
 
 export const calendar = {

@@ -79,13 +79,6 @@ export const alerts = {
     cancelled: "주문이 취소됐어요.",
     failed: "결제가 이루어지지 않았어요.",
   },
-  audiences: {
-    toddler: "유아",
-    elementary: "초등",
-    teen: "청소년",
-    adult: "성인",
-    senior: "어르신",
-  },
 };
 
 export const calendar = {
