@@ -13,6 +13,6 @@ export async function fillSignIn(page: Page, { username, password }: Credentials
 /** Loads a screen that offers "Sign in", and signs in there. A later `goto` signs out again. */
 export async function openSignedIn(page: Page, path: string, account: Credentials): Promise<void> {
   await page.goto(path);
-  await page.getByRole("button", { name: "Sign in" }).click();
+  await page.getByRole("button", { name: "Sign in", exact: true }).click();
   await fillSignIn(page, account);
 }

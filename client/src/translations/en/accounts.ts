@@ -96,6 +96,8 @@ export const calendar = {
 
 export const accountProblems = {
   tooManyAttempts: "Too many wrong passwords. Please try again in 15 minutes.",
+  ordersUnderWay:
+    "An order is still on its way. Cancel it in Orders or wait until you have it, then delete your account.",
   staffOnly: "Only staff can do this.",
   courseClosed: "Registration for this course has ended.",
   tooManyAlerts: "You have as many keyword alerts as allowed. Delete one first.",

@@ -95,6 +95,8 @@ export const calendar = {
 
 export const accountProblems = {
   tooManyAttempts: "비밀번호를 여러 번 틀렸어요. 15분 뒤에 다시 해 주세요.",
+  ordersUnderWay:
+    "아직 받지 않은 주문이 있어요. 주문 내역에서 취소하거나 상품을 받은 뒤에 삭제해 주세요.",
   staffOnly: "운영자만 할 수 있어요.",
   courseClosed: "접수가 끝난 강좌예요.",
   tooManyAlerts: "키워드 알림이 가득 찼어요. 먼저 하나를 삭제해 주세요.",
