@@ -47,6 +47,7 @@ test("a new resident signs up from a card, and the follow outlives the token", a
   await expect(page.getByText("The username or password is wrong.")).toBeVisible();
   await fillSignIn(page, { username: "reader", password: "long enough" });
   await button(page, "Sign out").click();
+  await expect(page.getByText("Not allowed yet")).toBeVisible();
   await expect.poll(() => page.evaluate(() => localStorage.follows)).not.toContain(course.id);
   await expect
     .poll(() => server.context.db.selectFrom("tokens").selectAll().execute())

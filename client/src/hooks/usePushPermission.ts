@@ -1,10 +1,18 @@
-import { useQuery } from "@tanstack/react-query";
-import { allowPush, pushPermissionQuery } from "../services/alerts/enablePush";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+import { allowPush } from "../services/alerts/enablePush";
 import type { PermissionStatus } from "../services/alerts/push";
+import { pushGateway } from "../services/alerts/pushGateway";
 import { showProblem } from "../services/problemText";
 
 /** Read again whenever the app returns, since it changes in the system's settings. */
 export function usePushPermission(): { status: PermissionStatus | undefined; allow(): void } {
-  const { data: status, refetch } = useQuery(pushPermissionQuery);
-  return { status, allow: () => void allowPush().catch(showProblem).finally(refetch) };
+  const [status, setStatus] = useState<PermissionStatus>();
+  useEffect(() => {
+    const read = (): void => void pushGateway.permissionStatus().then(setStatus);
+    read();
+    const appState = AppState.addEventListener("change", read);
+    return () => appState.remove();
+  }, []);
+  return { status, allow: () => void allowPush().then(setStatus, showProblem) };
 }

@@ -1,17 +1,11 @@
-import { queryOptions } from "@tanstack/react-query";
 import { t } from "i18next";
 import { confirm } from "../../stores/confirmation";
 import { useSession } from "../../stores/session";
 import { api } from "../api";
 import { openSystemSettings } from "../systemSettings";
 import { notifier } from "./notifier";
+import type { PermissionStatus } from "./push";
 import { pushGateway } from "./pushGateway";
-
-export const pushPermissionQuery = queryOptions({
-  queryKey: ["pushPermission"],
-  staleTime: 0,
-  queryFn: () => pushGateway.permissionStatus(),
-});
 
 /** Saves this device's push token to the account. False when permission is denied. */
 export async function registerDevice(): Promise<boolean> {
@@ -27,10 +21,12 @@ export async function registerDevice(): Promise<boolean> {
 }
 
 /** Asks where the system still lets the app ask, and otherwise leads to its settings. */
-export async function allowPush(): Promise<void> {
-  if ((await pushGateway.permissionStatus()) === "denied") return openSystemSettings();
-  await notifier.askPermission();
-  if ((await pushGateway.permissionStatus()) === "granted") await registerDevice();
+export async function allowPush(): Promise<PermissionStatus> {
+  if ((await pushGateway.permissionStatus()) === "denied") openSystemSettings();
+  else await notifier.askPermission();
+  const status = await pushGateway.permissionStatus();
+  if (status === "granted") await registerDevice();
+  return status;
 }
 
 export async function promptToEnablePush(): Promise<void> {
