@@ -1,4 +1,5 @@
 import { signedIn } from "../server/src/testing/accounts";
+import { addNews } from "../server/src/testing/newsRecords";
 import { expect, test } from "./support/fixtures";
 import { openSignedIn } from "./support/signIn";
 
@@ -26,22 +27,28 @@ test("staff reply to a post and set its status", async ({ page, server }) => {
   expect(posts).toMatchObject([{ status: "done", reply: "Corrected today" }]);
 });
 
+test("staff find a story, hide it and show it again", async ({ page, server }) => {
+  await addNews(server, { headline: "축제 취소" }, { headline: "도로 공사" });
+  const listed = async () => (await server.call("GET", "/api/news?limit=5")).body.items.length;
+  await openSignedIn(page, "/admin/news", await signedIn(server, { role: "staff" }));
+  await expect(page.getByText("도로 공사")).toBeVisible();
+  await page.getByRole("searchbox").fill("축제");
+  await expect(page.getByText("도로 공사")).toHaveCount(0);
+  await button(page, "Hide: 축제 취소").click();
+  await expect.poll(listed).toBe(1);
+  await button(page, "Show again: 축제 취소").click();
+  await expect.poll(listed).toBe(2);
+});
+
 test.describe("in the sample city", () => {
   test.use({ serverOptions: { city: "sample" } });
 
-  test("staff read the sources now, then hide a story", async ({ page, server }) => {
-    await openSignedIn(page, "/admin", await signedIn(server, { role: "staff" }));
-    await button(page, "Scrape log").click();
+  test("Run now reads every institution, and the log shows each", async ({ page, server }) => {
+    await openSignedIn(page, "/admin/scrape-log", await signedIn(server, { role: "staff" }));
+    await expect(page.getByText("No reads to show")).toBeVisible();
     await button(page, "Run now").click();
-    await expect(page.getByText(/\d+ found · \d+ new/).first()).toBeVisible();
-    await expect(button(page, "Run now")).toBeEnabled({ timeout: 60_000 });
-
-    await button(page, "Back").click();
-    await button(page, "Hide news").click();
-    const listed = async () => (await server.call("GET", "/api/news?limit=5")).body.items;
-    const [newest] = await listed();
-    await button(page, `Hide: ${newest.headline}`).first().click();
-    await expect(button(page, `Show again: ${newest.headline}`).first()).toBeVisible();
-    expect((await listed()).map(({ id }) => id)).not.toContain(newest.id);
+    for (const { name } of server.context.city.institutions) {
+      await expect(page.getByText(name, { exact: true }).filter({ visible: true })).toHaveCount(1);
+    }
   });
 });
