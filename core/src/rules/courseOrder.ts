@@ -3,28 +3,23 @@ import { endsAt } from "./courseStatus";
 
 type Order = (a: Course, b: Course) => number;
 
-const PUNCTUATION = /[!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u303f]/g;
-const LATIN = /[a-z]/g;
-/** Full-width letters come after Hangul in Unicode. */
-const toFullWidth = (letter: string): string => String.fromCharCode(letter.charCodeAt(0) + 0xfee0);
+const within = (code: number, first: string, last: string): boolean =>
+  code >= first.charCodeAt(0) && code <= last.charCodeAt(0);
 
-const titleKeys = new WeakMap<Course, string>();
+/** Korean dictionary order: space, punctuation, digits, 가 to 힣, then A to Z in either case. */
+function rank(code: number): number {
+  if (within(code, "A", "Z") || within(code, "a", "z")) return 0x10000 + (code | 0x20);
+  if (within(code, "0", "9") || code === 0x20) return code;
+  return code <= 0xbf || within(code, "\u2000", "\u303f") ? 0x21 : code;
+}
 
-/**
- * Korean dictionary order: punctuation, digits, 가 to 힣, then A to Z. `Intl.Collator` is not used,
- * because its data differs between phones.
- */
-function titleKey(course: Course): string {
-  let key = titleKeys.get(course);
-  if (key === undefined) {
-    key = course.title
-      .normalize("NFC")
-      .toLowerCase()
-      .replace(PUNCTUATION, "!")
-      .replace(LATIN, toFullWidth);
-    titleKeys.set(course, key);
+/** `Intl.Collator` is not used, because its data differs between phones. Titles arrive as NFC. */
+function compareTitles(a: string, b: string): number {
+  for (let index = 0; index < a.length && index < b.length; index++) {
+    const difference = rank(a.charCodeAt(index)) - rank(b.charCodeAt(index));
+    if (difference !== 0) return difference;
   }
-  return key;
+  return a.length - b.length;
 }
 
 /** Ascending, with unknowns last. Instants are ISO text, which sorts as time does. */
@@ -34,7 +29,7 @@ function ascending<Value extends string | number>(a: Value | null, b: Value | nu
   return a < b ? -1 : 1;
 }
 
-const byTitle: Order = (a, b) => ascending(titleKey(a), titleKey(b)) || ascending(a.id, b.id);
+const byTitle: Order = (a, b) => compareTitles(a.title, b.title) || ascending(a.id, b.id);
 
 export const byDeadline: Order = (a, b) => ascending(a.applyEnd, b.applyEnd) || byTitle(a, b);
 
