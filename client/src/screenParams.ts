@@ -31,8 +31,21 @@ export type StackParams = {
   AdminFeedback: undefined;
   AnswerFeedback: { id: string };
 
+  ProductDetail: { id: string };
+  Cart: undefined;
+  Checkout: undefined;
+  Payment: { id: string };
+  OrderResult: { id: string };
   Orders: undefined;
   Addresses: undefined;
+  AddressNew: { from: "checkout" } | undefined;
+  AddressEdit: { id: string };
+  AdminProducts: undefined;
+  AdminProductNew: undefined;
+  AdminProductEdit: { id: string };
+  AdminOrders: undefined;
+  AdminOrder: { id: string };
+  AdminPacking: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;

@@ -5,6 +5,8 @@ export interface Question {
   body?: string;
   /** The label of the button that says yes. */
   action: string;
+  /** The label of the button that says no, where "Cancel" would be ambiguous. */
+  refusal?: string;
 }
 
 export const useConfirmation = create<{

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
 import { View } from "react-native";
-import { fieldProblemText } from "../../services/problemText";
 import { AppText } from "../text/AppText";
+import { FieldMistake } from "./FieldMistake";
 import { InputBox, type InputBoxProps } from "./InputBox";
 
 interface Props<Input extends FieldValues, Output> extends InputBoxProps {
@@ -35,11 +35,7 @@ export function FormField<Input extends FieldValues, Output>({
         onBlur={onBlur}
         {...input}
       />
-      {error && (
-        <AppText role="alert" size={14} bold tone="accent">
-          {fieldProblemText(error.message ?? "")}
-        </AppText>
-      )}
+      <FieldMistake error={error} />
       {hint && (
         <AppText size={14} tone="inkSoft">
           {hint}

@@ -9,7 +9,7 @@ import { Loaded } from "../messages/Loaded";
 interface Props<Page> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined): Promise<Page>;
-  cards(page: Page): ReactNode[];
+  cards(page: Page, pageIndex: number): ReactNode[];
   empty: ReactNode;
 }
 

@@ -10,14 +10,14 @@ export function ConfirmDialog(): ReactNode {
   const { t } = useTranslation();
   const { question } = useConfirmation();
   if (!question) return null;
-  const { title, body, action, answer } = question;
+  const { title, body, action, refusal, answer } = question;
   return (
     <Sheet title={title} onClose={() => answer(false)}>
       {body && <AppText>{body}</AppText>}
       <View className="flex-row flex-wrap gap-2">
         <Button
           kind="outlined"
-          label={t("common.cancel")}
+          label={refusal ?? t("common.cancel")}
           className="grow"
           onPress={() => answer(false)}
         />

@@ -6,12 +6,14 @@ import { useTranslation } from "react-i18next";
 import { Row } from "../../components/layout/Row";
 import { RowGroup } from "../../components/layout/RowGroup";
 import { ScrollPage } from "../../components/layout/ScrollPage";
+import { MarketAdminRows } from "../../components/staffMarket/MarketAdminRows";
 import type { ScreenProps } from "../../screenParams";
 
 export function Admin({ navigation: { navigate } }: ScreenProps<"Admin">): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollPage>
+      <MarketAdminRows />
       <RowGroup title={t("admin.content")}>
         <Row
           icon={History}

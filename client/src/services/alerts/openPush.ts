@@ -13,7 +13,7 @@ export function openPush(message: PushMessage): void {
   const { navigate } = navigationRef;
   if (message.kind === "inbox") return signInFirst(() => navigate("Alerts"));
   const { kind, refId: id, listId } = message;
-  if (kind === "order") signInFirst(() => navigate("Orders"));
+  if (kind === "order") signInFirst(() => navigate("OrderResult", { id }));
   else if (listId) signInFirst(() => navigate("KeywordMatches", { id: listId }));
   else navigate("CourseDetail", { id });
 }

@@ -3,6 +3,8 @@ import { admin } from "./admin";
 import { common, dates, fieldProblems, problems } from "./common";
 import { courses } from "./courses";
 import { feedback } from "./feedback";
+import { addresses, cart, checkout, market, marketFieldProblems, marketProblems } from "./market";
+import { orders, shop } from "./orders";
 import { shell } from "./shell";
 
 export const en = {
@@ -15,6 +17,12 @@ export const en = {
   feedback,
   admin,
   courses,
-  problems: { ...problems, ...accountProblems },
-  fieldProblems: { ...fieldProblems, ...accountFieldProblems },
+  market,
+  cart,
+  checkout,
+  addresses,
+  orders,
+  shop,
+  problems: { ...problems, ...accountProblems, ...marketProblems },
+  fieldProblems: { ...fieldProblems, ...accountFieldProblems, ...marketFieldProblems },
 };

@@ -1,0 +1,36 @@
+import type { Order } from "@local-courses/core/schemas/order";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { shortDate } from "../../translations/formats";
+import { placeText } from "../addresses/addressText";
+import { PriceSummary } from "../cart/PriceSummary";
+import { FactRow } from "../layout/FactRow";
+import { RowGroup } from "../layout/RowGroup";
+import { OrderTimeline } from "./OrderTimeline";
+import { buyerText, orderNumber } from "./orderText";
+
+/** What buyer and staff both see of an order. */
+export function OrderFacts({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const { method, pickup, addressSnapshot } = order;
+  return (
+    <>
+      <OrderTimeline order={order} />
+      <RowGroup title={t(`cart.methods.${method}`)}>
+        <FactRow label={t(`cart.dateOf.${method}`)} value={shortDate(t, order.deliveryDate)} />
+        {pickup && (
+          <FactRow label={t("orders.pickupPoint")} value={pickup.place} note={pickup.time} />
+        )}
+        {addressSnapshot && (
+          <FactRow label={t("checkout.address")} value={placeText(addressSnapshot)} />
+        )}
+        <FactRow
+          label={t("addresses.recipient")}
+          value={buyerText(order) ?? t("orders.buyerLeft")}
+        />
+        <FactRow label={t("orders.number")} value={orderNumber(order)} />
+      </RowGroup>
+      <PriceSummary price={order} items={order.items} />
+    </>
+  );
+}

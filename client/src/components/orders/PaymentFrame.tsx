@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { WebView } from "react-native-webview";
+import type { PaymentFrameProps } from "./paymentFrameProps";
+
+export function PaymentFrame({ page, onShown, onReturn, onFailure }: PaymentFrameProps): ReactNode {
+  return (
+    <WebView
+      source={{ uri: page.url }}
+      // The return address must load, not be intercepted: its query may complete the payment.
+      onLoad={({ nativeEvent: { url } }) =>
+        url.startsWith(page.returnUrl) ? onReturn() : onShown()
+      }
+      onError={onFailure}
+      onHttpError={onFailure}
+      onContentProcessDidTerminate={onFailure}
+      onRenderProcessGone={onFailure}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import Warning from "@material-design-icons/svg/filled/warning.svg";
+import { nextSteps, type OrderStatus } from "@local-courses/core/rules/orderSteps";
+import type { Order } from "@local-courses/core/schemas/order";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWrite } from "../../hooks/useWrite";
+import { stepOrder } from "../../services/market/staffMarket";
+import { Button } from "../controls/Button";
+import { Card } from "../layout/Card";
+import { ScrollPage } from "../layout/ScrollPage";
+import { Notice } from "../messages/Notice";
+import { CancelOrder } from "../orders/CancelOrder";
+import { OrderBadges } from "../orders/OrderBadges";
+import { OrderFacts } from "../orders/OrderFacts";
+
+/** Asks first, because a step cannot be undone and a double tap would take two. */
+function StepButton({ id, status }: { id: string; status: OrderStatus }): ReactNode {
+  const { t } = useTranslation();
+  const title = t("shop.markAs", { status: t(`orders.statuses.${status}`) });
+  const question = { title, body: t("shop.stepBody"), action: t("shop.confirmStep") };
+  return <Button label={title} {...useWrite(() => stepOrder(id, status), question)} />;
+}
+
+export function StaffOrder({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const steps = nextSteps(order);
+  const next = steps.find((status) => status !== "cancelled");
+  return (
+    <ScrollPage footer={next && <StepButton id={order.id} status={next} />}>
+      <Card className="p-3">
+        <OrderBadges order={order} />
+      </Card>
+      {order.payment === "refundDue" && (
+        <Notice icon={Warning} text={t("shop.refundFailed", { tries: order.refundFailures })} />
+      )}
+      <OrderFacts order={order} />
+      {steps.includes("cancelled") && (
+        <CancelOrder order={order} cancel={() => stepOrder(order.id, "cancelled")} />
+      )}
+    </ScrollPage>
+  );
+}

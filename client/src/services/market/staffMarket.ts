@@ -1,0 +1,84 @@
+import { MINUTE } from "@local-courses/core/rules/koreaTime";
+import { MAX_IMAGE_MEGABYTES } from "@local-courses/core/rules/marketLimits";
+import type { OrderStatus } from "@local-courses/core/rules/orderSteps";
+import type {
+  Order,
+  PackingDay,
+  PackingList,
+  StaffOrderFilter,
+  StaffOrderPage,
+} from "@local-courses/core/schemas/order";
+import type { ProductEdit, ProductInput, ProductPage } from "@local-courses/core/schemas/product";
+import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from "expo-image-picker";
+import { t } from "i18next";
+import { api } from "../api";
+import { queryClient } from "../queryClient";
+import { showToast } from "../toast";
+import { ORDERS_KEY, refreshAfterOrderChange } from "./orders";
+import { PRODUCTS_KEY } from "./products";
+
+async function read<Data>(path: string, params?: object): Promise<Data> {
+  return (await api.get<Data>(`/admin/${path}`, { params })).data;
+}
+
+export const fetchAllProducts = (cursor?: string): Promise<ProductPage> =>
+  read("products", { cursor });
+
+export async function saveProduct(input: ProductInput | ProductEdit, id?: string): Promise<void> {
+  await (id ? api.put(`/admin/products/${id}`, input) : api.post("/admin/products", input));
+  void queryClient.invalidateQueries({ queryKey: [PRODUCTS_KEY] });
+}
+
+/** Lets the operator choose a photo, uploads it and returns its path. */
+export async function uploadChosenImage(): Promise<string | undefined> {
+  const { assets } = await launchImageLibraryAsync({
+    quality: 0.8,
+    // Otherwise an iPhone hands over HEIC, which the server does not read.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  const asset = assets?.[0];
+  if (!asset) return undefined;
+  if ((asset.fileSize ?? 0) > MAX_IMAGE_MEGABYTES * 1024 * 1024) {
+    showToast(t("problems.imageTooLarge"));
+    return undefined;
+  }
+  const form = new FormData();
+  // A browser gives a File; React Native's FormData takes a description of one.
+  const described = { uri: asset.uri, name: "photo", type: asset.mimeType ?? "image/jpeg" };
+  form.append("file", asset.file ?? (described as unknown as Blob));
+  return (await api.postForm<{ path: string }>("/admin/images", form, { timeout: MINUTE })).data
+    .path;
+}
+
+export const fetchAllOrders = (
+  status: StaffOrderFilter,
+  cursor?: string,
+): Promise<StaffOrderPage> => read("orders", { status, cursor });
+
+export const staffOrderQuery = (id: string): UseQueryOptions<Order> => ({
+  queryKey: [ORDERS_KEY, "staff", id],
+  queryFn: () => read(`orders/${encodeURIComponent(id)}`),
+  staleTime: 0,
+});
+
+export async function stepOrder(id: string, status: OrderStatus): Promise<void> {
+  try {
+    const { data } = await api.patch<Order>(`/admin/orders/${id}`, { status });
+    queryClient.setQueryData(staffOrderQuery(id).queryKey, data);
+  } finally {
+    refreshAfterOrderChange();
+  }
+}
+
+export const packingDaysQuery = queryOptions({
+  queryKey: [ORDERS_KEY, "packingDays"],
+  queryFn: async () => (await read<{ days: PackingDay[] }>("packing")).days,
+  staleTime: 0,
+});
+
+export const fetchPackingList = (date: string, cursor?: string): Promise<PackingList> =>
+  read(`packing/${date}`, { cursor });
