@@ -46,6 +46,10 @@ addPreviewTopic(preview, "courses")
     (await import("./previewCourses")).printCourses(location, flags),
   );
 
+addPreviewTopic(preview, "news")
+  .option("--link-template <address>", "a story's address, with {1} for its script link's argument")
+  .action(async (location, flags) => (await import("./previewNews")).printNews(location, flags));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -4,6 +4,7 @@ import { announceNewCourses } from "../controllers/alerts/announceNewCourses";
 import { sendCourseAlerts } from "../controllers/alerts/sendCourseAlerts";
 import { pruneImages } from "../controllers/market/images";
 import { followUpOrders } from "../controllers/market/settleOrder";
+import { pruneNews } from "../controllers/news/pruneNews";
 import { pruneScrapeLog, sweep } from "../controllers/sources/sweep";
 import { describeRun } from "../controllers/sources/describeRun";
 import { seedSampleProducts } from "../sample/sampleProducts";
@@ -23,6 +24,7 @@ export const TIMED_JOBS = {
     mayOverlap: true,
     run: (context) => sweep(context, { onRun: (run) => context.log.info(describeRun(run)) }),
   },
+  pruneNews: { every: "0 20 * * * *", run: pruneNews },
   pruneScrapeLog: { every: "0 10 4 * * *", run: pruneScrapeLog },
   sendCourseAlerts: { every: "1 * * * * *", run: sendCourseAlerts },
   announceNewCourses: { every: "40 * * * * *", run: announceNewCourses },

@@ -25,3 +25,13 @@ export async function markOnce(db: Db, name: string, value: string): Promise<str
     .execute();
   return (await readMarks(db)).get(name);
 }
+
+/** Marks `subject` as changed only if its mark is still `seen`, and says whether it was. */
+export async function markChangedIf(db: Db, subject: string, seen: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable("marks")
+    .set({ value: randomUUID() })
+    .where((row) => row.and({ name: subject, value: seen }))
+    .executeTakeFirst();
+  return numUpdatedRows > 0n;
+}

@@ -1,6 +1,71 @@
+import { HOUR, MINUTE } from "@local-courses/core/rules/koreaTime";
+import type { NewsSource } from "../../config/newsSource";
 import type { Context } from "../../context";
+import type { Db } from "../../models/database";
+import { markChanged } from "../../models/marks";
+import { insertNews, markLeadsRead, updateNewsWords } from "../../models/news/newsItems";
+import { insertNewsKeys } from "../../models/news/newsKeys";
+import { readNews } from "../../scraper/news/readNews";
 import type { SourceTask } from "../sources/sourceRun";
+import { collectStories } from "./collectStories";
+import { newsChanges, passesFilters } from "./newsChanges";
+import { readLeads, type Leads } from "./newsLeads";
 
-export function newsTasks(_context: Context): SourceTask[] {
-  return [];
+const USUAL_MINUTES = 30;
+const WHILE_LEADS_WAIT = 3 * MINUTE;
+
+/** Never longer than two hours, since a regional paper's feed rolls over within a few. */
+const retryDelay = (failures: number): number =>
+  Math.min(10 * MINUTE * 2 ** (failures - 1), 2 * HOUR);
+
+async function store(trx: Db, { changes, readIds }: Leads): Promise<void> {
+  // First, because the mark's row is also the lock on which writers of news take turns.
+  await markChanged(trx, "news");
+  await insertNews(trx, changes.added);
+  await insertNewsKeys(trx, changes.keys);
+  await updateNewsWords(trx, changes.edited);
+  await markLeadsRead(trx, readIds);
+}
+
+function newsTask(context: Context, source: NewsSource): SourceTask {
+  const { id, name, url, everyMinutes = USUAL_MINUTES } = source;
+  const interval = everyMinutes * MINUTE;
+  return {
+    topic: "news",
+    id,
+    name,
+    url,
+    interval,
+    retryDelay,
+    async read(start) {
+      const fetchPage = context.fetcher.open(source);
+      const { stories, warnings, memory } = await collectStories(context, source, fetchPage, start);
+      // The lease makes this the source's only writer, so the changes still hold when stored.
+      const changes = await newsChanges(context.db, source, stories, context.now());
+      const leads = await readLeads(context, id, fetchPage, changes);
+      return async (trx) => {
+        await store(trx, leads);
+        return {
+          found: memory.found,
+          added: leads.changes.added.length,
+          changed: leads.changes.edited.length,
+          removed: 0,
+          warnings: [...warnings, ...leads.warnings],
+          memory,
+          nextRunAt: leads.moreWaiting
+            ? context.now() + WHILE_LEADS_WAIT
+            : start.startedAt + interval,
+        };
+      };
+    },
+    async check() {
+      const page = await context.fetcher.open(source)({ url });
+      const { stories, warnings } = await readNews(page, source, context.now());
+      return { found: stories.filter((story) => passesFilters(story, source)).length, warnings };
+    },
+  };
+}
+
+export function newsTasks(context: Context): SourceTask[] {
+  return context.city.news.map((source) => newsTask(context, source));
 }

@@ -4,6 +4,7 @@ import type { Context } from "../../context";
 import { deleteScrapeRunsBefore } from "../../models/sources/scrapeRuns";
 import { allSources } from "../../models/sources/sources";
 import { announceNewCourses } from "../alerts/announceNewCourses";
+import { foldNews } from "../news/foldNews";
 import { failureReason, runSource, type SourceTask } from "./sourceRun";
 import { sourceTasks } from "./sourceTasks";
 
@@ -40,6 +41,8 @@ export async function sweep(
     }),
   );
   if (runs.some((run) => run.topic === "courses")) await announceNewCourses(context);
+  // On every sweep, so that stories never wait for a slow source or a server that was killed.
+  await foldNews(context);
   const rejected = outcomes.find((outcome) => outcome.status === "rejected");
   if (rejected) throw rejected.reason;
   return runs;

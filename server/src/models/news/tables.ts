@@ -15,8 +15,13 @@ export interface NewsRow extends Omit<StoredNews, "storyId" | "hasTime" | "hidde
   leadDue: number;
 }
 
+/** A digest by which an item is recognised. Keys outlive their items, so pruned ones never return. */
+export interface NewsKey {
+  key: string;
+  itemId: string;
+}
+
 export interface NewsTables {
   newsItems: NewsRow;
-  /** The digests by which items are recognised. They outlive their items, which so never return. */
-  newsKeys: { key: string; itemId: string };
+  newsKeys: NewsKey;
 }

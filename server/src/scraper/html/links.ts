@@ -69,7 +69,7 @@ export function scriptCall(element: Element): ScriptCall | null {
 }
 
 /** Puts a call's arguments in place of `{1}`, `{2}` and so on; `{id}` is `{1}`. */
-function fillTemplate(template: string, args: string[]): string | undefined {
+export function fillTemplate(template: string, args: string[]): string | undefined {
   const filled = template.replace(/\{(\d+|id)\}/g, (placeholder, position: string) => {
     const value = args[position === "id" ? 0 : Number(position) - 1];
     return value === undefined ? placeholder : encodeURIComponent(value);
