@@ -1,6 +1,8 @@
 import { foldText } from "./searchText";
 
 export const SEARCH_LENGTH_LIMIT = 100;
+/** More than any headline and summary, and little enough for one entry of a PostgreSQL index. */
+const SEARCHED_LENGTH = 800;
 
 export interface NewsText {
   headline: string;
@@ -19,7 +21,7 @@ export const searchWords = (query: string): string[] => [
 
 /** Folded words hold no line break, so none can match across the headline and the summary. */
 export const searchableText = ({ headline, summary }: NewsText): string =>
-  `${foldText(headline)}\n${foldText(summary ?? "")}`;
+  `${foldText(headline)}\n${foldText(summary ?? "")}`.slice(0, SEARCHED_LENGTH);
 
 export function matchesSearch(story: NewsText, query: string): boolean {
   const text = searchableText(story);
