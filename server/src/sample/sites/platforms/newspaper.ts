@@ -17,7 +17,7 @@ function rss(paper: NewsSource, stories: SampleStory[], encoding: string): SiteR
     (story) => markup`<item>
 <title>${story.headline}</title>
 <link>${link(paper, story)}</link>
-<description>${markup`[${paper.name}] ${story.lead}`.text}</description>
+<description>${markup`${story.lead}`.text}</description>
 <pubDate>${dayAndTime(story.publishedAt)}:00</pubDate>
 </item>`,
   );
