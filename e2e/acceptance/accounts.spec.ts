@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { TIMED_JOBS } from "../../server/src/jobs/timedJobs";
 import { inboxOf, signedIn } from "../../server/src/testing/accounts";
 import { at, isoAt } from "../../server/src/testing/fixedRecords";
+import { addNewCourses } from "../../server/src/testing/newCourses";
 import { expect, test } from "../support/fixtures";
 import { fillSignIn, openSignedIn } from "../support/signIn";
 
@@ -52,6 +53,30 @@ test("check 3: a followed course sends exactly one push when registration opens"
   expect(await inboxOf(server, account)).toMatchObject([
     { kind: "courseOpen", refId: course.id, delivered: true },
   ]);
+});
+
+test("check 4: a keyword alert sends one push that opens the new course", async ({
+  page,
+  server,
+}) => {
+  const toastsWith = await recordToasts(page);
+  const account = await signedIn(server);
+  await openSignedIn(page, "/alerts", account);
+  await button(page, "Add keyword alert").click();
+  await page.getByRole("textbox", { name: "Keyword" }).fill("coding");
+  await button(page, "Save").click();
+  await expect(button(page, "Delete the alert for coding")).toBeVisible();
+
+  await addNewCourses(server, { title: "Kids Coding Club" }, { title: "Watercolour" });
+  await TIMED_JOBS.announceNewCourses.run(server.context);
+  await TIMED_JOBS.announceNewCourses.run(server.context);
+  await nextInboxPoll(page);
+  await page.getByRole("alert").getByRole("button", { name: "Open" }).click();
+
+  await expect(page.getByRole("heading", { name: "Kids Coding Club" })).toBeVisible();
+  await nextInboxPoll(page);
+  expect(await toastsWith("Kids Coding Club")).toHaveLength(1);
+  expect(await inboxOf(server, account)).toHaveLength(1);
 });
 
 test("check 6: adding to the calendar twice gives one set of events", async ({ page, server }) => {

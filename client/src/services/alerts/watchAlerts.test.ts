@@ -162,3 +162,10 @@ test("the local gateway fires a push on demand", () => {
   localPushGateway.fire({ kind: "courseClose", refId: "c3" });
   expect(navigationRef.navigate).toHaveBeenLastCalledWith("CourseDetail", { id: "c3" });
 });
+
+test("an order's push opens the order, after sign-in", async () => {
+  localPushGateway.fire({ kind: "order", refId: "o1" });
+  expect(navigationRef.navigate).toHaveBeenLastCalledWith("SignIn");
+  await signIn();
+  expect(navigationRef.navigate).toHaveBeenLastCalledWith("OrderResult", { id: "o1" });
+});
