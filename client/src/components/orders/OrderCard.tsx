@@ -8,14 +8,14 @@ import { placeText } from "../addresses/addressText";
 import { Card } from "../layout/Card";
 import { AppText } from "../text/AppText";
 import { OrderBadges } from "./OrderBadges";
-import { buyerText, orderNumber } from "./orderText";
+import { buyerText, isStillComing, orderNumber } from "./orderText";
 
 /** Staff also see who gets the order and where, which is all that packing needs. */
 export function OrderCard({ order, staff }: { order: Order; staff?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { id, items, method, addressSnapshot } = order;
-  const handover = `${t(`cart.methods.${method}`)} ${shortDate(t, order.deliveryDate)}`;
+  const day = isStillComing(order) && shortDate(t, order.deliveryDate);
   return (
     <Card>
       <Pressable
@@ -29,7 +29,7 @@ export function OrderCard({ order, staff }: { order: Order; staff?: boolean }): 
             {name} × {qty}
           </AppText>
         ))}
-        <AppText>{joinFacts(won(t, order.total), handover)}</AppText>
+        <AppText>{joinFacts(won(t, order.total), t(`cart.methods.${method}`), day)}</AppText>
         {staff && <AppText>{buyerText(order) ?? t("orders.buyerLeft")}</AppText>}
         {staff && addressSnapshot && <AppText>{placeText(addressSnapshot)}</AppText>}
         <AppText size={14} tone="inkSoft">

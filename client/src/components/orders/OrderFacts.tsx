@@ -7,7 +7,7 @@ import { PriceSummary } from "../cart/PriceSummary";
 import { FactRow } from "../layout/FactRow";
 import { RowGroup } from "../layout/RowGroup";
 import { OrderTimeline } from "./OrderTimeline";
-import { buyerText, orderNumber } from "./orderText";
+import { buyerText, isStillComing, orderNumber } from "./orderText";
 
 /** What buyer and staff both see of an order. */
 export function OrderFacts({ order }: { order: Order }): ReactNode {
@@ -17,7 +17,9 @@ export function OrderFacts({ order }: { order: Order }): ReactNode {
     <>
       <OrderTimeline order={order} />
       <RowGroup title={t(`cart.methods.${method}`)}>
-        <FactRow label={t(`cart.dateOf.${method}`)} value={shortDate(t, order.deliveryDate)} />
+        {isStillComing(order) && (
+          <FactRow label={t(`cart.dateOf.${method}`)} value={shortDate(t, order.deliveryDate)} />
+        )}
         {pickup && (
           <FactRow label={t("orders.pickupPoint")} value={pickup.place} note={pickup.time} />
         )}

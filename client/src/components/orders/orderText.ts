@@ -1,3 +1,4 @@
+import { UNDER_WAY } from "@local-courses/core/rules/orderSteps";
 import type { Order } from "@local-courses/core/schemas/order";
 import { contactText } from "../addresses/addressText";
 
@@ -6,3 +7,7 @@ export const orderNumber = ({ id }: Order): string => id.slice(0, 8).toUpperCase
 
 export const buyerText = ({ recipient, phone }: Order): string | undefined =>
   recipient && phone ? contactText({ recipient, phone }) : undefined;
+
+/** Only then does the expected date mean anything. */
+export const isStillComing = ({ status }: Order): boolean =>
+  status === "pending" || UNDER_WAY.includes(status);

@@ -1,0 +1,35 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+import type { Product } from "../../core/src/schemas/product";
+import { ADDRESS, shopper, type Shopper } from "../../server/src/testing/marketRecords";
+import type { TestServer } from "../../server/src/testing/testServer";
+
+export const button = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole("button", { name, exact: true });
+
+/** Screens beneath the top one stay in the page, so text is looked for among the visible. */
+export const shown = (page: Page, text: string | RegExp): Locator =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+export const field = (page: Page, name: string): Locator =>
+  page.getByRole("textbox", { name, exact: true });
+
+/** Checks the value that stands beside a label. */
+export async function expectFact(page: Page, label: string, value: string): Promise<void> {
+  await expect(shown(page, label).locator("xpath=following-sibling::*[1]")).toHaveText(value);
+}
+
+export async function answerCardPage(page: Page, answer: "Pay" | "Cancel"): Promise<void> {
+  await page.frameLocator("iframe").getByRole("button", { name: answer }).click();
+}
+
+/** A resident with an address, and with `qty` of the product in the cart. */
+export async function residentWith(
+  server: TestServer,
+  { id }: Product,
+  qty: number,
+): Promise<Shopper> {
+  const buyer = await shopper(server);
+  await buyer.call("POST", "/addresses", ADDRESS);
+  await buyer.call("PUT", `/cart/${id}`, { qty });
+  return buyer;
+}
