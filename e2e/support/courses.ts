@@ -1,8 +1,8 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
-/** The mounted course titles from top to bottom. The list recycles rows, so DOM order says nothing. */
-export function shownTitles(page: Page): Promise<string[]> {
-  return page.getByTestId("course-title").evaluateAll((titles) =>
+/** The mounted titles from top to bottom. The list recycles rows, so DOM order says nothing. */
+export function shownTitles(page: Page, testId = "course-title"): Promise<string[]> {
+  return page.getByTestId(testId).evaluateAll((titles) =>
     titles
       .filter((title) => title.checkVisibility({ opacityProperty: true }))
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)

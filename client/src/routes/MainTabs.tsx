@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useNewsDot } from "../hooks/useNewsDot";
 import type { TabParams } from "../screenParams";
 import { Courses } from "../screens/courses/Courses";
 import { Market } from "../screens/market/Market";
@@ -13,6 +14,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 export function MainTabs(): ReactNode {
   const { t } = useTranslation();
+  const newsBadge = useNewsDot() ? t("news.unseen") : undefined;
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -20,7 +22,7 @@ export function MainTabs(): ReactNode {
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       <Tabs.Screen name="Courses" component={Courses} />
-      <Tabs.Screen name="News" component={News} />
+      <Tabs.Screen name="News" component={News} options={{ tabBarBadge: newsBadge }} />
       <Tabs.Screen name="Market" component={Market} />
       <Tabs.Screen name="More" component={More} />
     </Tabs.Navigator>

@@ -3,21 +3,11 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
-import type { InfiniteData } from "@tanstack/react-query";
+import { trimFeed } from "../news";
 import { isPublic, queryClient } from "../queryClient";
 import { SERVER_URL } from "../serverAddress";
 import { deserializeCache, serializeCache } from "./cacheFormat";
 import { chunkedStorage } from "./chunkedStorage";
-
-const PAGES_KEPT = 5;
-
-const isPaged = (data: unknown): data is InfiniteData<unknown> =>
-  typeof data === "object" && data !== null && "pageParams" in data;
-
-const firstPages = (data: unknown): unknown =>
-  isPaged(data)
-    ? { pages: data.pages.slice(0, PAGES_KEPT), pageParams: data.pageParams.slice(0, PAGES_KEPT) }
-    : data;
 
 /** Restores the public lists, then keeps them saved. */
 export async function openOfflineCache(): Promise<void> {
@@ -40,7 +30,7 @@ export async function openOfflineCache(): Promise<void> {
     dehydrateOptions: {
       shouldDehydrateQuery: (query) => isPublic(query) && query.state.data !== undefined,
       shouldDehydrateMutation: () => false,
-      serializeData: firstPages,
+      serializeData: trimFeed,
     },
   });
 }

@@ -5,6 +5,7 @@ import { courses } from "./courses";
 import { feedback } from "./feedback";
 import { addresses, cart, checkout, market, marketFieldProblems, marketProblems } from "./market";
 import { orders, shop } from "./orders";
+import { news } from "./news";
 import { shell } from "./shell";
 
 export const en = {
@@ -17,6 +18,7 @@ export const en = {
   feedback,
   admin,
   courses,
+  news,
   market,
   cart,
   checkout,

@@ -6,6 +6,7 @@ import { courses } from "./courses";
 import { feedback } from "./feedback";
 import { addresses, cart, checkout, market, marketFieldProblems, marketProblems } from "./market";
 import { orders, shop } from "./orders";
+import { news } from "./news";
 import { shell } from "./shell";
 
 export const ko: typeof en = {
@@ -18,6 +19,7 @@ export const ko: typeof en = {
   feedback,
   admin,
   courses,
+  news,
   market,
   cart,
   checkout,
