@@ -53,7 +53,9 @@ export function useNewsFeed(): NewsSource {
   }, [fromDevice, query.data, whole.data, asked]);
 
   const cursor = answered && !showsSaved ? feed?.nextCursor : null;
-  const older = useMutation({ mutationFn: (page: Parameters<typeof loadOlderNews>) => loadOlderNews(...page) });
+  const older = useMutation({
+    mutationFn: (page: Parameters<typeof loadOlderNews>) => loadOlderNews(...page),
+  });
   const triedCursor = older.variables?.[0] === asked && older.variables[1] === cursor;
 
   return {

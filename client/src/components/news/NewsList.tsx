@@ -47,18 +47,20 @@ export function NewsList({
 
   const scrollTarget = useRef<string>(undefined);
   function bringIn(): void {
-    scrollTarget.current = reading.waitingIds[0];
     noteArrivals(reading.waitingIds);
     source.admitWaiting();
+  }
+  function goToNew(): void {
+    scrollTarget.current = reading.waitingIds[0];
+    bringIn();
   }
   useEffect(() => {
     const id = scrollTarget.current;
     const index = id ? rows.findIndex((row) => row.type === "story" && row.story.id === id) : -1;
     if (index < 0) return;
     scrollTarget.current = undefined;
-    if (id === reading.stories[0]?.id) list.current?.scrollToOffset({ offset: 0 });
-    else void list.current?.scrollToIndex({ index, viewOffset: -HEADING_ROOM });
-  }, [rows, reading]);
+    void list.current?.scrollToIndex({ index, viewOffset: -HEADING_ROOM });
+  }, [rows]);
 
   // Someone who taps the dotted tab has asked for the news, unless they left off further down.
   const tabs = useNavigation<BottomTabNavigationProp<TabParams>>();
@@ -111,7 +113,7 @@ export function NewsList({
         onEndReachedThreshold={2}
         {...refresh}
       />
-      <NewPill count={reading.waitingIds.length} onPress={bringIn} />
+      <NewPill count={reading.waitingIds.length} onPress={goToNew} />
     </View>
   );
 }
