@@ -13,7 +13,10 @@ const MIXED = [
   { headline: "도서관 휴관 안내" },
 ];
 
-test("stories stand newest first under their days, with no invented time", async ({ page, server }) => {
+test("stories stand newest first under their days, with no invented time", async ({
+  page,
+  server,
+}) => {
   await addNews(
     server,
     { headline: "어제", publishedAt: isoAt("2027-01-05 00:00"), hasTime: false },
@@ -31,7 +34,10 @@ test("stories stand newest first under their days, with no invented time", async
   );
 });
 
-test("reprints fold under the city's release, and opening one marks the story read", async ({ page, server }) => {
+test("reprints fold under the city's release, and opening one marks the story read", async ({
+  page,
+  server,
+}) => {
   const url = `${server.url}/api/health`;
   await addNews(
     server,
@@ -50,9 +56,15 @@ test("reprints fold under the city's release, and opening one marks the story re
   await expect(page.getByTestId("story-headline")).toHaveCSS("font-weight", "400");
 });
 
-test("chips, the publisher filter and search reach past the loaded stories", async ({ page, server }) => {
+test("chips, the publisher filter and search reach past the loaded stories", async ({
+  page,
+  server,
+}) => {
   await addNews(server, ...numberedNews(200, "공고", "2027-01-06 14:30"));
-  await addNews(server, ...MIXED.map((item) => ({ ...item, publishedAt: isoAt("2026-11-01 09:00") })));
+  await addNews(
+    server,
+    ...MIXED.map((item) => ({ ...item, publishedAt: isoAt("2026-11-01 09:00") })),
+  );
   await page.goto("/news");
   await page.getByRole("radio", { name: "Papers" }).click();
   await expectHeadlines(page, ["호수공원 새 단장", "마을버스 증차"]);
@@ -71,8 +83,14 @@ test("chips, the publisher filter and search reach past the loaded stories", asy
   await expect(page.getByRole("searchbox")).toBeInViewport();
 });
 
-test("muted words are counted and remembered, and whole muted pages are passed", async ({ page, server }) => {
-  await addNews(server, ...numberedNews(250, "부고"), { headline: "장터", publishedAt: isoAt("2027-01-02 09:00") });
+test("muted words are counted and remembered, and whole muted pages are passed", async ({
+  page,
+  server,
+}) => {
+  await addNews(server, ...numberedNews(250, "부고"), {
+    headline: "장터",
+    publishedAt: isoAt("2027-01-02 09:00"),
+  });
   await page.goto("/news");
   await mute(page, "부고");
   await expectHeadlines(page, ["장터"]);
@@ -83,7 +101,10 @@ test("muted words are counted and remembered, and whole muted pages are passed",
   await expect(storyCard(page, "부고 1")).toBeAttached();
 });
 
-test("a hidden story leaves the feed on refresh, and its saved copy stays", async ({ page, server }) => {
+test("a hidden story leaves the feed on refresh, and its saved copy stays", async ({
+  page,
+  server,
+}) => {
   const [item] = await addNews(server, MIXED[0]);
   await page.goto("/news");
   await page.getByRole("button", { name: "Save: 호수공원 새 단장" }).click();
@@ -104,7 +125,9 @@ test("Share hands over the headline and the link", async ({ page, server, contex
   const [{ headline, url }] = await addNews(server, {});
   await page.goto("/news");
   await page.getByRole("button", { name: /^Share/ }).click();
-  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(`${headline}\n${url}`);
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(`${headline}\n${url}`);
 });
 
 test("a story links to the current course that it names", async ({ page, server }) => {
@@ -112,7 +135,11 @@ test("a story links to the current course that it names", async ({ page, server 
     { title: "처음 배우는 우쿨렐레" },
     { title: "손으로 빚는 생활 도예", applyEnd: isoAt("2027-01-06 10:00") },
   );
-  await addNews(server, { headline: "‘처음 배우는 우쿨렐레’ 개강" }, { headline: "손으로 빚는 생활 도예 마감" });
+  await addNews(
+    server,
+    { headline: "‘처음 배우는 우쿨렐레’ 개강" },
+    { headline: "손으로 빚는 생활 도예 마감" },
+  );
   await page.goto("/news");
   const link = page.getByRole("button", { name: /^Course in this story/ });
   await expect(link).toHaveCount(1);
@@ -126,7 +153,10 @@ test("offline, the kept stories show and search falls back to them", async ({ pa
   await expectSaved(page, "마을버스 증차");
   await page.route("**/api/**", (route) => route.abort());
   await page.goto("/news");
-  await expectHeadlines(page, MIXED.map(({ headline }) => headline));
+  await expectHeadlines(
+    page,
+    MIXED.map(({ headline }) => headline),
+  );
   await expect(page.getByText(/^Last updated/)).toBeVisible();
   await page.getByRole("searchbox").fill("마을 버스");
   await expectHeadlines(page, ["마을버스 증차"]);
@@ -148,7 +178,11 @@ for (const [locale, textSize, largest, close, more, muted] of [
     test("nothing is clipped", async ({ page, server }) => {
       await server.addCourses({ title: "처음 배우는 우쿨렐레" });
       const headline = "띄어쓰기없이아주길게이어지는기사제목 Supercalifragilistic";
-      await addNews(server, { headline, storyId, summary: "처음 배우는 우쿨렐레" }, { headline, storyId, publisherId: "daily" });
+      await addNews(
+        server,
+        { headline, storyId, summary: "처음 배우는 우쿨렐레" },
+        { headline, storyId, publisherId: "daily" },
+      );
       await page.goto("/news");
       await setTextScale(page, 200);
       await page.getByRole("button", { name: more }).click();

@@ -3,7 +3,15 @@ import { isoAt } from "../server/src/testing/fixedRecords";
 import { addNews } from "../server/src/testing/newsRecords";
 import { expectSaved } from "./support/courses";
 import { expect, test } from "./support/fixtures";
-import { expectHeadlines, mute, numberedNews, refreshUntil, scrollTo, storyCard, topOf } from "./support/news";
+import {
+  expectHeadlines,
+  mute,
+  numberedNews,
+  refreshUntil,
+  scrollTo,
+  storyCard,
+  topOf,
+} from "./support/news";
 
 const pill = (page, count) => page.getByRole("button", { name: `${count} new`, exact: true });
 const newsTab = (page) => page.getByRole("tab", { name: /^News/ });
@@ -14,7 +22,10 @@ function watchRequests(page) {
   return requests;
 }
 
-test("new stories wait behind a pill that counts only what the reader would see", async ({ page, server }) => {
+test("new stories wait behind a pill that counts only what the reader would see", async ({
+  page,
+  server,
+}) => {
   const old = await addNews(server, ...numberedNews(40, "소식"));
   await page.goto("/news");
   await mute(page, "부고");
@@ -60,7 +71,10 @@ test("more than a page of new stories leaves no gap", async ({ page, server }) =
   await expectHeadlines(page, ["소식 1", "소식 2"]);
 });
 
-test("the list scrolls on under a stuck heading, and a deep refresh takes two requests", async ({ page, server }) => {
+test("the list scrolls on under a stuck heading, and a deep refresh takes two requests", async ({
+  page,
+  server,
+}) => {
   const items = await addNews(server, ...numberedNews(100, "소식"));
   await page.goto("/news");
   await scrollTo(page, storyCard(page, "소식 100"));
@@ -85,7 +99,10 @@ test("a page that fails to load can be asked for again", async ({ page, server }
   await expect(storyCard(page, "소식 31")).toBeAttached();
 });
 
-test("the dot costs one conditional request, and the line marks the last visit", async ({ page, server }) => {
+test("the dot costs one conditional request, and the line marks the last visit", async ({
+  page,
+  server,
+}) => {
   await addNews(server, ...numberedNews(1, "소식"));
   await page.goto("/");
   await expect(newsTab(page)).toHaveAccessibleName("News, new stories");
