@@ -82,10 +82,15 @@ test("the list scrolls on under a stuck heading, and a deep refresh takes two re
   await expect(page.getByText("Today · Wed, Jan 6").last()).toBeInViewport();
 
   await setNewsHidden(server.context, items[98].id, true);
+  await server.context.db
+    .updateTable("newsItems")
+    .set({ headline: "고친 제목" })
+    .where("id", "=", items[99].id)
+    .execute();
   const requests = watchRequests(page);
   await page.getByRole("button", { name: /^Refresh/ }).click();
   await expect(storyCard(page, "소식 99")).not.toBeInViewport();
-  await expect(storyCard(page, "소식 100")).toBeInViewport();
+  await expect(storyCard(page, "고친 제목")).toBeInViewport();
   expect(requests).toHaveLength(2);
 });
 
@@ -110,12 +115,13 @@ test("the dot costs one conditional request, and the line marks the last visit",
   await expect(newsTab(page)).toHaveAccessibleName("News");
   await expect(page.getByText("You read up to here")).toBeHidden();
   await expectSaved(page, "소식 1");
-  await page.waitForLoadState("networkidle");
 
   const requests = watchRequests(page);
-  await page.goto("/", { waitUntil: "networkidle" });
-  expect(requests.map((request) => "if-none-match" in request.headers())).toEqual([true]);
+  const answer = page.waitForResponse(/api\/news/);
+  await page.goto("/");
+  expect((await answer).status()).toBe(304);
   await expect(newsTab(page)).toHaveAccessibleName("News");
+  expect(requests).toHaveLength(1);
 
   await addNews(server, { headline: "속보" });
   await page.reload();
