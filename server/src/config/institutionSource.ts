@@ -59,3 +59,10 @@ export const institutionSourceSchema = siteSourceSchema
     message: "Use an http or https address; only standard-csv reads a file",
   });
 export type InstitutionSource = z.infer<typeof institutionSourceSchema>;
+
+/** Where the national course data set is published. */
+const PUBLIC_DATA_PORTAL = "https://www.data.go.kr/";
+
+/** The page to send a resident to. It is never the path of a file on the server. */
+export const homepageOf = ({ homepage, url }: InstitutionSource): string =>
+  homepage ?? (webAddress.safeParse(url).success ? url : PUBLIC_DATA_PORTAL);

@@ -1,5 +1,6 @@
 import { courseStatus, isListed, nextStatusChange } from "@local-courses/core/rules/courseStatus";
 import type { Course, CourseList, Institution } from "@local-courses/core/schemas/course";
+import { homepageOf } from "../../config/institutionSource";
 import type { Context } from "../../context";
 import { findCourse, recentCoursesOf } from "../../models/courses/courses";
 import type { StoredCourse } from "../../models/courses/tables";
@@ -23,9 +24,17 @@ export async function getCourse(context: Context, id: string): Promise<Course> {
 
 async function listInstitutions(context: Context): Promise<Institution[]> {
   const health = (await sourceHealth(context)).filter(({ topic }) => topic === "courses");
-  return context.city.institutions.map(({ id, name, kind, url }) => {
+  return context.city.institutions.map((institution) => {
+    const { id, name, kind } = institution;
     const { lastFetchedAt = null, lastStatus = "ok" } = health.find((row) => row.id === id) ?? {};
-    return { id, name, kind, sourceUrl: context.publicLink(url), lastFetchedAt, lastStatus };
+    return {
+      id,
+      name,
+      kind,
+      sourceUrl: context.publicLink(homepageOf(institution)),
+      lastFetchedAt,
+      lastStatus,
+    };
   });
 }
 

@@ -1,5 +1,5 @@
 import type { CourseFacts } from "@local-courses/core/schemas/course";
-import type { InstitutionSource } from "../../config/institutionSource";
+import { homepageOf, type InstitutionSource } from "../../config/institutionSource";
 import type { Context } from "../../context";
 import { coursesOf, insertCourses, updateCourses } from "../../models/courses/courses";
 import type { Db } from "../../models/database";
@@ -61,7 +61,7 @@ export function courseTask(context: Context, institution: InstitutionSource): So
     topic: "courses",
     id: institution.id,
     name: institution.name,
-    url: institution.url,
+    url: homepageOf(institution),
     interval: SWEEP_INTERVAL,
     retryDelay,
     async read(start) {

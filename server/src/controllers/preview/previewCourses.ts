@@ -21,6 +21,7 @@ export async function previewCourses(
       fetchPage: fetchPage ?? (async () => saved),
       now,
       known: new Map(),
+      onePage: saved !== undefined,
     });
     return {
       warnings,

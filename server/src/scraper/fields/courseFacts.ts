@@ -22,6 +22,12 @@ export interface WrittenCourse {
   texts: CourseTexts;
 }
 
+export interface CourseReadout {
+  facts: CourseFacts;
+  /** The values that seem to be dates and could not be read. */
+  unreadable: string[];
+}
+
 const MAX_WORDING = 200;
 
 /** The source's wording, or null where it is blank or a mere dash. */
@@ -30,7 +36,7 @@ const wording = (text = ""): string | null =>
 
 export const span = (start = "", end = ""): string => (start || end ? `${start} ~ ${end}` : "");
 
-const dayOf = (instant?: string | null): string | null =>
+export const dayOf = (instant?: string | null): string | null =>
   instant ? koreaDay(Date.parse(instant)) : null;
 
 /** Joins texts as far as each adds the weekday or the hours that those before it lack. */
@@ -49,7 +55,7 @@ export function readCourseFacts(
   { externalId, applyUrl, texts }: WrittenCourse,
   now: number,
   known?: CourseFacts,
-): { facts: CourseFacts; unreadable: string[] } {
+): CourseReadout {
   const title = clip(texts.title ?? "", MAX_WORDING);
   const applyText = texts.applyPeriod || span(texts.applyStart, texts.applyEnd);
   const scheduleHasDates = datesIn(texts.schedule).length > 0;
