@@ -21,7 +21,13 @@ async function readAsOf(context: Context, instant: number): Promise<void> {
     city: { ...context.city, news: [] },
     fetcher: await fetchFromSampleSites(fetcher, now, finished.signal),
   };
-  await sweep(earlier, { force: true }).finally(() => finished.abort());
+  try {
+    const runs = await sweep(earlier, { force: true });
+    // After months idle most stored courses are gone, which takes a second read to confirm.
+    if (runs.some(({ status }) => status === "failed")) await sweep(earlier, { force: true });
+  } finally {
+    finished.abort();
+  }
 }
 
 /**

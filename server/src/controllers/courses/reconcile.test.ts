@@ -35,7 +35,7 @@ test("a read adds, changes and removes just the courses that differ", async () =
   const updatedAt = toIso(server.clock.now);
   expect(await stored()).toEqual([
     kept,
-    { ...changed, title: "새 이름", applied: 9, updatedAt },
+    { ...changed, title: "새 이름", field: "other", applied: 9, updatedAt },
     { ...removed, removedAt: updatedAt, updatedAt },
     expect.objectContaining({ title: "독서 교실 4반", firstSeenAt: updatedAt }),
   ]);
