@@ -39,7 +39,7 @@ export function parseClassPeriod(written: string | undefined, hints: YearHints):
   const tail = text.slice(ends.at(-1) ?? 0);
   const rest = [
     text.slice(0, dates[0]?.from ?? 0),
-    ...gaps.map((gap) => gap.replace(/[~-] ?$/, "")),
+    ...gaps.map((gap) => (/\d/.test(gap) ? gap : gap.replace(/[~-] ?$/, ""))),
     tail,
   ]
     .join(" ")

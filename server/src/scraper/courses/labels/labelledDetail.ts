@@ -13,6 +13,8 @@ export function labelledDetail(page: Page): CourseTexts {
   $(MENUS).remove();
   // Any button on the page could pass for a state, and the list has the title.
   const { state: _state, title: _title, ...texts } = labelledTexts($("body")[0] ?? $("html")[0]!);
-  if (Object.keys(texts).length === 0) unrecognised(page, "has none of a course's labels");
+  // A maintenance notice has a period too, so one label alone proves little.
+  if (Object.keys(texts).length < 2 && !texts.applyPeriod)
+    unrecognised(page, "is not a course's page");
   return texts;
 }

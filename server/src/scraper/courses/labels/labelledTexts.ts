@@ -62,9 +62,9 @@ export function labelledTexts(root: Element): CourseTexts {
 
     let from = 0;
     for (const { 0: match, 1: words = "", index } of text.matchAll(INLINE_LABEL)) {
-      // In `성인 장소 :` the first word still belongs to the value before.
+      // Mid-text, in `성인 장소 :`, the first word still belongs to the value before.
       const last = words.split(" ").at(-1)!;
-      const own = labelOf(words) ? words : last;
+      const own = labelOf(words) || index === 0 ? words : last;
       if (open) open.value += ` ${text.slice(from, index + words.length - own.length)}`;
       begin(labelOf(own));
       from = index + match.length;

@@ -19,7 +19,7 @@ const LABELS = (
     ["classEnd", `${COURSE}종료(?:일자?)?|종강일?`],
     ["classPeriod", `${COURSE}기간`],
     ["when", `${COURSE}${WHEN}|일시|일정|일자|날짜`],
-    ["period", "기간"],
+    ["period", "기간|교육|운영|수업|행사"],
     ["schedule", `${COURSE}?(?:요일|시간)(?:및?(?:요일|시간))?`],
     ["audience", `(?:${COURSE}|${APPLY})?(?:대상자?|연령)`],
     ["subject", `${COURSE}?(?:분야|분류)|카테고리`],

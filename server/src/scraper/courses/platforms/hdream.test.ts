@@ -8,7 +8,7 @@ const SOURCE = {
   linkTemplate: "https://www.example/program/{id}",
 } as const;
 const ROW = {
-  PROGRAM_TITLE: "로봇 진로 체험",
+  PROGRAM_TITLE: "승무원 진로 체험",
   APPLY_PERIOD: "2027.01.07 00:00 ~ 2027.01.11 00:00",
   PRGROM_PERIOD: "2027.01.16 10:00 ~ 2027.01.16 12:00",
   PROGRAM_APPLY_STATUS: "wait",
@@ -38,7 +38,7 @@ test("reads a programme, whose midnight deadline stays in the week that ends", a
   expect((await readCanned(api(1), SOURCE)).courses).toEqual([
     {
       externalId: "1",
-      title: "로봇 진로 체험",
+      title: "승무원 진로 체험",
       audiences: ["teen"],
       audienceText: "중학생",
       field: "career",
@@ -54,7 +54,7 @@ test("reads a programme, whose midnight deadline stays in the week that ends", a
       classStart: "2027-01-16",
       classEnd: "2027-01-16",
       sessions: [{ date: "2027-01-16", start: "10:00", end: "12:00" }],
-      scheduleText: expect.stringMatching(/10:00.*12:00/),
+      scheduleText: "10:00 ~ 12:00",
       venue: "체험관",
       applyUrl: "https://www.example/program/1",
       sourceState: "upcoming",

@@ -7,6 +7,7 @@ import type { Page } from "../../fetching/page";
 import { firstFullDay } from "../../fields/calendarDays";
 import { span } from "../../fields/courseFacts";
 import { resolveLink } from "../../html/links";
+import { cleanText } from "../../html/text";
 import { keyOf, unrecognised, type CourseReader, type ListedCourse } from "../courseReader";
 
 const REQUIRED = ["강좌명", "접수시작일자", "접수종료일자", "교육시작일자", "운영기관명"];
@@ -100,7 +101,7 @@ export const standardCsv: CourseReader = {
         if (missing.length > 0) unrecognised(page, `lacks the columns ${missing.join(", ")}`);
         continue;
       }
-      const cell: Cell = (heading) => cells[headings!.indexOf(heading)]?.trim() ?? "";
+      const cell: Cell = (heading) => cleanText(cells[headings!.indexOf(heading)] ?? "");
       // A note under the table, or the header again where two files were joined.
       if (cells.filter((value) => value.trim()).length < 3 || foldText(cell("강좌명")) === "강좌명")
         continue;
