@@ -1,7 +1,27 @@
+import { execFileSync } from "node:child_process";
+import { createRequire } from "node:module";
 import { join } from "node:path";
+import { PROJECT_ROOT } from "./buildIfStale.mjs";
 
-export const PROJECT_ROOT = join(import.meta.dirname, "..");
 export const CLIENT_ROOT = join(PROJECT_ROOT, "client");
+const EXPO_CLI = createRequire(join(CLIENT_ROOT, "package.json")).resolve("expo/bin/cli");
 
-/** Keeps Expo's tools from calling its hosted services. */
-export const EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+/** The arguments that start Expo's CLI, kept from calling its hosted services. */
+export function expoCommand(
+  args: string[],
+  env: NodeJS.ProcessEnv = {},
+): { argv: string[]; cwd: string; env: NodeJS.ProcessEnv } {
+  return {
+    argv: [EXPO_CLI, ...args],
+    cwd: CLIENT_ROOT,
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
+  };
+}
+
+export function exportApp(platforms: string[], output: string, env?: NodeJS.ProcessEnv): void {
+  const flags = platforms.flatMap((platform) => ["--platform", platform]);
+  // Hermes has no compiler for Linux on Arm.
+  if (process.platform === "linux" && process.arch === "arm64") flags.push("--no-bytecode");
+  const { argv, ...options } = expoCommand(["export", ...flags, "--output-dir", output], env);
+  execFileSync(process.execPath, argv, { ...options, stdio: ["ignore", 2, 2] });
+}

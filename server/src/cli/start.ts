@@ -8,7 +8,10 @@ export async function start(): Promise<void> {
   const settings = readSettings(process.env);
   const server = await startServer({ ...settings, ...contextOptions(settings) });
   const { context } = server;
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void server.close());
+  // Ctrl-C arrives twice under npm, from the terminal and from npm, and must not cut the drain short.
+  for (const signal of ["SIGINT", "SIGTERM"]) {
+    process.on(signal, () => context.stopping.aborted || void server.close());
+  }
 
   // The sample sites answer at once, so the app is full by the time its address shows.
   if (context.city.sample) {

@@ -1,0 +1,3 @@
+import { exportApp } from "./expo";
+
+exportApp(["android", "ios"], "../dist/phone");

@@ -1,0 +1,37 @@
+import { spawn } from "node:child_process";
+import { lanAddress, originOf } from "../server/src/config/publicOrigin";
+import { readSettings } from "../server/src/config/settings";
+import { expoCommand } from "./expo";
+
+if (!lanAddress() && !process.env.PUBLIC_URL) {
+  console.error("This machine is on no network that a phone could share.");
+  process.exit(1);
+}
+
+const { host, port, publicUrl } = readSettings({ HOST: "0.0.0.0", ...process.env });
+const origin = publicUrl ?? originOf(host, port);
+console.log(`The phone will use ${origin}. Anyone on this network can reach it.`);
+
+const { argv, ...options } = expoCommand(["start", ...process.argv.slice(2)], {
+  EXPO_PUBLIC_API_URL: origin,
+  REACT_NATIVE_PACKAGER_HOSTNAME: new URL(origin).hostname,
+});
+const children = [
+  spawn(process.execPath, ["dist/server/main.js", "start"], {
+    env: { ...process.env, HOST: host, PUBLIC_URL: origin },
+    stdio: ["ignore", "inherit", "inherit"],
+  }),
+  // Expo shows its QR code only when it has the terminal.
+  spawn(process.execPath, argv, { ...options, stdio: "inherit" }),
+];
+
+function stopBoth(): void {
+  for (const child of children) child.kill();
+}
+for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, stopBoth);
+for (const child of children) {
+  child.once("exit", (code) => {
+    process.exitCode ||= code ?? 0;
+    stopBoth();
+  });
+}
