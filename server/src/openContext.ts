@@ -1,13 +1,12 @@
 import { join } from "node:path";
 import { loadCity, type City } from "./config/city";
 import type { Settings } from "./config/settings";
-import { SetupError } from "./config/SetupError";
 import type { Context } from "./context";
+import { claimForCity } from "./controllers/claimForCity";
 import { standInOf } from "./controllers/market/gateways";
 import { sourceTasks } from "./controllers/sources/sourceTasks";
 import type { PaymentGateway } from "./gateways/paymentGateway";
 import { consoleLog, type Log } from "./log";
-import { markOnce } from "./models/marks";
 import { openDatabase, type DatabaseLocation } from "./models/openDatabase";
 import { registerSources } from "./models/sources/sources";
 import { fetchFromSampleSites, SAMPLE_ORIGIN, swapOrigin } from "./sample/sampleOrigin";
@@ -31,9 +30,12 @@ export interface OpenContext extends Context {
   close(): Promise<void>;
 }
 
+export const sqlitePathOf = ({ dataDir }: Settings, city: City): string =>
+  join(dataDir, city.sample ? "sample.sqlite" : "city.sqlite");
+
 export function contextOptions(settings: Settings): ContextOptions {
   const city = loadCity(settings.city);
-  const sqlitePath = join(settings.dataDir, city.sample ? "sample.sqlite" : "city.sqlite");
+  const sqlitePath = sqlitePathOf(settings, city);
   const { databaseUrl } = settings;
   return { city, database: databaseUrl ? { postgresUrl: databaseUrl } : { sqlitePath } };
 }
@@ -48,12 +50,10 @@ export async function openContext({
   publicOrigin = () => SAMPLE_ORIGIN,
 }: ContextOptions): Promise<OpenContext> {
   const db = await openDatabase(database);
-  const kind = city.sample ? "the sample city" : "a real city";
-  const heldKind = await markOnce(db, "cityKind", kind);
-  if (heldKind !== kind) {
+  await claimForCity(db, city).catch(async (error) => {
     await db.destroy();
-    throw new SetupError(`This database holds ${heldKind}, so it cannot be used for ${kind}.`);
-  }
+    throw error;
+  });
 
   const shutdown = new AbortController();
   const stopping = shutdown.signal;

@@ -1,23 +1,17 @@
-import { spawnSync } from "node:child_process";
 import { join } from "node:path";
 import { expect, test } from "vitest";
 import { signedIn } from "../testing/accounts";
 import { folderForTest } from "../testing/folderForTest";
+import { runCli } from "../testing/runCli";
 import { serverForTest } from "../testing/serverForTest";
 
 async function city() {
   const folder = folderForTest({ "city.json": JSON.stringify({ name: "한빛" }) });
   const env = { DATA_DIR: folder, CITY: join(folder, "city.json") };
   const server = await serverForTest({ database: { sqlitePath: join(folder, "city.sqlite") } });
-  const main = join(import.meta.dirname, "main.ts");
   return {
     server,
-    cli: (args, input) =>
-      spawnSync(process.execPath, ["--import", "tsx", main, ...args], {
-        env,
-        input,
-        encoding: "utf8",
-      }),
+    cli: (args, input) => runCli(args, env, input),
     signIn: async (username, password) =>
       (await server.call("POST", "/api/auth/sign-in", { body: { username, password } })).body,
   };

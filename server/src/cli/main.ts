@@ -36,6 +36,25 @@ program
   .option(...PASSWORD_STDIN)
   .action(async (username, flags) => (await import("./accounts")).resetPassword(username, flags));
 
+program
+  .command("backup <file>")
+  .description("write the whole city to a new file, while the server runs or not")
+  .action(async (file) => (await import("./backups")).writeBackup(file));
+
+const REPLACE = ["--replace", "save what the database holds as a backup, then replace it"] as const;
+
+program
+  .command("restore <file>")
+  .description("fill the database from a backup")
+  .option(...REPLACE)
+  .action(async (file, flags) => (await import("./backups")).restoreBackup(file, flags));
+
+program
+  .command("move-to-postgres")
+  .description("copy the SQLite city in DATA_DIR into DATABASE_URL; stop its server first")
+  .option(...REPLACE)
+  .action(async (flags) => (await import("./backups")).moveToPostgres(flags));
+
 const preview = program
   .command("preview")
   .description("show what a reader makes of a page, and store nothing");

@@ -1,0 +1,79 @@
+import { PostgresAdapter, sql, type Kysely } from "kysely";
+import { inTransaction, type Db } from "../database";
+import type { Table } from "./tableLayout";
+
+type Row = Record<string, unknown>;
+type AnyDb = Kysely<Record<string, Row>>;
+
+// Small, because a row may hold a picture.
+const PAGE = 100;
+
+const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
+
+// SQLite's driver returns a blob as an ArrayBuffer, and both drivers take only a Buffer.
+const writable = (row: Row): Row =>
+  Object.fromEntries(
+    Object.entries(row).map(([column, value]) => [
+      column,
+      value instanceof ArrayBuffer ? Buffer.from(value) : value,
+    ]),
+  );
+
+async function* pagesOf(db: AnyDb, { name, primaryKey }: Table): AsyncGenerator<Row[]> {
+  const key = sql.join(primaryKey.map(sql.ref));
+  const all = db.selectFrom(name).selectAll().orderBy(key).limit(PAGE);
+  let rows = await all.execute();
+  while (rows.length > 0) {
+    yield rows.map(writable);
+    const last = sql.join(primaryKey.map((column) => rows.at(-1)![column]));
+    rows = await all.where(sql<boolean>`(${key}) > (${last})`).execute();
+  }
+}
+
+/** Adds every row of `from` to `to`, and returns how many. */
+export async function copyTables(from: Db, to: Db, tables: Table[]): Promise<number> {
+  let copied = 0;
+  for (const table of tables) {
+    for await (const rows of pagesOf(from as unknown as AnyDb, table)) {
+      await (to as unknown as AnyDb).insertInto(table.name).values(rows).execute();
+      copied += rows.length;
+    }
+  }
+  return copied;
+}
+
+export async function holdsRows(db: Db, tables: Table[]): Promise<boolean> {
+  for (const { name } of tables) {
+    if (await db.selectFrom(name).selectAll().limit(1).executeTakeFirst()) return true;
+  }
+  return false;
+}
+
+export async function emptyTables(trx: Db, tables: Table[]): Promise<void> {
+  for (const { name } of tables.toReversed()) await trx.deleteFrom(name).execute();
+}
+
+/** Reads the database as it stood at one moment, without holding up its writers. */
+export function inSnapshot<Result>(db: Db, read: (view: Db) => Promise<Result>): Promise<Result> {
+  if (isPostgres(db)) return db.transaction().setIsolationLevel("repeatable read").execute(read);
+  // Not `transaction()`, which on SQLite takes the write lock.
+  return db.connection().execute(async (view) => {
+    await sql`begin deferred`.execute(view);
+    return read(view).finally(() => sql`rollback`.execute(view));
+  });
+}
+
+/** A transaction during which other processes can read but not write. */
+export function asOnlyWriter<Result>(
+  db: Db,
+  tables: Table[],
+  work: (trx: Db) => Promise<Result>,
+): Promise<Result> {
+  return inTransaction(db, async (trx) => {
+    if (isPostgres(db)) {
+      const all = sql.join(tables.map(({ name }) => sql.table(name)));
+      await sql`lock table ${all} in exclusive mode`.execute(trx);
+    }
+    return work(trx);
+  });
+}
