@@ -62,7 +62,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     },
     async close() {
       context.stop();
-      await Promise.all([app.close(), stopJobs?.()]);
+      // A connection that was busy at the close would otherwise be kept alive for over a minute.
+      const hangUp = setInterval(() => app.server.closeIdleConnections(), 100);
+      await Promise.all([app.close(), stopJobs?.()]).finally(() => clearInterval(hangUp));
       await context.close();
     },
   };
