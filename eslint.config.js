@@ -3,7 +3,7 @@ import { defineConfig } from "eslint/config";
 import globals from "globals";
 import typescript from "typescript-eslint";
 
-const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**"];
+const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**", "faults/**"];
 const folders = (...names) => names.map((name) => `**/${name}/**`);
 const DEVICE = [
   "axios",
