@@ -6,7 +6,7 @@ import { PROJECT_ROOT } from "./buildIfStale.mjs";
 export const CLIENT_ROOT = join(PROJECT_ROOT, "client");
 const EXPO_CLI = createRequire(join(CLIENT_ROOT, "package.json")).resolve("expo/bin/cli");
 
-/** The arguments that start Expo's CLI, kept from calling its hosted services. */
+/** The arguments that start Expo's CLI in offline mode, without telemetry. */
 export function expoCommand(
   args: string[],
   env: NodeJS.ProcessEnv = {},
