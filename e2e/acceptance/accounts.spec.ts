@@ -1,8 +1,9 @@
 import { readFileSync } from "node:fs";
+import { sweep } from "../../server/src/controllers/sources/sweep";
 import { TIMED_JOBS } from "../../server/src/jobs/timedJobs";
 import { inboxOf, signedIn } from "../../server/src/testing/accounts";
 import { at, isoAt } from "../../server/src/testing/fixedRecords";
-import { addNewCourses } from "../../server/src/testing/newCourses";
+import { startLoopbackSite } from "../../server/src/testing/loopbackSite";
 import { expect, test } from "../support/fixtures";
 import { fillSignIn, openSignedIn } from "../support/signIn";
 
@@ -55,29 +56,50 @@ test("check 3: a followed course sends exactly one push when registration opens"
   ]);
 });
 
-test("check 4: a keyword alert sends one push that opens the new course", async ({
-  page,
-  server,
-}) => {
-  const toastsWith = await recordToasts(page);
-  const account = await signedIn(server);
-  await openSignedIn(page, "/alerts", account);
-  await button(page, "Add keyword alert").click();
-  await page.getByRole("textbox", { name: "Keyword" }).fill("coding");
-  await button(page, "Save").click();
-  await expect(button(page, "Delete the alert for coding")).toBeVisible();
-
-  await addNewCourses(server, { title: "Kids Coding Club" }, { title: "Watercolour" });
-  await TIMED_JOBS.announceNewCourses.run(server.context);
-  await TIMED_JOBS.announceNewCourses.run(server.context);
-  await nextInboxPoll(page);
-  await page.getByRole("alert").getByRole("button", { name: "Open" }).click();
-
-  await expect(page.getByRole("heading", { name: "Kids Coding Club" })).toBeVisible();
-  await nextInboxPoll(page);
-  expect(await toastsWith("Kids Coding Club")).toHaveLength(1);
-  expect(await inboxOf(server, account)).toHaveLength(1);
+const withLibrary = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
+  async titles({}, use) {
+    await use(["Watercolour for Beginners"]);
+  },
+  async serverOptions({ titles }, use) {
+    const row = (title, index) =>
+      `<tr><td><a href="/view?id=${index}">${title}</a></td><td>2027-01-04 10:00 ~ 2027-01-20 18:00</td><td>초등학생</td></tr>`;
+    const site = await startLoopbackSite(
+      () =>
+        `<table><thead><tr><th>강좌명</th><th>접수기간</th><th>대상</th></tr></thead><tbody>${titles.map(row).join("")}</tbody></table>`,
+    );
+    const library = { id: "central", name: "중앙도서관", kind: "library", url: `${site.url}/list` };
+    await use({ city: { institutions: [library], news: [] } });
+    await site.close();
+  },
 });
+
+withLibrary(
+  "check 4: a keyword alert sends one push that opens the new course",
+  async ({ page, server, titles }) => {
+    const toastsWith = await recordToasts(page);
+    const account = await signedIn(server);
+    await sweep(server.context, { force: true });
+    await openSignedIn(page, "/alerts", account);
+    await button(page, "Add keyword alert").click();
+    await page.getByRole("textbox", { name: "Keyword" }).fill("coding");
+    await button(page, "Save").click();
+    await expect(button(page, "Delete the alert for coding")).toBeVisible();
+
+    titles.push("Kids Coding Club");
+    expect(await sweep(server.context, { force: true })).toMatchObject([
+      { status: "ok", added: 1 },
+    ]);
+    await sweep(server.context, { force: true });
+    await nextInboxPoll(page);
+    await page.getByRole("alert").getByRole("button", { name: "Open" }).click();
+
+    await expect(page.getByRole("heading", { name: "Kids Coding Club" })).toBeVisible();
+    await nextInboxPoll(page);
+    expect(await toastsWith("Kids Coding Club")).toHaveLength(1);
+    expect(await inboxOf(server, account)).toHaveLength(1);
+  },
+);
 
 test("check 6: adding to the calendar twice gives one set of events", async ({ page, server }) => {
   const [course] = await server.addCourses({});
