@@ -57,7 +57,6 @@ test("check 3: a followed course sends exactly one push when registration opens"
 });
 
 const withLibrary = test.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
   async titles({}, use) {
     await use(["Watercolour for Beginners"]);
   },
