@@ -14,6 +14,8 @@ console.log(`The phone will use ${origin}. Anyone on this network can reach it.`
 
 const { argv, ...options } = expoCommand(["start", ...process.argv.slice(2)], {
   EXPO_PUBLIC_API_URL: origin,
+  // Even offline, Expo would otherwise download React Native DevTools at start.
+  EXPO_UNSTABLE_HEADLESS: "1",
   REACT_NATIVE_PACKAGER_HOSTNAME: new URL(origin).hostname,
 });
 const children = [
