@@ -1,4 +1,6 @@
 import { spawn } from "node:child_process";
+import { createInterface } from "node:readline";
+import { renderUnicodeCompact } from "uqr";
 import { lanAddress, originOf } from "../server/src/config/publicOrigin";
 import { readSettings } from "../server/src/config/settings";
 import { expoCommand } from "./expo";
@@ -12,20 +14,26 @@ const { host, port, publicUrl } = readSettings({ HOST: "0.0.0.0", ...process.env
 const origin = publicUrl ?? originOf(host, port);
 console.log(`The phone will use ${origin}. Anyone on this network can reach it.`);
 
-const { argv, ...options } = expoCommand(["start", ...process.argv.slice(2)], {
+const { hostname } = new URL(origin);
+const expoPort = process.env.EXPO_PORT ?? "8081";
+const { argv, ...options } = expoCommand(["start", "--port", expoPort, ...process.argv.slice(2)], {
   EXPO_PUBLIC_API_URL: origin,
-  // Even offline, Expo would otherwise download React Native DevTools at start.
+  // Even offline, Expo would otherwise download React Native DevTools. This also hides its QR code.
   EXPO_UNSTABLE_HEADLESS: "1",
-  REACT_NATIVE_PACKAGER_HOSTNAME: new URL(origin).hostname,
+  REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
 });
-const children = [
-  spawn(process.execPath, ["dist/server/main.js", "start"], {
-    env: { ...process.env, HOST: host, PUBLIC_URL: origin },
-    stdio: ["ignore", "inherit", "inherit"],
-  }),
-  // Expo shows its QR code only when it has the terminal.
-  spawn(process.execPath, argv, { ...options, stdio: "inherit" }),
-];
+const backend = spawn(process.execPath, ["dist/server/main.js", "start"], {
+  env: { ...process.env, HOST: host, PUBLIC_URL: origin },
+  stdio: ["ignore", "pipe", "inherit"],
+});
+const children = [backend, spawn(process.execPath, argv, { ...options, stdio: "inherit" })];
+
+createInterface(backend.stdout).on("line", (line) => {
+  console.log(line);
+  if (!line.endsWith(`ready at ${origin}`)) return;
+  const link = `exp://${hostname}:${expoPort}`;
+  console.log(`${renderUnicodeCompact(link, { border: 2 })}\nScan to open ${link} in Expo Go.`);
+});
 
 function stopBoth(): void {
   for (const child of children) child.kill();
