@@ -1,7 +1,7 @@
 import { getISODay } from "date-fns/getISODay";
 import { parseISO } from "date-fns/parseISO";
 import type { Course } from "../schemas/course";
-import { DAY, koreaDay, startOfKoreaDay } from "./koreaTime";
+import { DAY, fromIso, koreaDay, startOfKoreaDay } from "./koreaTime";
 
 /** Monday 00:00 up to, but not including, the next Monday 00:00, in Korea. */
 export interface Week {
@@ -23,6 +23,6 @@ export function closesThisWeek(
   week: Week,
 ): boolean {
   if (!course.applyEnd || course.removedAt) return false;
-  const deadline = Date.parse(course.applyEnd);
+  const deadline = fromIso(course.applyEnd);
   return now <= deadline && deadline < week.end;
 }

@@ -1,5 +1,5 @@
 import type { Course, CourseStatus } from "../schemas/course";
-import { DAY } from "./koreaTime";
+import { DAY, fromIso } from "./koreaTime";
 
 export type CourseTimes = Pick<
   Course,
@@ -9,14 +9,14 @@ export type CourseTimes = Pick<
 /** How long a closed or removed course stays in the lists. */
 export const LINGER = DAY;
 
-const parse = (instant: string | null): number => (instant ? Date.parse(instant) : Infinity);
+const parse = (instant: string | null): number => (instant ? fromIso(instant) : Infinity);
 
 /** Dates decide. The source's own word counts only where a date is missing. */
 export function courseStatus(course: CourseTimes, now: number): CourseStatus {
   if (course.removedAt) return "removed";
   if (now > parse(course.applyEnd)) return "closed";
   if (!course.applyEnd && course.sourceState === "closed") return "closed";
-  if (course.applyStart) return now < Date.parse(course.applyStart) ? "upcoming" : "open";
+  if (course.applyStart) return now < fromIso(course.applyStart) ? "upcoming" : "open";
   return course.sourceState === "upcoming" ? "upcoming" : "open";
 }
 

@@ -9,6 +9,18 @@ const OFFSET_MS = 9 * HOUR;
 
 export const toIso = (instant: number): string => new Date(instant).toISOString();
 
+const parsed = new Map<string, number>();
+
+/** `Date.parse`, remembered: thousands of courses share a few hundred openings and deadlines. */
+export function fromIso(text: string): number {
+  let instant = parsed.get(text);
+  if (instant === undefined) {
+    if (parsed.size === 10_000) parsed.clear();
+    parsed.set(text, (instant = Date.parse(text)));
+  }
+  return instant;
+}
+
 /** The calendar day in Korea, as `YYYY-MM-DD`. */
 export const koreaDay = (instant: number): string => toIso(instant + OFFSET_MS).slice(0, 10);
 
