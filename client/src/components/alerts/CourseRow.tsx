@@ -7,14 +7,14 @@ import { useCallback, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useInstitutions } from "../../hooks/useInstitutions";
 import { useNow } from "../../hooks/useNow";
-import { momentText } from "../../services/alerts/describeNotice";
+import { courseNoticeText } from "../../services/alerts/describeNotice";
 import { Row } from "../layout/Row";
 
 function nextStep(t: TFunction, course: Course, now: number): string {
   if (!canFollow(course, now)) return t("alerts.ended");
   const kind = courseStatus(course, now) === "upcoming" ? "courseOpen" : "courseClose";
   const alert = courseAlerts(course, now).find(({ notice }) => notice.kind === kind);
-  return alert ? momentText(t, alert.notice) : t("alerts.noDeadline");
+  return alert ? courseNoticeText(t, alert.notice) : t("alerts.noDeadline");
 }
 
 type Props = { course: Course } & Pick<ComponentProps<typeof Row>, "endIcon">;

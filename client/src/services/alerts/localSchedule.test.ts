@@ -43,7 +43,7 @@ test("an opening with no stated time rings at 09:00 and says so", async () => {
   ]);
   expect(pending()[0]).toMatchObject({
     trigger: { date: at("2027-01-11 09:00") },
-    content: { body: "Registration opens Mon, Jan 11 (time not stated)" },
+    content: { body: "Registration opens Mon, Jan 11 · time not stated" },
   });
 });
 

@@ -61,25 +61,12 @@ export const alerts = {
   ended: "Registration has ended",
   noDeadline: "No dates stated",
   matches: "New courses",
-  courseOpen: "Registration opens {{when}}",
-  courseClose: "Registration closes {{when}}",
   openNow: "Registration is open",
-  timeUnknown: "{{text}} (time not stated)",
   oneMatch: "New course for “{{keyword}}”",
   manyMatches: "{{total}} new courses for “{{keyword}}”",
   andOthers: "{{title}} and {{others}} more",
   several: "{{total}} new alerts",
-  orderUpdate: "Your order",
-  order: {
-    pending: "It is waiting for payment.",
-    paid: "It is paid.",
-    preparing: "It is being prepared.",
-    shipped: "It is on its way.",
-    delivered: "It has been delivered.",
-    pickedUp: "It has been picked up.",
-    cancelled: "It has been cancelled.",
-    failed: "Its payment did not go through.",
-  },
+  orderUpdate: "Order update",
 };
 
 export const calendar = {
@@ -105,7 +92,6 @@ export const accountProblems = {
 
 export const accountFieldProblems = {
   wrongCredentials: "The username or password is wrong.",
-  tooManyAttempts: accountProblems.tooManyAttempts,
   badCharacters: "This has a character that cannot be saved.",
   badUsername: "Use letters, digits and . _ @ + - only.",
   usernameTaken: "Someone has this username already.",

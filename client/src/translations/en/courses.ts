@@ -51,6 +51,8 @@ export const courses = {
   closes: "Closes {{when}}",
   opens: "Opens {{when}}",
   closed: "Closed {{when}}",
+  courseOpen: "Registration opens {{when}}",
+  courseClose: "Registration closes {{when}}",
   timeNotStated: "time not stated",
   noDeadline: "No deadline stated",
   statuses: {

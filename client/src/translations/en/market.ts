@@ -1,5 +1,5 @@
 export const market = {
-  intro: "Local, made to order",
+  intro: "Local goods, by pre-order",
   empty: "Nothing is on pre-order now",
   emptyBody: "New goods appear here when their pre-order opens.",
   browse: "Browse the market",
@@ -83,6 +83,7 @@ export const marketProblems = {
   paymentsOff: "Card payment is not set up yet, so orders cannot be placed.",
   paymentUnavailable: "The payment service did not answer. Please try again.",
   orderNotPending: "This order is no longer waiting for payment.",
+  keyReused: "This order was changed on the way. Please place it again.",
   cannotCancel: "This order can no longer be cancelled here.",
   illegalStep: "The order has changed meanwhile. Check where it stands.",
   tooManyProducts: "Too many products are on sale. Hide one first.",
@@ -99,5 +100,6 @@ export const marketFieldProblems = {
   badDate: "Choose a date and time.",
   beforeDeadline: "Delivery cannot come before the pre-order ends.",
   stockChanged: "The stock changed while you were editing. Check it and save again.",
+  tooManyImages: "There are too many pictures. Remove one.",
   imageMissing: "A picture is no longer there. Remove it and add it again.",
 };

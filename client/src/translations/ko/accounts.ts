@@ -44,7 +44,7 @@ export const alerts = {
   received: "{{time}} 받음",
   showAll: "{{total}}개 모두 보기",
   keywords: "키워드 알림",
-  keywordsEmpty: "낱말을 등록해 두면 제목에 그 낱말이 든 새 강좌를 알려 드려요.",
+  keywordsEmpty: "키워드를 등록해 두면 제목에 그 키워드가 들어간 새 강좌를 알려 드려요.",
   keywordsHeld: "{{max}}개 중 {{held}}개 등록. 로그인한 채 앱을 열어 두었을 때 도착해요.",
   addKeyword: "키워드 알림 추가",
   keyword: "키워드",
@@ -58,27 +58,14 @@ export const alerts = {
   followsEmpty: "강좌에서 ‘알림 받기’를 누르면 접수 시작과 마감을 알려 드려요.",
   unfollow: "{{title}} 알림 끄기",
   ended: "접수가 끝났어요",
-  noDeadline: "접수 날짜 미정",
+  noDeadline: "접수 기간 안내 없음",
   matches: "새 강좌",
-  courseOpen: "{{when}} 접수 시작",
-  courseClose: "{{when}} 접수 마감",
   openNow: "접수 중이에요",
-  timeUnknown: "{{text}} (시간 미정)",
   oneMatch: "‘{{keyword}}’ 새 강좌",
   manyMatches: "‘{{keyword}}’ 새 강좌 {{total}}개",
   andOthers: "{{title}} 외 {{others}}개",
   several: "새 알림 {{total}}개",
   orderUpdate: "주문 소식",
-  order: {
-    pending: "결제를 기다리고 있어요.",
-    paid: "결제가 끝났어요.",
-    preparing: "상품을 준비하고 있어요.",
-    shipped: "배송을 시작했어요.",
-    delivered: "배송을 마쳤어요.",
-    pickedUp: "수령을 마쳤어요.",
-    cancelled: "주문이 취소됐어요.",
-    failed: "결제가 이루어지지 않았어요.",
-  },
 };
 
 export const calendar = {
@@ -94,7 +81,7 @@ export const calendar = {
 };
 
 export const accountProblems = {
-  tooManyAttempts: "비밀번호를 여러 번 틀렸어요. 15분 뒤에 다시 해 주세요.",
+  tooManyAttempts: "비밀번호를 여러 번 틀렸어요. 15분 뒤에 다시 시도해 주세요.",
   ordersUnderWay:
     "아직 받지 않은 주문이 있어요. 주문 내역에서 취소하거나 상품을 받은 뒤에 삭제해 주세요.",
   staffOnly: "운영자만 할 수 있어요.",
@@ -104,10 +91,9 @@ export const accountProblems = {
 
 export const accountFieldProblems = {
   wrongCredentials: "아이디나 비밀번호가 맞지 않아요.",
-  tooManyAttempts: accountProblems.tooManyAttempts,
   badCharacters: "저장할 수 없는 글자가 들어 있어요.",
   badUsername: "한글, 영문, 숫자와 . _ @ + - 만 쓸 수 있어요.",
-  usernameTaken: "이미 쓰고 있는 아이디예요.",
+  usernameTaken: "이미 사용 중인 아이디예요.",
   wrongPassword: "현재 비밀번호와 달라요.",
   alertExists: "이미 등록한 알림이에요.",
 };

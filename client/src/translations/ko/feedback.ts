@@ -12,7 +12,7 @@ export const feedback = {
   reply: "운영자 답변",
   answer: "답변",
   empty: "아직 의견이 없어요",
-  emptyBody: "잘못됐거나 빠졌거나 있으면 좋을 것을 알려 주세요.",
+  emptyBody: "잘못된 점, 빠진 정보, 바라는 기능을 알려 주세요.",
   deleteQuestion: "이 글을 삭제할까요?",
   showMore: "더 보기",
 };

@@ -33,7 +33,7 @@ export const cart = {
   removeNamed: "{{name}} 빼기",
   onlyLeft: "{{stock}}개만 남음",
   priceChanged: "가격 변경: {{from}} → {{to}}",
-  blocked: "{{name}}: {{trouble}}. 장바구니를 고친 뒤 주문해 주세요.",
+  blocked: "{{name}}: {{trouble}}. 장바구니를 수정한 뒤 주문해 주세요.",
   method: "받는 방법",
   methods: { delivery: "배송", pickup: "직접 수령" },
   feeRule: "배송비 {{fee}}, {{from}} 이상 무료",
@@ -55,7 +55,7 @@ export const checkout = {
   pay: "{{total}} 카드 결제",
   paymentTitle: "카드 결제",
   pageFailed: "결제 화면을 불러오지 못했어요.",
-  left: "결제를 그만뒀어요. 장바구니는 그대로예요.",
+  left: "결제를 중단했어요. 장바구니는 그대로예요.",
 };
 
 export const addresses = {
@@ -83,6 +83,7 @@ export const marketProblems = {
   paymentsOff: "카드 결제가 아직 준비되지 않아 주문할 수 없어요.",
   paymentUnavailable: "결제 서비스가 응답하지 않아요. 다시 시도해 주세요.",
   orderNotPending: "결제를 기다리는 주문이 아니에요.",
+  keyReused: "그사이 주문 내용이 바뀌었어요. 다시 주문해 주세요.",
   cannotCancel: "이제는 여기에서 취소할 수 없는 주문이에요.",
   illegalStep: "그사이 주문 상태가 바뀌었어요. 다시 확인해 주세요.",
   tooManyProducts: "판매 중인 상품이 너무 많아요. 하나를 먼저 숨겨 주세요.",
@@ -99,5 +100,6 @@ export const marketFieldProblems = {
   badDate: "날짜와 시각을 골라 주세요.",
   beforeDeadline: "배송일은 주문 마감일보다 빠를 수 없어요.",
   stockChanged: "수정하는 사이 재고가 바뀌었어요. 확인하고 다시 저장해 주세요.",
+  tooManyImages: "사진이 너무 많아요. 한 장을 빼 주세요.",
   imageMissing: "찾을 수 없는 사진이 있어요. 빼고 다시 올려 주세요.",
 };

@@ -18,12 +18,12 @@ export const shell = {
   themes: { system: "기기 설정 따르기", light: "밝게", dark: "어둡게" },
   language: "언어",
   languages: { system: "기기 설정 따르기", ko: "한국어", en: "English" },
-  notOfficial: "공식 앱이 아닙니다",
+  notOfficial: "공식 앱이 아니에요",
   aboutBody:
-    "아래 기관과 언론사가 공개한 정보를 한곳에 모아 보여 드리며, 시청이나 해당 기관이 운영하지 않습니다. 일정, 수강료, 정원은 각 기관의 누리집이 우선합니다. 모든 시각은 한국 시간입니다.",
+    "아래 기관과 언론사가 공개한 정보를 한곳에 모아 보여 드리며, 시청이나 해당 기관이 운영하지 않아요. 일정, 수강료, 정원은 각 기관의 안내가 우선이에요. 모든 시각은 한국 시간이에요.",
   sources: { courses: "강좌 출처", news: "소식 출처" },
   lastRead: "{{time}} 확인",
   neverRead: "아직 확인 전",
   mayBeStale: "최신이 아닐 수 있음",
-  licencesBody: "이 앱은 아래 오픈소스 라이브러리로 만들었습니다.",
+  licencesBody: "이 앱은 아래 오픈소스 라이브러리로 만들었어요.",
 };
