@@ -16,7 +16,7 @@ import { CourseBadges, isOver } from "../courses/CourseBadges";
 import { ApplyButton, CalendarButton, NotifyToggle } from "../courses/CourseButtons";
 import { Card } from "../layout/Card";
 import { ScrollPage } from "../layout/ScrollPage";
-import { ListNotices } from "../messages/ListNotices";
+import { SampleNotice } from "../messages/SampleNotice";
 import { AppText } from "../text/AppText";
 import { SectionTitle } from "../text/SectionTitle";
 import { ClassFacts, RegistrationFacts, SessionList } from "./CourseFactGroups";
@@ -52,7 +52,7 @@ export function CoursePage({
   );
   return (
     <ScrollPage footer={actions}>
-      <ListNotices />
+      <SampleNotice />
       <Card className="gap-2 p-4">
         <CourseBadges
           course={course}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { OfflineNotice } from "../messages/OfflineNotice";
 
 interface Props {
   children: ReactNode;
@@ -14,6 +15,7 @@ export function ScrollPage({ children, footer }: Props): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-5 px-4 pb-6 pt-2"
       >
+        <OfflineNotice />
         {children}
       </ScrollView>
       {footer && <View className="border-t border-panel px-4 py-3">{footer}</View>}

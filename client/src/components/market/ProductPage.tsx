@@ -16,7 +16,7 @@ import { Button } from "../controls/Button";
 import { FactRow } from "../layout/FactRow";
 import { RowGroup } from "../layout/RowGroup";
 import { ScrollPage } from "../layout/ScrollPage";
-import { ListNotices } from "../messages/ListNotices";
+import { SampleNotice } from "../messages/SampleNotice";
 import { Notice } from "../messages/Notice";
 import { AppText } from "../text/AppText";
 import { AddToCart } from "./AddToCart";
@@ -82,7 +82,7 @@ export function ProductPage({
         />
         <CartButton kind="outlined" className="grow" />
       </View>
-      <ListNotices />
+      <SampleNotice />
     </ScrollPage>
   );
 }

@@ -1,6 +1,8 @@
 import CloudOff from "@material-design-icons/svg/filled/cloud_off.svg";
+import SearchOff from "@material-design-icons/svg/filled/search_off.svg";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { problemOf } from "../../services/api";
 import { problemText } from "../../services/problemText";
 import { EmptyState } from "./EmptyState";
 import { Loading } from "./Loading";
@@ -10,11 +12,19 @@ interface Props<Data> {
   children(data: Data): ReactNode;
 }
 
+export function Gone(): ReactNode {
+  const { t } = useTranslation();
+  return <EmptyState icon={SearchOff} title={t("problems.notFound")} />;
+}
+
 /** Shows a query's data whenever it has any, even after a failed refetch; otherwise why not. */
 export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return <Loading />;
+  const { code, fields } = problemOf(query.error);
+  // A link that was cut short is refused for its id. Trying again would mend neither.
+  if (code === "notFound" || fields?.id) return <Gone />;
   return (
     <EmptyState
       icon={CloudOff}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SourceList } from "../../components/about/SourceList";
 import { ScrollPage } from "../../components/layout/ScrollPage";
-import { ListNotices } from "../../components/messages/ListNotices";
+import { SampleNotice } from "../../components/messages/SampleNotice";
 import { AppText } from "../../components/text/AppText";
 import { SectionTitle } from "../../components/text/SectionTitle";
 
@@ -14,7 +14,7 @@ export function About(): ReactNode {
       <View className="gap-2">
         <SectionTitle>{t("shell.notOfficial")}</SectionTitle>
         <AppText>{t("shell.aboutBody")}</AppText>
-        <ListNotices />
+        <SampleNotice />
       </View>
       <SourceList topic="courses" />
       <SourceList topic="news" />
