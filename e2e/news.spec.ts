@@ -1,10 +1,19 @@
 import { setNewsHidden } from "../server/src/controllers/news/newsList";
+import { sweep } from "../server/src/controllers/sources/sweep";
 import { isoAt } from "../server/src/testing/fixedRecords";
 import { addNews } from "../server/src/testing/newsRecords";
 import { chooseFilter, expectSaved, heading } from "./support/courses";
 import { expect, test } from "./support/fixtures";
 import { clippedText, setTextScale } from "./support/layout";
-import { expectHeadlines, mute, numberedNews, refreshUntil, storyCard } from "./support/news";
+import { expectFact } from "./support/market";
+import {
+  expectHeadlines,
+  mute,
+  numberedNews,
+  refreshUntil,
+  scrollTo,
+  storyCard,
+} from "./support/news";
 
 const storyId = "11111111-1111-4111-8111-111111111111";
 const MIXED = [
@@ -168,6 +177,34 @@ test("offline, the kept stories show and search falls back to them", async ({ pa
   await expect(fallback).toBeHidden();
 });
 
+test("a news source that cannot be read is named, and its stories stay", async ({
+  page,
+  server,
+}) => {
+  await addNews(server, { headline: "호수공원 새 단장", publisherId: "daily" });
+  await sweep(server.context);
+  await page.goto("/news");
+  await expectFact(
+    page,
+    "Some sources may be out of date",
+    server.context.city.news.map(({ name }) => name).join(", "),
+  );
+  await expectHeadlines(page, ["호수공원 새 단장"]);
+});
+
+test.describe("in the sample city", () => {
+  test.use({ serverOptions: { city: "sample" } });
+
+  test("a story on the first page leads to its course", async ({ page, server }) => {
+    await sweep(server.context);
+    await page.goto("/news");
+    const link = page.getByRole("button", { name: /^Course in this story/ }).first();
+    await scrollTo(page, link);
+    await link.click();
+    await expect(heading(page, "Registration")).toBeVisible();
+  });
+});
+
 for (const [locale, textSize, largest, close, more, muted] of [
   ["ko-KR", "글자 크기", "가장 크게", "닫기", "같은 소식", "숨길 단어"],
   ["en-US", "Text size", "Largest", "Close", "more on this", "Muted words"],
@@ -185,6 +222,8 @@ for (const [locale, textSize, largest, close, more, muted] of [
       );
       await page.goto("/news");
       await setTextScale(page, 200);
+      const titleBar = page.getByRole("button", { name: textSize }).locator("..");
+      expect((await titleBar.boundingBox()).height).toBeLessThanOrEqual(104);
       await page.getByRole("button", { name: more }).click();
       await page.getByRole("button", { name: textSize }).click();
       await page.getByRole("radio", { name: largest }).click();

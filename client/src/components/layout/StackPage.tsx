@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../controls/Button";
-import { AppText } from "../text/AppText";
+import { PageTitle } from "../text/PageTitle";
 
 /** The frame that the navigator puts around every screen that covers the tabs. */
 export function StackPage({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -23,9 +23,9 @@ export function StackPage({ title, children }: { title: string; children: ReactN
             label={t("common.back")}
             onPress={() => navigation.goBack()}
           />
-          <AppText role="heading" size={20} bold className="flex-1">
+          <PageTitle size={20} className="flex-1">
             {title}
-          </AppText>
+          </PageTitle>
         </View>
         {children}
       </View>

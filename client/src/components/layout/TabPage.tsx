@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { AppText } from "../text/AppText";
+import { PageTitle } from "../text/PageTitle";
 
 interface Props {
   title: string;
@@ -14,11 +14,11 @@ export function TabPage({ title, actions, children }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-canvas" style={{ paddingTop: top }}>
-      <View className="min-h-14 flex-row flex-wrap items-center justify-between pl-4 pr-2 pt-1">
-        <AppText role="heading" size={24} bold>
+      <View className="min-h-14 flex-row flex-wrap content-center items-center pl-4 pr-2 pt-1">
+        <PageTitle size={24} className="grow">
           {title}
-        </AppText>
-        <View className="max-w-full flex-row items-center">{actions}</View>
+        </PageTitle>
+        {actions}
       </View>
       {children}
     </View>

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import type { PullToRefresh } from "../../hooks/usePullToRefresh";
 import { useSaleClock } from "../../hooks/useSaleClock";
+import { textScale } from "../../services/textScale";
 import { EmptyState } from "../messages/EmptyState";
 import { ProductCard } from "./ProductCard";
 
@@ -20,12 +21,12 @@ interface Props extends PullToRefresh {
 
 export function ProductGrid({ products, header, ...refresh }: Props): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const now = useSaleClock(products.map(({ saleDeadline }) => saleDeadline));
   return (
     <FlashList
       data={products.filter((product) => isOnSale(product, now))}
-      numColumns={width / fontScale < TWO_COLUMNS_FROM ? 1 : 2}
+      numColumns={width / textScale() < TWO_COLUMNS_FROM ? 1 : 2}
       keyExtractor={({ id }) => id}
       contentContainerStyle={{ paddingHorizontal: 10, paddingBottom: 16 }}
       maintainVisibleContentPosition={{ disabled: true }}

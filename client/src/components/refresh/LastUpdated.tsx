@@ -24,7 +24,7 @@ export function LastUpdated({ dataUpdatedAt, onRefresh }: Props): ReactNode {
     <Pressable
       role="button"
       aria-label={`${t("common.refresh")}. ${text}`}
-      className="min-h-12 shrink flex-row items-center gap-1 rounded-md px-2 active:bg-pressed"
+      className="min-h-12 max-w-full flex-row items-center gap-1 rounded-md px-2 active:bg-pressed"
       onPress={onRefresh}
     >
       <AppText size={14} tone="inkSoft" className="shrink">

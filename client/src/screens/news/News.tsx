@@ -21,8 +21,8 @@ export function News(): ReactNode {
       title={city ? t("news.title", { city }) : t("shell.tabs.News")}
       actions={
         <>
-          <LastUpdated dataUpdatedAt={source.whole.dataUpdatedAt} onRefresh={refresh.onRefresh} />
           <TextSizeButton />
+          <LastUpdated dataUpdatedAt={source.whole.dataUpdatedAt} onRefresh={refresh.onRefresh} />
         </>
       }
     >
