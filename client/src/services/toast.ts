@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import Toast from "react-native-toast-message";
 
 export interface ToastAction {
@@ -7,6 +7,8 @@ export interface ToastAction {
 }
 
 export function showToast(message: string, action?: ToastAction): void {
-  Toast.show({ text1: message, props: { action }, visibilityTime: action ? 8000 : 4000 });
+  // On Android the library would leave the toast under the keyboard.
+  const position = Keyboard.isVisible() ? "top" : "bottom";
+  Toast.show({ position, text1: message, props: { action }, visibilityTime: action ? 8000 : 4000 });
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -2,6 +2,9 @@ import { useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { usePalette } from "../../hooks/useTheme";
 
+// No line height, which on iOS pushes a single line of text off centre.
+const SINGLE_LINE = "min-h-12 text-[length:1rem]";
+
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
   before?: ReactNode;
@@ -17,7 +20,7 @@ export function InputBox({ before, after, onBlur, ...props }: InputBoxProps): Re
     >
       {before}
       <TextInput
-        className={`min-w-0 flex-1 px-3 py-2.5 text-base text-ink web:outline-none ${props.multiline ? "min-h-32" : "min-h-12"}`}
+        className={`min-w-0 flex-1 px-3 py-2.5 text-ink web:outline-none ${props.multiline ? "min-h-32 text-base" : SINGLE_LINE}`}
         placeholderTextColor={palette.inkSoft}
         textAlignVertical={props.multiline ? "top" : "center"}
         onFocus={() => setFocused(true)}

@@ -1,7 +1,7 @@
 import Close from "@material-design-icons/svg/filled/close.svg";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../controls/Button";
 import { SectionTitle } from "../text/SectionTitle";
@@ -19,6 +19,8 @@ interface Props {
 export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // A keyboard left open by the screen beneath would cover the panel.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

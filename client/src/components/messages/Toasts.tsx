@@ -35,6 +35,6 @@ const LAYOUTS: ToastConfig = {
 };
 
 export function Toasts(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  return <Toast config={LAYOUTS} position="bottom" bottomOffset={bottom + ABOVE_TAB_BAR} />;
+  const { top, bottom } = useSafeAreaInsets();
+  return <Toast config={LAYOUTS} topOffset={top + 8} bottomOffset={bottom + ABOVE_TAB_BAR} />;
 }
