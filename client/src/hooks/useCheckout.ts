@@ -2,7 +2,7 @@ import { contactSchema, type Address, type Contact } from "@local-courses/core/s
 import { formatPhone } from "@local-courses/core/rules/typedDigits";
 import { useNavigation } from "@react-navigation/native";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { addressesQuery } from "../services/market/addresses";
 import { orderPlacer } from "../services/market/orders";
 import { useCartStore } from "../stores/cart";
@@ -27,9 +27,9 @@ export function useCheckout(): Checkout {
     schema: contactSchema,
     defaults: { recipient: "", phone: "" },
     async save(contact) {
-      if (!cart.data) return;
+      if (!cart.data) return undefined;
       const { lines, method, price } = cart.data;
-      const order = await placeOrder({
+      return placeOrder({
         ...contact,
         items: lines.map(({ product, qty }) => ({ productId: product.id, qty })),
         method,
@@ -41,14 +41,18 @@ export function useCheckout(): Checkout {
         void addresses.refetch();
         throw error;
       });
-      form.reset(form.getValues());
-      navigate("Payment", { id: order.id });
     },
+    onSaved: (order) => order && navigate("Payment", { id: order.id }),
   });
 
   const { recipient, phone } = address ?? {};
+  // An expired token makes the address vanish and return, which must not undo what was typed.
+  const filledFrom = useRef<string>(undefined);
   useEffect(() => {
-    if (recipient && phone) form.reset({ recipient, phone: formatPhone(phone) });
+    const contact = `${recipient} ${phone}`;
+    if (!recipient || !phone || filledFrom.current === contact) return;
+    filledFrom.current = contact;
+    form.reset({ recipient, phone: formatPhone(phone) });
   }, [form, recipient, phone]);
 
   return { cart, addresses, address, control, submit };

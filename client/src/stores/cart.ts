@@ -18,8 +18,11 @@ export const useCartStore = create<CartState>(() => ({
   addressId: undefined,
 }));
 
-useSession.subscribe(({ session }, before) => {
-  if (session?.user.id !== before.session?.user.id) {
-    useCartStore.setState(useCartStore.getInitialState());
-  }
+let lastUserId: string | undefined;
+
+// The choices wait for the same resident, whose token may have expired in the middle of checkout.
+useSession.subscribe(({ session }) => {
+  if (!session) return useCartStore.setState({ lines: undefined });
+  if (session.user.id !== lastUserId) useCartStore.setState(useCartStore.getInitialState());
+  lastUserId = session.user.id;
 });

@@ -13,9 +13,11 @@ export const useConfirmation = create<{
   question: (Question & { answer(yes: boolean): void }) | null;
 }>(() => ({ question: null }));
 
+export const withdrawQuestion = (): void => useConfirmation.getState().question?.answer(false);
+
 /** Asks in the app's own dialog, since `Alert.alert` does nothing on the web. */
 export function confirm(question: Question): Promise<boolean> {
-  useConfirmation.getState().question?.answer(false);
+  withdrawQuestion();
   return new Promise((resolve) => {
     const answer = (yes: boolean): void => {
       useConfirmation.setState({ question: null });

@@ -5,7 +5,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useServerForm } from "../../hooks/useServerForm";
 import { enter } from "../../services/account";
-import { problemOf } from "../../services/api";
 import { resumeInterrupted } from "../../services/signInFlow";
 import { useRememberedName } from "../../stores/rememberedName";
 import { Button } from "../controls/Button";
@@ -13,8 +12,6 @@ import { FormField } from "../forms/FormField";
 import { ScrollPage } from "../layout/ScrollPage";
 import { AppText } from "../text/AppText";
 import { PasswordField } from "./PasswordField";
-
-const PASSWORD_PROBLEMS = ["wrongCredentials", "tooManyAttempts"];
 
 export function CredentialsForm({ isNew }: { isNew: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -24,15 +21,9 @@ export function CredentialsForm({ isNew }: { isNew: boolean }): ReactNode {
     schema: isNew ? signUpSchema : signInSchema,
     defaults: { username: remembered, password: "" },
     guardDraft: false,
-    async save(credentials): Promise<void> {
-      try {
-        await enter(isNew ? "sign-up" : "sign-in", credentials);
-      } catch (error) {
-        const { code } = problemOf(error);
-        if (!PASSWORD_PROBLEMS.includes(code)) throw error;
-        return form.setError("password", { message: code });
-      }
-      if (!navigation.isFocused()) return;
+    fieldOfProblem: { wrongCredentials: "password", tooManyAttempts: "password" },
+    save: (credentials) => enter(isNew ? "sign-up" : "sign-in", credentials),
+    onSaved() {
       navigation.goBack();
       resumeInterrupted();
     },

@@ -31,15 +31,15 @@ export function AddressCard({ address }: { address: Address }): ReactNode {
       <View className="flex-row flex-wrap gap-2 self-end">
         <Button
           kind="onCard"
-          label={t("common.edit")}
-          aria-label={`${t("common.edit")}: ${place}`}
-          onPress={() => navigate("AddressEdit", { id: address.id })}
-        />
-        <Button
-          kind="onCard"
           label={t("common.delete")}
           aria-label={`${t("common.delete")}: ${place}`}
           {...remove}
+        />
+        <Button
+          kind="onCard"
+          label={t("common.edit")}
+          aria-label={`${t("common.edit")}: ${place}`}
+          onPress={() => navigate("AddressEdit", { id: address.id })}
         />
       </View>
     </Card>

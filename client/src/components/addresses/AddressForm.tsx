@@ -19,7 +19,7 @@ const BLANK = { recipient: "", phone: "", postcode: "", line1: "", line2: "", is
 
 interface Props {
   address?: Address;
-  onSaved(address: Address): void;
+  onSaved?(address: Address): void;
 }
 
 export function AddressForm({ address, onSaved }: Props): ReactNode {
@@ -28,7 +28,8 @@ export function AddressForm({ address, onSaved }: Props): ReactNode {
   const { control, submit } = useServerForm({
     schema: addressInputSchema,
     defaults: address ? { ...address, phone: formatPhone(address.phone) } : BLANK,
-    save: async (input) => onSaved(await saveAddress(input, address?.id)),
+    save: (input) => saveAddress(input, address?.id),
+    onSaved,
   });
   return (
     <ScrollPage footer={<Button label={t("common.save")} {...submit} />}>

@@ -3,7 +3,6 @@ import {
   feedbackAnswerSchema,
   type Feedback,
 } from "@local-courses/core/schemas/feedback";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useServerForm } from "../../hooks/useServerForm";
@@ -16,11 +15,10 @@ import { PostCard } from "./PostCard";
 
 export function AnswerForm({ post }: { post: Feedback }): ReactNode {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
   const { control, submit } = useServerForm({
     schema: feedbackAnswerSchema,
     defaults: { status: post.status, reply: post.reply ?? "" },
-    save: (answer) => answerPost(post.id, answer).then(goBack),
+    save: (answer) => answerPost(post.id, answer),
   });
   return (
     <ScrollPage footer={<Button label={t("common.save")} {...submit} />}>

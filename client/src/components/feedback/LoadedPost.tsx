@@ -1,6 +1,7 @@
 import type { Feedback } from "@local-courses/core/schemas/feedback";
 import { useQuery } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { useFirstLoaded } from "../../hooks/useFirstLoaded";
 import { fetchPost } from "../../services/feedback";
 import { Loaded } from "../messages/Loaded";
 
@@ -12,12 +13,10 @@ export function LoadedPost({
   id: string;
   children(post: Feedback): ReactNode;
 }): ReactNode {
-  const { data, error, refetch } = useQuery({
+  const query = useQuery({
     queryKey: ["feedbackPost", id],
     queryFn: () => fetchPost(id),
     gcTime: 0,
   });
-  const [held, setHeld] = useState(data);
-  if (data && !held) setHeld(data);
-  return <Loaded query={{ data: held, error, refetch }}>{children}</Loaded>;
+  return <Loaded query={useFirstLoaded(query)}>{children}</Loaded>;
 }

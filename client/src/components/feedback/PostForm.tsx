@@ -4,7 +4,6 @@ import {
   feedbackInputSchema,
   type Feedback,
 } from "@local-courses/core/schemas/feedback";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useServerForm } from "../../hooks/useServerForm";
@@ -16,11 +15,10 @@ import { ScrollPage } from "../layout/ScrollPage";
 
 export function PostForm({ post }: { post?: Feedback }): ReactNode {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
   const { control, submit } = useServerForm({
     schema: feedbackInputSchema,
     defaults: { category: post?.category ?? "bug", body: post?.body ?? "" },
-    save: (input) => savePost(input, post?.id).then(goBack),
+    save: (input) => savePost(input, post?.id),
   });
   return (
     <ScrollPage footer={<Button label={t(post ? "common.save" : "feedback.post")} {...submit} />}>

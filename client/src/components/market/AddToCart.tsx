@@ -5,7 +5,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { addToCart } from "../../services/market/cart";
-import { showProblem } from "../../services/problemText";
+import { resumeOrShowProblem } from "../../services/problemText";
 import { signInFirst } from "../../services/signInFlow";
 import { showToast } from "../../services/toast";
 import { useConnected } from "../../stores/connection";
@@ -28,7 +28,7 @@ export function AddToCart({ product, onRefused }: Props): ReactNode {
     onSuccess: () =>
       showToast(t("cart.added"), { label: t("cart.view"), run: () => navigate("Cart") }),
     onError(error) {
-      showProblem(error);
+      resumeOrShowProblem(error, () => add.mutate());
       onRefused();
     },
   });

@@ -1,6 +1,5 @@
 import { PRICE } from "@local-courses/core/rules/marketLimits";
 import type { Product } from "@local-courses/core/schemas/product";
-import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useController, type FieldError } from "react-hook-form";
@@ -26,7 +25,6 @@ import { blankDraft, draftOf, productDraftSchema } from "./productDraft";
 
 export function ProductForm({ product }: { product?: Product }): ReactNode {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
   const today = useToday();
   const [stockSeen, setStockSeen] = useState(product?.stock);
 
@@ -42,7 +40,6 @@ export function ProductForm({ product }: { product?: Product }): ReactNode {
         throw error;
       });
       showToast(t("shop.saved"));
-      goBack();
     },
   });
 

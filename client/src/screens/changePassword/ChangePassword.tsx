@@ -6,11 +6,10 @@ import { PasswordField } from "../../components/account/PasswordField";
 import { Button } from "../../components/controls/Button";
 import { ScrollPage } from "../../components/layout/ScrollPage";
 import { useServerForm } from "../../hooks/useServerForm";
-import type { ScreenProps } from "../../screenParams";
 import { changePassword } from "../../services/account";
 import { showToast } from "../../services/toast";
 
-export function ChangePassword({ navigation }: ScreenProps<"ChangePassword">): ReactNode {
+export function ChangePassword(): ReactNode {
   const { t } = useTranslation();
   const { form, control, submit } = useServerForm({
     schema: passwordChangeSchema,
@@ -19,7 +18,6 @@ export function ChangePassword({ navigation }: ScreenProps<"ChangePassword">): R
     async save(change) {
       await changePassword(change);
       showToast(t("account.passwordChanged"));
-      navigation.goBack();
     },
   });
   return (

@@ -9,16 +9,15 @@ import { FormField } from "../../components/forms/FormField";
 import { ScrollPage } from "../../components/layout/ScrollPage";
 import { useInstitutions } from "../../hooks/useInstitutions";
 import { useServerForm } from "../../hooks/useServerForm";
-import type { ScreenProps } from "../../screenParams";
 import { addKeywordAlert } from "../../services/alerts/keywordAlerts";
 
-export function NewKeywordAlert({ navigation }: ScreenProps<"NewKeywordAlert">): ReactNode {
+export function NewKeywordAlert(): ReactNode {
   const { t } = useTranslation();
   const institutions = useInstitutions();
   const { control, submit } = useServerForm({
     schema: keywordAlertInputSchema,
     defaults: { keyword: "", audience: null, institutionId: null },
-    save: (input) => addKeywordAlert(input).then(navigation.goBack),
+    save: addKeywordAlert,
   });
   return (
     <ScrollPage footer={<Button label={t("common.save")} {...submit} />}>

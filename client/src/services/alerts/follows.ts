@@ -3,11 +3,11 @@ import { queryOptions } from "@tanstack/react-query";
 import { t } from "i18next";
 import { useFollows } from "../../stores/follows";
 import { useSession } from "../../stores/session";
-import { api, problemOf } from "../api";
+import { api } from "../api";
 import { oneAtATime } from "../oneAtATime";
-import { showProblem } from "../problemText";
+import { resumeOrShowProblem } from "../problemText";
 import { queryClient } from "../queryClient";
-import { askToSignIn, signInFirst } from "../signInFlow";
+import { signInFirst } from "../signInFlow";
 import { showToast } from "../toast";
 import { promptToEnablePush, registerDevice } from "./enablePush";
 
@@ -44,9 +44,7 @@ async function save(courseId: string, following: boolean): Promise<void> {
 /** Follows or unfollows. A guest, or someone whose token has expired, signs in on the way. */
 export function setFollowing(courseId: string, following: boolean): void {
   function attempt(): void {
-    save(courseId, following).catch((error) =>
-      problemOf(error).code === "signInRequired" ? askToSignIn(attempt) : showProblem(error),
-    );
+    save(courseId, following).catch((error) => resumeOrShowProblem(error, attempt));
   }
   signInFirst(attempt);
 }

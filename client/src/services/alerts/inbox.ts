@@ -3,6 +3,7 @@ import { queryOptions } from "@tanstack/react-query";
 import { t } from "i18next";
 import { api } from "../api";
 import { COURSES_KEY } from "../courses";
+import { refreshOrder } from "../market/orders";
 import { queryClient } from "../queryClient";
 import { describeNotice } from "./describeNotice";
 import { withoutScheduled } from "./localSchedule";
@@ -25,6 +26,7 @@ export async function deliverNew(inbox: InboxNotification[]): Promise<void> {
     void queryClient.invalidateQueries({ queryKey: [COURSES_KEY] });
   }
 
+  for (const { kind, refId } of fresh) if (kind === "order") void refreshOrder(refId);
   const [newest, ...others] = fresh.map((notice) => describeNotice(t, notice));
   if (!newest) return;
   if (others.length === 0) return notifier.show(newest);

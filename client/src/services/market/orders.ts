@@ -30,6 +30,11 @@ export function refreshAfterOrderChange(): void {
   }
 }
 
+export function refreshOrder(id: string): Promise<void> {
+  refreshAfterOrderChange();
+  return queryClient.invalidateQueries({ queryKey: orderQuery(id).queryKey });
+}
+
 /** Returns a function that places orders. Asking again after a lost reply gets the same order. */
 export function orderPlacer(): (input: OrderInput) => Promise<Order> {
   let unanswered: { request: string; idempotencyKey: string } | undefined;
@@ -53,7 +58,6 @@ export async function endOrder(id: string, how: "abandon" | "cancel"): Promise<O
   try {
     return (await api.post<Order>(`${pathOf(id)}/${how}`)).data;
   } finally {
-    refreshAfterOrderChange();
-    await queryClient.invalidateQueries({ queryKey: orderQuery(id).queryKey });
+    await refreshOrder(id);
   }
 }
