@@ -114,6 +114,23 @@ test("an open order moves on when its notification arrives", async ({ page, serv
   await expect(button(page, "Cancel order")).toHaveCount(0);
 });
 
+test("a double tap does not answer the question that it opened", async ({ page, server }) => {
+  const { id } = await (await shopper(server)).buy([[await addProduct(server), 1]]);
+  await page.clock.install({ time: server.clock.now });
+  await openSignedIn(page, `/admin/orders/${id}`, await shopper(server, "staff"));
+  const step = button(page, "Mark as: Preparing");
+  await step.click({ trial: true });
+  const { x, y, width, height } = await step.boundingBox();
+  const tap = () => page.mouse.click(x + width - 30, y + height / 2);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await tap();
+  await expect(button(page, "Confirm")).toBeVisible();
+  await tap();
+  await page.clock.resume();
+  await button(page, "Cancel").click();
+  await expect(step).toBeEnabled();
+});
+
 for (const link of ["/courses/cut-short", "/products/11111111-1111-4111-8111-111111111111"]) {
   test(`${link} says that nothing is there, and offers no retry`, async ({ page }) => {
     await page.goto(link);

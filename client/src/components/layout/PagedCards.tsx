@@ -40,7 +40,7 @@ export function PagedCards<Page extends { nextCursor: string | null }>({
             {query.hasNextPage && (
               <Button
                 kind="outlined"
-                label={t("feedback.showMore")}
+                label={t("common.showMore")}
                 busy={query.isFetchingNextPage}
                 onPress={showMore}
               />

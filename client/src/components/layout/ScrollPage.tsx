@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { OfflineNotice } from "../messages/OfflineNotice";
+import { DoubleTapShield } from "./DoubleTapShield";
 
 interface Props {
   children: ReactNode;
@@ -18,7 +19,12 @@ export function ScrollPage({ children, footer }: Props): ReactNode {
         <OfflineNotice />
         {children}
       </ScrollView>
-      {footer && <View className="border-t border-panel px-4 py-3">{footer}</View>}
+      {footer && (
+        <View className="border-t border-panel px-4 py-3">
+          {footer}
+          <DoubleTapShield />
+        </View>
+      )}
     </View>
   );
 }

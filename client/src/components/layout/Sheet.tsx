@@ -5,6 +5,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } fr
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../controls/Button";
 import { SectionTitle } from "../text/SectionTitle";
+import { DoubleTapShield } from "./DoubleTapShield";
 import { Themed } from "./Themed";
 
 interface Props {
@@ -55,6 +56,7 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
             {footer && <View className="px-4 pb-4 pt-2">{footer}</View>}
           </View>
         </KeyboardAvoidingView>
+        <DoubleTapShield />
       </Themed>
     </Modal>
   );

@@ -6,12 +6,13 @@ import { SearchBox } from "../../components/forms/SearchBox";
 import { PagedCards } from "../../components/layout/PagedCards";
 import { ScrollPage } from "../../components/layout/ScrollPage";
 import { EmptyState } from "../../components/messages/EmptyState";
+import { useDebounced } from "../../hooks/useDebounced";
 import { fetchStaffNews, STAFF_NEWS_KEY } from "../../services/admin";
 
 export function AdminNews(): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
-  const q = search.trim() || undefined;
+  const q = useDebounced(search.trim()) || undefined;
   return (
     <ScrollPage>
       <SearchBox label={t("admin.searchNews")} value={search} onChange={setSearch} />

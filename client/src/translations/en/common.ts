@@ -9,6 +9,7 @@ export const common = {
   share: "Share",
   clear: "Clear",
   clearSearch: "Clear search",
+  showMore: "Show more",
   retry: "Try again",
   loading: "Loading…",
   loadFailed: "This could not be loaded",

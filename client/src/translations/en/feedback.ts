@@ -14,5 +14,4 @@ export const feedback = {
   empty: "No feedback yet",
   emptyBody: "Tell us what is wrong, missing or worth adding.",
   deleteQuestion: "Delete this post?",
-  showMore: "Show more",
 };

@@ -9,6 +9,7 @@ export const common = {
   share: "공유",
   clear: "지우기",
   clearSearch: "검색어 지우기",
+  showMore: "더 보기",
   retry: "다시 시도",
   loading: "불러오는 중…",
   loadFailed: "불러오지 못했어요",

@@ -14,5 +14,4 @@ export const feedback = {
   empty: "아직 의견이 없어요",
   emptyBody: "잘못된 점, 빠진 정보, 바라는 기능을 알려 주세요.",
   deleteQuestion: "이 글을 삭제할까요?",
-  showMore: "더 보기",
 };
