@@ -2,6 +2,7 @@ import { DAY, HOUR } from "@local-courses/core/rules/koreaTime";
 import type { CourseList } from "@local-courses/core/schemas/course";
 import { sweep } from "../../server/src/controllers/sources/sweep";
 import { startCourseSite, type CourseSite } from "../../server/src/testing/courseSite";
+import { courseCard } from "../support/courses";
 import { expect, test as base } from "../support/fixtures";
 
 const test = base.extend<{ site: CourseSite }>({
@@ -27,7 +28,7 @@ test("check 5: a course that leaves its source is removed, and hidden within 24 
   async function openCourses() {
     await page.clock.setSystemTime(server.clock.now);
     await page.goto("/");
-    await expect(page.getByText(staying)).toBeVisible();
+    await expect(courseCard(page, staying)).toBeVisible();
   }
 
   await sweep(server.context);
@@ -39,10 +40,10 @@ test("check 5: a course that leaves its source is removed, and hidden within 24 
   await expect.poll(statuses).toEqual({ [staying]: "open", [leaving]: "removed" });
   await openCourses();
   await expect(page.getByText("Recently closed")).toBeVisible();
-  await expect(page.getByText(leaving)).toBeVisible();
+  await expect(courseCard(page, leaving)).toBeVisible();
 
   server.clock.now += DAY;
   expect(await statuses()).toEqual({ [staying]: "open" });
   await openCourses();
-  await expect(page.getByText(leaving)).toBeHidden();
+  await expect(courseCard(page, leaving)).toBeHidden();
 });
