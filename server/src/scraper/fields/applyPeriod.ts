@@ -28,7 +28,10 @@ interface Window {
 export const NO_DEADLINE =
   /상시|수시|연중|시 ?까지|때 ?까지|선착순|추후|미정|별도|문의|없음|현장|방문|전화/;
 const OTHER_EVENT =
-  /발표|추첨일|추첨 ?:|결제|납부|입금|취소|환불|개강|휴관|제외|(교육|운영|행사|수업) ?(기간|일)/;
+  /발표|추첨일|추첨 ?:|결제|납부|입금|취소|환불|개강|휴관|제외|(교육|운영|행사|수업|강의)( ?(기간|일)|[ :\]]*$)/;
+/** A break in the window, whose days and hours are not its ends. */
+const BREAK = /\([^()]*(점심|휴게|제외)[^()]*\)/g;
+const ENDS_HERE = /^[^가-힣]*(오[전후]|낮|저녁|밤|정오|자정)?[\d :시분]*(까지|마감(?! ?시)|한$)/;
 const RANGE_MARK = /(~|-|부터|에서)[ ([]*$/;
 /** Some systems write "no end" as a day in the far future. */
 const FAR_FUTURE = /(?:9999|2999)[./-]\d\d[./-]\d\d(?: [\d:]+)?/;
@@ -61,8 +64,7 @@ function loneWindow(mention: Mention): Window {
     return { opens: { ...mention, clocks: [] }, closes: mention };
   }
   if (/~|부터|- ?$/.test(after)) return { opens: mention };
-  if (/^[^가-힣]*(오[전후] ?)?[\d 시분]*(까지|마감(?! ?시))/.test(after))
-    return { closes: mention };
+  if (ENDS_HERE.test(after)) return { closes: mention };
   const onlyOpens =
     clocks.length === 1 || NO_DEADLINE.test(after) || /시작|오픈/.test(before + after);
   return onlyOpens ? { opens: mention } : { opens: mention, closes: mention };
@@ -76,7 +78,8 @@ function windowsOf(mentions: Mention[]): Window[] {
     const paired = next && (RANGE_MARK.test(next.before) || !/[가-힣]{2}/.test(next.before));
     if (paired) index += 1;
     if (OTHER_EVENT.test(mention.before)) continue;
-    if (!paired && windows.length > 0 && OTHER_EVENT.test(mention.after)) continue;
+    const namedAfter = OTHER_EVENT.test(mention.after) || /^[^가-힣]*추첨/.test(mention.after);
+    if (!paired && windows.length > 0 && namedAfter) continue;
     if (!paired) windows.push(loneWindow(mention));
     // In `1. 4. ~ 1. 8. 09:00~18:00` the hours are those of each day.
     else if (mention.clocks.length === 0 && next.clocks.length > 1) {
@@ -108,7 +111,7 @@ function closing({ day, clocks: [first, second] }: Mention, opens?: Mention): Mo
 
 /** Reads a registration period. Several rounds give the first opening and the last deadline. */
 export function parseApplyPeriod(written: string | undefined, hints: YearHints): ApplyPeriod {
-  const text = plainSpelling(written).replace(FAR_FUTURE, "상시");
+  const text = plainSpelling(written).replace(FAR_FUTURE, "상시").replace(BREAK, "");
   const windows = windowsOf(mentionsIn(text, hints));
   const starts = windows.flatMap(({ opens }) => (opens ? opening(opens) : []));
   const ends = windows.flatMap(({ opens, closes }) => (closes ? closing(closes, opens) : []));

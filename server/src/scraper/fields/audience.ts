@@ -17,7 +17,7 @@ const STAGE_WORDS: [string, number, number?][] = [
   ["초 ?[·,/]? ?중 ?[·,/]? ?(?:고등?|등|학)(?:학생|생)?|초중고", ELEMENTARY, TEEN],
   ["유 ?[·,/]? ?초등", TODDLER, ELEMENTARY],
   [
-    "영유아|유아|영아|유치[원부]?생?|미취학(?: ?아동| ?어린이)?|어린이집|아기|예비 ?초등?(?:학생|생)?1?",
+    "영유아|유아|영아|유치[원부]?생?|(?:미취학|취학 ?전)(?: ?아동| ?어린이)?|어린이집|아기|예비 ?초등?(?:학생|생)?1?",
     TODDLER,
   ],
   [
@@ -25,12 +25,12 @@ const STAGE_WORDS: [string, number, number?][] = [
     ELEMENTARY,
   ],
   [
-    `(?:청소년|중 ?[·,/]? ?고등?(?:학생|생)|중학[생교]|중등|고등(?:학[생교])?|고교생?|(?<![가-힣])[중고](?= ?[1-3](?!\\d)))${GRADE}`,
+    `(?:청소년|중 ?[·,/]? ?고등?(?:학생|생)|중학[생교]|중등|고등(?:학[생교])?|고교생?|수험생|(?<![가-힣])[중고](?= ?[1-3](?!\\d)))${GRADE}`,
     TEEN,
   ],
   [String.raw`\d ?학년`, ELEMENTARY],
   [
-    "성인(?!지|병)|일반(?:인|(?![가-힣]))|청년|대학생|직장인|중장년|신?중년|장년|주부|어른|임산부",
+    "성인(?!지|병)|일반(?:인|(?![가-힣]))|청년|대학생|직장인|중장년|신?중년|장년|주부|어른|임산부|부부",
     ADULT,
   ],
   ["어르신|시니어|노인|실버|노년|고령", SENIOR],
@@ -43,7 +43,8 @@ const BIRTH_YEAR = /(?<!\d)(\d{4}|\d\d)(?:(?:년생?)? ?[~,·-] ?(\d{4}|\d\d))? 
 const CHILD = /어린이(?!집)|아동/;
 const EVERYONE = /누구나|전체|제한 ?없|전 ?연령|모든|모두|남녀노소|무관/;
 const GROWN_UP = /부모|양육자|보호자|[시구군도주]민|여성|남성|교사|강사/;
-const PARENTS_ONLY = /(자녀|아이)[를가] ?(둔|있는|키우는)|^[^,·/+및와과]*학부모\)?$/;
+const PARENTS_ONLY =
+  /(자녀|아이)[를가] ?(둔|있는|키우는)|^[^,·/+및와과(]*\(?(학부모|양육자)\)?( ?\d+ ?명)?$/;
 
 /** By Korean age, in which a child starts school at eight. */
 function stageAt(age: number): number {
@@ -128,7 +129,10 @@ export const audiencesInTitle = (title: string, year: number): Audience[] =>
 
 /** Reads ages, grades, birth years and words. A general word counts only where it stands alone. */
 export function parseAudiences(written: string | undefined, year: number): Audience[] {
-  const text = plainSpelling(written).replace(/[^(),]*(제외|불가)/g, "");
+  const text = plainSpelling(written)
+    .replace(/[^(),]*(제외|불가)/g, "")
+    .replace(/(?<!\d)([4-6]\d)\+/, "$1세 이상")
+    .replace(/(?<!\d)(\d{4})년 ?이전 ?출?생/, "$1년생 이상");
   if (PARENTS_ONLY.test(text)) return ["adult"];
   const stated = tagsOf(statedStages(text, year));
   if (stated.length > 0) return stated;

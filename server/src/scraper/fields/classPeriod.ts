@@ -20,7 +20,7 @@ export interface ClassPeriod extends ClassDays {
 const NO_CLASS = /휴강|제외|휴무|휴관|수업 ?없/;
 /** A remark runs from one of these marks to the next. */
 const REMARK =
-  /(?:[※*[]|\((?![일월화수목금토](?:요일)?\))| \/ )(?:\([일월화수목금토]\)|[^※*()[\]])*[)\]]?/g;
+  /(?:[※*[]|\((?![일월화수목금토](?:요일)?\))| \/ )(?:\([일월화수목금토]\)|[^※*()[\]])*[)\]]?|(?<=~[^,]*),[^※*[~]*?휴강/g;
 
 export function parseClassPeriod(written: string | undefined, hints: YearHints): ClassPeriod {
   const text = plainSpelling(written);
@@ -50,10 +50,15 @@ export function parseClassPeriod(written: string | undefined, hints: YearHints):
   const isRange =
     gaps.some((gap) => /(~|-|부터) ?$/.test(gap)) || (gaps.length === 1 && !gaps[0]!.trim());
   const backwards = isRange && days.length === 2 && days[0]! > days[1]!;
+  const skippedNear = (near: string): string[] =>
+    allDates
+      .filter(({ from }) => inRemark(from))
+      .flatMap((date) => calendarDays([date], { near })[0] ?? []);
   if (days.length === 0 || days.length < found.length || backwards) {
     return {
       classStart: null,
       classEnd: null,
+      skipped: skippedNear(hints.near),
       rest,
       unreadable: found.length > 0 || /\d{4}/.test(text),
     };
@@ -65,9 +70,7 @@ export function parseClassPeriod(written: string | undefined, hints: YearHints):
     classStart: openStart ? null : sorted[0]!,
     classEnd: openEnded ? null : sorted.at(-1)!,
     listed: isRange || days.length === 1 ? undefined : sorted,
-    skipped: allDates
-      .filter(({ from }) => inRemark(from))
-      .flatMap((date) => calendarDays([date], { near: sorted[0]! })[0] ?? []),
+    skipped: skippedNear(sorted[0]!),
     rest,
     unreadable: false,
   };

@@ -77,9 +77,16 @@ export function readCourseFacts(
   const scheduleText =
     joinSchedules(scheduleHasDates ? inSchedule.rest : texts.schedule, classPeriod.rest) ??
     wording(texts.schedule);
-  const classDays = { ...classPeriod, listed: classPeriod.listed ?? inSchedule.listed };
+  const classDays = {
+    ...classPeriod,
+    listed: classPeriod.listed ?? inSchedule.listed,
+    skipped: [classPeriod, inSchedule].flatMap(({ skipped = [] }) => skipped),
+  };
 
-  const year = Number(near.slice(0, 4));
+  // Birth years are counted from the course's own year, so they do not age between reads.
+  const year = Number(
+    (classPeriod.classStart ?? dayOf(applyPeriod.applyStart) ?? near).slice(0, 4),
+  );
   const audiences = parseAudiences(texts.audience, year);
   return {
     facts: {

@@ -10,7 +10,10 @@ const WAITING = new RegExp(
   "g",
 );
 const RATIO = new RegExp(`${COUNT}${UNIT} ?/ ?${COUNT}`);
-const CAPACITY = new RegExp(`(?:정원|모집|최대|총)(?: ?인원)?[ :(]*${COUNT}`);
+const CAPACITY = new RegExp(
+  `(?:정원|모집|최대|총)(?: ?인원)?[ :(]*${COUNT}(?!명 ?(?:신청|접수)\\)?$)`,
+);
+const SHARE = new RegExp(`(?:온라인|인터넷|방문|현장|전화)[ :]*${COUNT}`, "g");
 const APPLIED = new RegExp(
   `(?:신청|접수|현원|등록|예약)(?: ?인원|자)?[ :(]*${COUNT}|${COUNT}명 ?(?:신청|접수)(?![ :(]*\\d)`,
 );
@@ -31,7 +34,11 @@ function read(text: string, loneCountIs: keyof Seats): Partial<Seats> {
   if (capacity !== undefined && applied !== undefined) return { capacity, applied };
   const ratio = RATIO.exec(text);
   if (ratio) return { applied: Number(ratio[1]), capacity: Number(ratio[2]) };
-  const lone = countOf(LONE_COUNT.exec(text.replace(CAPACITY, "").replace(APPLIED, "")));
+  const shares = [...text.matchAll(SHARE)].map((share) => Number(share[1]));
+  const lone =
+    /^\D/.test(text) && shares.length > 1
+      ? shares.reduce((sum, share) => sum + share)
+      : countOf(LONE_COUNT.exec(text.replace(CAPACITY, "").replace(APPLIED, "")));
   const counts: Partial<Seats> = { capacity, applied };
   counts[loneCountIs] ??= lone;
   return counts;

@@ -50,6 +50,7 @@ const HALF_DAY = "오전|오후|아침|낮|저녁|밤|am|pm";
 const CLOCKS = [
   String.raw`(?<h>\d\d?) ?: ?(?<min>\d\d)(?::\d\d(?:\.\d+)?|0)?(?!\d)(?: ?(?<after>am|pm))?`,
   String.raw`(?<h>\d\d?) ?시(?![간작])(?: ?(?<min>\d\d?) ?분| ?(?<half>반))?`,
+  String.raw`(?<h>\d\d?) ?(?<after>am|pm)`,
   String.raw`(?<h>\d\d?)(?= ?[~-] ?\d\d? ?시(?!간))`,
 ].map((clock) => pattern(`(?:(?<before>${HALF_DAY}) ?)?`, clock));
 const NAMED_CLOCK = pattern("정오|자정");
@@ -82,7 +83,7 @@ function dateAt(text: string, from: number, earlier: TimeToken[]): DateToken | u
   const last = earlier.at(-1);
   const gap = last && text.slice(last.kind === "date" ? last.noteTo : last.to, from);
   const continues =
-    /^\)? ?[~,·-] ?$/.test(gap ?? "") && earlier.some(({ kind }) => kind === "date");
+    /^\)? ?([~,·-]|부터) ?$/.test(gap ?? "") && earlier.some(({ kind }) => kind === "date");
   const dayOnly = last?.kind === "date" ? [MARKED_DAY, BARE_DAY] : [MARKED_DAY];
   const match = matchAt(continues ? [...DATES, ...dayOnly] : DATES, text, from);
   if (!match) return undefined;

@@ -20,7 +20,7 @@ export interface Timetable {
 
 const LETTER = `[${WEEKDAY_LETTERS}]`;
 const WEEKDAY_WORD = new RegExp(
-  String.raw`(?<![가-힣\d])(?:매주|격주)?(?:(${LETTER})(?:요일)? ?[~-] ?(${LETTER})|(평일|주중|주말|매일|${LETTER}+))(?: ?요일?[가-힣]*|(?![가-힣]))(?! ?\d ?회(?!차))`,
+  String.raw`(?<![가-힣\d])(?:매주|격주)?(?:(${LETTER})(?:요일)? ?(?:[~-]|부터) ?(${LETTER})|(평일|주중|주말|매일|${LETTER}+))(?: ?요일?[가-힣]*|(?![가-힣]))(?! ?\d ?회(?!차))`,
   "g",
 );
 const NAMED_DAYS: Record<string, string> = {
@@ -29,7 +29,8 @@ const NAMED_DAYS: Record<string, string> = {
   주말: "토일",
   매일: WEEKDAY_LETTERS,
 };
-const ORDINALS = ["첫", "둘", "셋", "넷", "다섯"];
+const ORDINALS = [/첫/, /둘|두 ?번/, /셋|세 ?번/, /넷|네 ?번/, /다섯/];
+const DAYS_OFF = /\([^()]*(휴무|휴강|휴관|제외)\)/g;
 
 function weekdaysOf([, first, last, word]: RegExpMatchArray): number[] {
   if (word) return [...(NAMED_DAYS[word] ?? word)].map((letter) => WEEKDAY_LETTERS.indexOf(letter));
@@ -67,7 +68,7 @@ function hoursIn(text: string): (Hours & { at: number })[] {
 
 function weeksOfMonthIn(text: string): number[] {
   const inWords = /째|첫 ?주/.test(text)
-    ? ORDINALS.flatMap((word, index) => (text.includes(word) ? index + 1 : []))
+    ? ORDINALS.flatMap((word, index) => (word.test(text) ? index + 1 : []))
     : [];
   // `4주` alone is a length, and `1,3주`, `3째주` or `매월 3주` a choice of weeks.
   const inDigits =
@@ -80,7 +81,9 @@ function weeksOfMonthIn(text: string): number[] {
 
 /** Reads weekdays and hours, as in `매주 화·목 오후 2:00~4:00` or `월 10시, 수 14시`. */
 export function parseTimetable(written: string | null | undefined): Timetable {
-  const text = plainSpelling(written ?? "").replace(/(?<=째|\d)주(?=[일월화수목금토])/g, "주 ");
+  const text = plainSpelling(written ?? "")
+    .replace(DAYS_OFF, "")
+    .replace(/(?<=째|\d)주(?=[일월화수목금토])/g, "주 ");
   const spans = hoursIn(text);
   const words = [...text.matchAll(WEEKDAY_WORD)];
   const hoursLead = spans.length > 0 && words.length > 0 && spans[0]!.at < words[0]!.index;
