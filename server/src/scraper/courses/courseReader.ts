@@ -17,6 +17,8 @@ export interface ListPage {
   next: PageRequest | null;
   /** How many courses the source says that the whole list has. */
   total?: number;
+  /** How many later pages the pager shows by their number. */
+  pagesAhead?: number;
 }
 
 /** One site platform. It parses and never fetches, and throws on a page that it does not know. */

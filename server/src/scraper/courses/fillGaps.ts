@@ -82,7 +82,7 @@ export function fillFromKnown(entry: ListEntry, known: CourseFacts, now: number)
       capacity: facts.capacity ?? known.capacity,
       applied: facts.applied ?? known.applied,
       sourceState: facts.sourceState ?? known.sourceState,
-      field: facts.title === known.title ? known.field : facts.field,
+      field: facts.title === known.title && !entry.texts.subject ? known.field : facts.field,
       sessions: sameClasses ? known.sessions : facts.sessions,
     },
   };

@@ -52,6 +52,11 @@ function isOver(
   return classStart !== null && classStart < koreaDay(now - DAY);
 }
 
+const foundNoPeriod = (entries: ListEntry[], courses: CourseFacts[]): boolean =>
+  entries.length > 0 &&
+  entries.every(({ texts }) => !texts.applyPeriod && !texts.applyEnd) &&
+  courses.every(({ applyStart, applyEnd }) => !applyStart && !applyEnd);
+
 /** Reads a source's whole list, or throws a `SourceFailure`: it never returns part of one. */
 export async function readCourses(
   source: InstitutionSource,
@@ -76,7 +81,8 @@ export async function readCourses(
     }
   }
 
-  for (const entry of await readList(reader, source, options)) {
+  const entries = await readList(reader, source, options);
+  for (const entry of entries) {
     const known = options.known.get(entry.externalId);
     const incomplete = entry.detail !== undefined && hasGaps(entry.facts);
     const detail = incomplete && !isOver(entry.facts, known, now) && (await readDetail(entry));
@@ -86,6 +92,11 @@ export async function readCourses(
 
     reading.courses.push(facts);
     reading.warnings.push(...unreadable.map((what) => `"${facts.title}": cannot read the ${what}`));
+  }
+  if (source.reader === "course-list" && foundNoPeriod(entries, reading.courses)) {
+    reading.warnings.push(
+      'No registration period was found; the source may need "columns" or "selectors"',
+    );
   }
   return reading;
 }

@@ -5,7 +5,7 @@ import type { InstitutionSource } from "../../config/institutionSource";
 import type { PageRequest } from "../fetching/page";
 import { readCourseFacts, type CourseReadout } from "../fields/courseFacts";
 import { SourceFailure } from "../SourceFailure";
-import type { CourseReader, ListedCourse } from "./courseReader";
+import type { CourseReader, ListedCourse, ListPage } from "./courseReader";
 import type { ReadOptions } from "./readCourses";
 
 export const MAX_PAGES = 200;
@@ -21,6 +21,16 @@ function isLongClosed({ applyEnd, classEnd, sourceState }: CourseFacts, now: num
   return sourceState === "closed" && classEnd !== null && classEnd < koreaDay(now - LONG_AGO);
 }
 
+/** A page with nothing new is no end if the pager before it showed that the list goes on. */
+function checkEnd({ courses }: ListPage, pageNumber: number, pagesAhead: number): void {
+  const repeats = courses.length > 0;
+  if (pagesAhead < (repeats && pageNumber === 2 ? 1 : 2)) return;
+  const fault = repeats
+    ? 'repeats an earlier one; the source may need a "pageParameter"'
+    : "is empty";
+  throw new SourceFailure("incomplete", `The pager shows more, but page ${pageNumber} ${fault}`);
+}
+
 /** Follows the paging to its end, or throws: part of a list would remove the rest. */
 export async function readList(
   reader: CourseReader,
@@ -29,7 +39,7 @@ export async function readList(
 ): Promise<ListEntry[]> {
   const entries = new Map<string, ListEntry>();
   let request: PageRequest | null = reader.firstPage(source);
-  let [rowsRead, total, archivePages] = [0, 0, 0];
+  let [rowsRead, total, archivePages, pagesAhead] = [0, 0, 0, 0];
 
   for (let pageNumber = 1; request; pageNumber++) {
     if (pageNumber > MAX_PAGES) {
@@ -45,7 +55,11 @@ export async function readList(
     }
     total = page.total ?? total;
     // An empty page ends the list, and so does one that repeats an earlier page.
-    if (fresh.length === 0) break;
+    if (fresh.length === 0) {
+      checkEnd(page, pageNumber, pagesAhead);
+      break;
+    }
+    pagesAhead = page.pagesAhead ?? 0;
 
     rowsRead += page.courses.length;
     archivePages = fresh.every(({ facts }) => isLongClosed(facts, now)) ? archivePages + 1 : 0;

@@ -1,11 +1,11 @@
 import type { Element } from "domhandler";
 
 export const PAGE_PARAMETER =
-  /^(v_?|cur_?|curr|current_?|now_?|c|n|go|list)?(page|pg)_?(index|idx|no|num|number)?$/i;
+  /^(q_)?(v_?|cur_?|curr|current_?|now_?|c|n|go|list)?(page|pg)_?(index|idx|no|num|number)?$/i;
 const SESSION_OR_TRACKING =
   /^(jsessionid|phpsessid|aspsessionid\w*|session_?id|_?csrf\w*|utm_\w+|fbclid|gclid|_ga|_)$/i;
 const LIST_STATE =
-  /^((select)?page_?(unit|size)|(record|row)_?count\w*|(rows?|list)_?(per\w*|size)|rows|offset|start_?(row|page)|row_?(num|no)|rnum|sort\w*|order_?by|search\w*|srch\w*|keyword|sfl|stx|sst|sod|sop|return_?url)$/i;
+  /^(q_)?((select)?page_?(unit|size)|(record|row)_?count\w*|(rows?|list)_?(per\w*|size)|rows|offset|start_?(row|page)|row_?(num|no)|rnum|rn|sort\w*|order_?by|search\w*|srch\w*|keyword|sfl|stx|sst|sod|sop|return_?url)$/i;
 /** Some sites name a record's own key like a search field: `searchLctreKey`, `srchSeq`. */
 const RECORD_KEY = /^(search|srch)\w*(?<!search_?|srch_?)(id|idx|no|seq|sn|key)$/i;
 
@@ -26,12 +26,13 @@ export function resolveLink(href: string | undefined, base: string): string | nu
 }
 
 /** The address less whatever depends on the list page that it was found on. */
-export function withoutListState(link: string): string {
+export function withoutListState(link: string, pageParameter?: string): string {
   const url = new URL(link);
   dropParameters(
     url,
     (name, value) =>
       value === "" ||
+      name === pageParameter ||
       PAGE_PARAMETER.test(name) ||
       SESSION_OR_TRACKING.test(name) ||
       (LIST_STATE.test(name) && !RECORD_KEY.test(name)),

@@ -1,63 +1,43 @@
 import type { CheerioAPI } from "cheerio";
-import { isTag, isText, type AnyNode, type Element } from "domhandler";
-import { cleanText, isBlock, isUnseen, textOf } from "../../html/text";
+import type { Element } from "domhandler";
+import { textOf } from "../../html/text";
+import { cellParts } from "./cellParts";
 import { labelledTexts } from "./labelledTexts";
-import { labelsOf, type Label } from "./labels";
+import { isPeriodLabel, labelsOf, type Label, type LabelledValue } from "./labels";
 
-function rawLines(node: AnyNode): string {
-  if (isText(node)) return node.data.replace(/\s+/g, " ");
-  if (!isTag(node) || isUnseen(node)) return "";
-  const inner = node.children.map(rawLines).join("");
-  return isBlock(node) ? `\n${inner}\n` : inner;
+/** Under a heading that names several fields, labels in the cell are surer than positions. */
+function sharedCell(cell: Element, labels: Label[]): LabelledValue[] {
+  const { state: _state, ...labelled } = labelledTexts(cell);
+  const values = Object.entries(labelled) as LabelledValue[];
+  const parts = cellParts(cell, labels);
+  return values.length > 0 && !labels.includes("applied") ? values : parts;
 }
 
-/** A cell's lines. A range that is broken at its tilde stays one line. */
-const linesOf = (cell: Element): string[] =>
-  rawLines(cell)
-    .split("\n")
-    .map(cleanText)
-    .filter(Boolean)
-    .join("\n")
-    .replace(/\n?~\n?/g, "~")
-    .split("\n");
+/** A column headed only `기간` or `일정` often labels the two periods itself. */
+function periodsLabelledIn(cell: Element, heading: Label): LabelledValue[] | undefined {
+  const { applyPeriod, classPeriod = "" } = labelledTexts(cell);
+  if (!applyPeriod || (heading.startsWith("apply") && !classPeriod)) return undefined;
+  return [
+    ["applyPeriod", applyPeriod],
+    ["classPeriod", classPeriod],
+  ];
+}
 
-/** Pairs the labels of a column with their parts of one cell. */
-export function splitCell($: CheerioAPI, cell: Element, labels: Label[]): [Label, string][] {
-  const [label, second] = labels;
-  if (!label || (label === "title" && !second)) return [];
-  if (second && labels.some((one) => one !== label)) {
-    const labelled = Object.entries(labelledTexts(cell)).filter(([column]) => column !== "state");
-    if (labelled.length > 0) return labelled as [Label, string][];
-    const parts = [linesOf(cell), textOf(cell).split(" / ")].find(
-      ({ length }) => length === labels.length,
-    );
-    if (parts) return labels.map((one, index) => [one, parts[index]!]);
-    // Which part is which cannot be told, and a class date must never pass for a deadline.
-    return labels.some((one) => one.startsWith("apply") || one === "title")
-      ? []
-      : labels.map((one) => [one, textOf(cell)]);
-  }
-
-  // A column headed only `기간` or `일정` often labels the two periods itself.
-  const { applyPeriod, classPeriod } = /Period|^when$|^period$/.test(label)
-    ? labelledTexts(cell)
-    : ({} as Record<string, undefined>);
-  if (applyPeriod && classPeriod)
-    return [
-      ["applyPeriod", applyPeriod],
-      ["classPeriod", classPeriod],
-    ];
-  if (applyPeriod && label !== "applyPeriod") return [["applyPeriod", applyPeriod]];
+function plainValue($: CheerioAPI, cell: Element, heading: Label): string {
   // For narrow screens, sites repeat the heading inside each cell.
   const repeatsHeading = (child: Element): boolean =>
     child !== cell &&
-    label !== "state" &&
-    labelsOf(textOf(child)).join() === label &&
+    heading !== "state" &&
+    labelsOf(textOf(child)).join() === heading &&
     !/\d/.test(textOf(child));
-  return [
-    [
-      label,
-      textOf(cell, repeatsHeading) || textOf(cell) || ($(cell).find("img").attr("alt") ?? ""),
-    ],
-  ];
+  return textOf(cell, repeatsHeading) || textOf(cell) || ($(cell).find("img").attr("alt") ?? "");
+}
+
+/** Pairs the labels of a column with their parts of one cell. */
+export function cellValues($: CheerioAPI, cell: Element, labels: Label[]): LabelledValue[] {
+  if (new Set(labels).size > 1) return sharedCell(cell, labels);
+  const [label] = labels;
+  if (!label || label === "title") return [];
+  const periods = isPeriodLabel(label) ? periodsLabelledIn(cell, label) : undefined;
+  return periods ?? [[label, plainValue($, cell, label)]];
 }

@@ -2,26 +2,20 @@ import { isTag, isText, type AnyNode, type Element } from "domhandler";
 import type { CourseTexts } from "../../fields/courseFacts";
 import { isStateBadge } from "../../fields/state";
 import { cleanText, isBlock, isUnseen, textOf } from "../../html/text";
-import { columnOf, labelOf, labelsOf, type Label } from "./labels";
+import { cellParts } from "./cellParts";
+import { pairBeside, pairsBelow, type Pair } from "./labelledPairs";
+import { labelOf, labelsOf, textsOf, type LabelledValue } from "./labels";
+import { RunningText } from "./runningText";
 
-/** A label's words and its colon. One in brackets is a remark on the value before it. */
-const INLINE_LABEL = /(?<=^|[\s|/,·•○□■▶*-])((?:[가-힣]{1,8} )?[가-힣]{1,10}) ?[:：]/g;
-const PAGE_FRAME = /^(nav|footer|label|option)$/;
-
-/** Keeps the first value of each field; weekday and hours, often labelled apart, are joined. */
-export function addText(texts: CourseTexts, label: Label, value: string): void {
-  const column = value && columnOf(label, value);
-  if (!column) return;
-  const earlier = texts[column];
-  if (earlier === undefined) texts[column] = value;
-  else if (column === "schedule" && !earlier.includes(value)) texts[column] = `${earlier} ${value}`;
-}
-
-/** The `td` or `dd` that a `th` or `dt` names. */
-function valueBeside(term: Element): Element | undefined {
-  let next = term.next;
-  while (next && !isTag(next)) next = next.next;
-  return next && isTag(next) && /^(td|dd)$/.test(next.name) ? next : undefined;
+/** Menus and search forms use the words of labels, and describe no course. */
+function isControl(element: Element): boolean {
+  const { name, attribs, children } = element;
+  if (name === "label") {
+    return "for" in attribs || children.some((child) => isTag(child) && child.name === "input");
+  }
+  if (name !== "a") return /^(nav|footer|option)$/.test(name);
+  const text = textOf(element);
+  return labelOf(text) !== undefined && !isStateBadge(text);
 }
 
 /**
@@ -29,73 +23,42 @@ function valueBeside(term: Element): Element | undefined {
  * labels in an element of their own. A state needs no label.
  */
 export function labelledTexts(root: Element): CourseTexts {
-  const paired: CourseTexts = {};
-  const inline: CourseTexts = {};
+  const running = new RunningText();
+  const paired: LabelledValue[] = [];
   const taken = new Set<AnyNode>();
-  let badge: string | undefined;
-  let open: { label: Label; value: string } | undefined;
 
-  function close(): void {
-    if (open) addText(inline, open.label, cleanText(open.value).replace(/^[:：] ?|[ |/,]+$/g, ""));
-    open = undefined;
-  }
-
-  function begin(label: Label | undefined): void {
-    close();
-    open = label && { label, value: "" };
-  }
-
-  function read(text: string): void {
-    const awaitsValue = open && !/[^\s:：]/.test(open.value);
-    if (
-      !awaitsValue &&
-      isStateBadge(text) &&
-      !/[:：]$/.test(text) &&
-      labelOf(text) !== "applying"
-    ) {
-      badge ??= text;
-      return close();
-    }
-    if (!awaitsValue && isStateBadge(text) && /마감|종료/.test(text)) badge ??= text;
-    const whole = labelOf(text);
-    if (whole && !/[:：]./.test(text) && !(awaitsValue && isStateBadge(text))) return begin(whole);
-
-    let from = 0;
-    for (const { 0: match, 1: words = "", index } of text.matchAll(INLINE_LABEL)) {
-      // Mid-text, in `성인 장소 :`, the first word still belongs to the value before.
-      const last = words.split(" ").at(-1)!;
-      const own = labelOf(words) || index === 0 ? words : last;
-      if (open) open.value += ` ${text.slice(from, index + words.length - own.length)}`;
-      begin(labelOf(own));
-      from = index + match.length;
-    }
-    if (open) open.value += ` ${text.slice(from)}`;
+  function take({ term, values }: Pair): void {
+    const labels = labelsOf(textOf(term));
+    if (labels.length === 0) return;
+    running.endValue();
+    for (const element of [term, ...values]) taken.add(element);
+    if (labels.length > 1 && values[0]) paired.push(...cellParts(values[0], labels));
+    else
+      paired.push([
+        labels[0]!,
+        textOf(values, (child) => child.name === "label" && isControl(child)),
+      ]);
   }
 
   function visit(node: AnyNode): void {
-    if (isText(node)) {
-      const text = cleanText(node.data);
-      if (text) read(text);
-    }
-    if (!isTag(node) || isUnseen(node) || PAGE_FRAME.test(node.name) || taken.has(node)) return;
+    const text = isText(node) && cleanText(node.data);
+    if (text) running.read(text);
+    if (!isTag(node) || isUnseen(node) || isControl(node)) return;
+    if (node.name === "table") pairsBelow(node).forEach(take);
+    const pair = pairBeside(node);
+    if (pair) take(pair);
+    if (taken.has(node)) return;
 
-    const value = /^(th|dt)$/.test(node.name) ? valueBeside(node) : undefined;
-    const [label] = value ? labelsOf(textOf(node)) : [];
-    if (value && label) {
-      close();
-      taken.add(value);
-      return addText(paired, label, textOf(value));
-    }
-    // A value runs to the end of its block; a label alone in one takes the next.
-    const endsValue = (): unknown =>
-      isBlock(node) && node.name !== "br" && /[^\s:：]/.test(open?.value ?? "") && close();
-    endsValue();
-    if (node.name === "img" && isStateBadge(node.attribs.alt ?? "")) badge ??= node.attribs.alt;
+    const { alt = "" } = node.attribs;
+    if (isStateBadge(alt)) running.badge ??= alt;
+    const endsValues = isBlock(node) && node.name !== "br";
+    if (endsValues) running.crossBlock();
     node.children.forEach(visit);
-    endsValue();
+    if (endsValues) running.crossBlock();
   }
 
   visit(root);
-  close();
-  return { ...(badge && { state: badge }), ...inline, ...paired };
+  running.endValue();
+  const { badge, values } = running;
+  return { ...(badge && { state: badge }), ...textsOf(values), ...textsOf(paired) };
 }

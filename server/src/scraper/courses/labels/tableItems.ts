@@ -1,46 +1,16 @@
 import type { CheerioAPI } from "cheerio";
 import type { Element } from "domhandler";
 import type { InstitutionSource } from "../../../config/institutionSource";
-import type { CourseTexts } from "../../fields/courseFacts";
 import { textOf } from "../../html/text";
 import { SourceFailure } from "../../SourceFailure";
-import { splitCell } from "./cellValues";
+import { cellValues } from "./cellValues";
 import { hasPeriod, type CourseItem } from "./courseItem";
 import { titleElement, titleText } from "./courseTitle";
-import { addText, labelledTexts } from "./labelledTexts";
-import { labelsOf, type Label } from "./labels";
+import { labelledTexts } from "./labelledTexts";
+import { labelsOf, textsOf, type Label } from "./labels";
+import { isHeaderRow, rowsOf, type Row } from "./tableRows";
 
-const MAX_SPAN = 100;
-const TROUBLE = /점검|오류|장애|로그인|권한|불러오|로딩|잠시|error|loading/i;
-const OF_COURSES = /^(apply(Period|Start|End)|class(Period|Start)|when|period|seats|state)$/;
-
-interface Row {
-  element: Element;
-  /** One per column: a cell that spans several stands in each. */
-  cells: Element[];
-}
-
-function rowsOf($: CheerioAPI, table: Element): Row[] {
-  const parts = $(table).children("thead, tbody").children("tr").toArray();
-  const rows = parts.map((element): Row => ({ element, cells: [] }));
-  const spanOf = (cell: Element, name: string): number =>
-    Math.min(Math.max(Number(cell.attribs[name]) || 1, 1), MAX_SPAN);
-  rows.forEach(({ element, cells }, index) => {
-    let column = 0;
-    for (const cell of $(element).children("th, td")) {
-      while (cells[column]) column++;
-      if (column >= MAX_SPAN) break;
-      for (const row of rows.slice(index, index + spanOf(cell, "rowspan"))) {
-        for (let offset = 0; offset < spanOf(cell, "colspan"); offset++)
-          row.cells[column + offset] = cell;
-      }
-    }
-  });
-  return rows;
-}
-
-const isHeaderRow = ({ element, cells }: Row): boolean =>
-  (element.parent as Element).name === "thead" || cells.every(({ name }) => name === "th");
+const OF_COURSES = /^(apply(Period|Round|Start|End)|class(Period|Start)|when|period|seats|state)$/;
 
 /** Each column's labels. Under a heading that spans others, such as `기간`, the lower one counts. */
 function headerLabels(header: Row[]): Label[][] {
@@ -55,21 +25,40 @@ function headerLabels(header: Row[]): Label[][] {
   });
 }
 
-function readRow($: CheerioAPI, { element, cells }: Row, columns: Label[][]): CourseItem {
-  const texts: CourseTexts = {};
-  let titleAt: Element | undefined;
-  columns.forEach((labels, column) => {
-    const cell = cells[column];
-    if (!cell || cell === cells[column - 1]) return;
-    if (labels.includes("title") && !titleAt) {
-      titleAt = titleElement($, cell) ?? cell;
-      texts.title = titleText(titleAt);
-    }
-    for (const [label, value] of splitCell($, cell, labels)) addText(texts, label, value);
-  });
+/** Beside `강좌명`, a column headed `과정` or `프로그램` names a group of courses. */
+function titleColumn(header: Row[], columns: Label[][]): number {
+  const candidates = columns.flatMap((labels, column) => (labels.includes("title") ? column : []));
+  const isName = (column: number): boolean => /명|제목|이름/.test(textOf(header[0]?.cells[column]));
+  return candidates.find(isName) ?? candidates[0] ?? -1;
+}
+
+/** Reads one course from its rows, each under its own labels. */
+function readCourse($: CheerioAPI, rows: Row[], labels: Label[][][], title: number): CourseItem {
+  const { element, cells } = rows[0]!;
+  const titleAt = cells[title] && (titleElement($, cells[title]) ?? cells[title]);
+  const values = rows.flatMap((row, line) =>
+    row.cells.flatMap((cell, column) =>
+      cell === row.cells[column - 1] ? [] : cellValues($, cell, labels[line]![column] ?? []),
+    ),
+  );
   // Labels inside the cells fill what the headings leave open.
-  const { title: _title, ...labelled } = labelledTexts(element);
-  return { element, titleAt, texts: { ...labelled, ...texts } };
+  const texts = { ...labelledTexts(element), ...textsOf(values) };
+  return { element, titleAt, texts: { ...texts, title: titleAt && titleText(titleAt) } };
+}
+
+function readBody($: CheerioAPI, header: Row[], body: Row[], columns: Label[][]): CourseItem[] {
+  const title = titleColumn(header, columns);
+  const height = header.length;
+  // Under two rows of headings, a course may take two rows that share its title.
+  const stacked =
+    height > 1 &&
+    body.length % height === 0 &&
+    body.every(({ cells }, index) => cells[title] === body[index - (index % height)]!.cells[title]);
+  if (!stacked) return body.map((row) => readCourse($, [row], [columns], title));
+  const labels = header.map((row) => headerLabels([row]));
+  return body.flatMap((_, index) =>
+    index % height === 0 ? readCourse($, body.slice(index, index + height), labels, title) : [],
+  );
 }
 
 function readTable(
@@ -94,29 +83,33 @@ function readTable(
 
   const body = rows.slice(header.length).filter((row) => !isHeaderRow(row));
   const filled = body.filter(({ cells }) => new Set(cells).size > 1);
-  const message = textOf(body.map(({ element }) => element));
-  if (filled.length === 0) return TROUBLE.test(message) ? undefined : [];
+  if (filled.length === 0) return [];
 
   const misfit = filled.find(({ cells }) => cells.length !== columns.length);
-  const items = filled.map((row) => readRow($, row, columns)).filter(({ texts }) => texts.title);
+  const read = readBody($, header, filled, columns);
+  const items = read.filter(({ texts }) => texts.title);
   // Pinned columns fit any table of their width, such as a calendar, so the values must agree.
   if (pinned && !items.some(({ texts }) => hasPeriod(texts))) return undefined;
-  if (misfit || items.length === 0) {
+  const untitled = read.some(({ texts }) => !texts.title && hasPeriod(texts));
+  if (misfit || untitled || items.length === 0) {
     const found = misfit
       ? `a row of ${misfit.cells.length} cells under ${columns.length} columns`
-      : "no titles";
+      : "a row with no title";
     throw new SourceFailure("unrecognised", `The course table has ${found}`);
   }
   return items;
 }
 
-/** The rows of every course table on the page, or undefined if it has no such table. */
-export function tableItems(
-  $: CheerioAPI,
-  pinned: InstitutionSource["columns"],
-): CourseItem[] | undefined {
-  const tables = $("table")
-    .toArray()
-    .map((table) => readTable($, table, pinned));
-  return tables.some(Boolean) ? tables.flatMap((items) => items ?? []) : undefined;
+export interface CourseTable {
+  table: Element;
+  items: CourseItem[];
 }
+
+/** The page's course tables, with or without rows. */
+export const courseTables = ($: CheerioAPI, pinned: InstitutionSource["columns"]): CourseTable[] =>
+  $("table")
+    .toArray()
+    .flatMap((table) => {
+      const items = readTable($, table, pinned);
+      return items ? { table, items } : [];
+    });
