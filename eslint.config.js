@@ -52,7 +52,7 @@ export default defineConfig(
     },
   },
   layer("core/src/**", [...folders("client", "server"), "node:*", "react", "react-native"]),
-  ...["routes", "jobs", "cli"].map((name) =>
+  ...["routes", "jobs", "cli", "chores"].map((name) =>
     serverLayer(name, [...QUERIES, ...folders("models", "scraper", "gateways")]),
   ),
   serverLayer("controllers", [...QUERIES, ...ENTRY_LAYERS]),

@@ -1,3 +1,4 @@
+import type { Chore } from "./chores/chores";
 import type { City } from "./config/city";
 import type { PaymentGateway } from "./gateways/paymentGateway";
 import type { Log } from "./log";
@@ -17,6 +18,8 @@ export interface Context {
   log: Log;
   /** Aborted at shutdown. */
   stopping: AbortSignal;
+  /** A running server does these in a process of their own. */
+  doChore(chore: Chore): Promise<void>;
   /** The address at which residents open a source's link. Only the sample city's links differ. */
   publicLink(url: string): string;
 }

@@ -1,4 +1,6 @@
 import { join } from "node:path";
+import { choreProcess } from "./chores/choreProcess";
+import { doChoreHere } from "./chores/chores";
 import { loadCity, type City } from "./config/city";
 import type { Settings } from "./config/settings";
 import type { Context } from "./context";
@@ -20,6 +22,8 @@ export interface ContextOptions {
   /** A real card payment service. It takes the place of the city's test payments. */
   payments?: PaymentGateway;
   publicUrl?: string;
+  /** Does chores in a child process, which takes the real clock and a database that it can open. */
+  choresApart?: boolean;
   /** The server's address as residents reach it, which is known only once it listens. */
   publicOrigin?: () => string;
 }
@@ -47,6 +51,7 @@ export async function openContext({
   log = consoleLog,
   payments,
   publicUrl,
+  choresApart,
   publicOrigin = () => SAMPLE_ORIGIN,
 }: ContextOptions): Promise<OpenContext> {
   const db = await openDatabase(database);
@@ -69,6 +74,9 @@ export async function openContext({
     payments: payments ?? (city.market.testPayments ? standInOf({ db, now }) : undefined),
     fetcher: city.sample ? await fetchFromSampleSites(fetcher, now, stopping) : fetcher,
     publicLink: (url) => (city.sample ? swapOrigin(url, SAMPLE_ORIGIN, publicOrigin()) : url),
+    doChore: choresApart
+      ? choreProcess({ city, database }, stopping)
+      : (chore) => doChoreHere(context, chore),
     stop: () => shutdown.abort(),
     close() {
       shutdown.abort();

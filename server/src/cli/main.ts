@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { CHORES_COMMAND } from "../chores/choreProcess";
 import { VERSION } from "../config/packageInfo";
 import { SetupError } from "../config/SetupError";
 import { addPreviewTopic } from "./previewCommand";
@@ -20,6 +21,10 @@ program
   .command("check-sources")
   .description("try every source, store nothing, and say what worked")
   .action(async () => (await import("./sources")).checkAllSources());
+
+program
+  .command(CHORES_COMMAND, { hidden: true })
+  .action(async () => (await import("./chores")).serveChores());
 
 const PASSWORD_STDIN = ["--password-stdin", "read the password from standard input"] as const;
 

@@ -1,12 +1,10 @@
 import { readSettings } from "../config/settings";
-import { describeRun } from "../controllers/sources/describeRun";
 import { contextOptions } from "../openContext";
-import { readSampleCity } from "../sample/readSampleCity";
 import { startServer } from "../startServer";
 
 export async function start(): Promise<void> {
   const settings = readSettings(process.env);
-  const server = await startServer({ ...settings, ...contextOptions(settings) });
+  const server = await startServer({ ...settings, ...contextOptions(settings), choresApart: true });
   const { context } = server;
   // Ctrl-C arrives twice under npm, from the terminal and from npm, and must not cut the drain short.
   for (const signal of ["SIGINT", "SIGTERM"]) {
@@ -14,9 +12,7 @@ export async function start(): Promise<void> {
   }
 
   // The sample sites answer at once, so the app is full by the time its address shows.
-  if (context.city.sample) {
-    await readSampleCity(context, (run) => context.log.info(describeRun(run)));
-  }
+  if (context.city.sample) await context.doChore("readSampleCity");
   if (context.stopping.aborted) return;
   server.startJobs();
   const city = `${context.city.name}${context.city.sample ? " (sample data)" : ""}`;

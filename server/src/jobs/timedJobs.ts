@@ -5,9 +5,7 @@ import { sendCourseAlerts } from "../controllers/alerts/sendCourseAlerts";
 import { pruneImages } from "../controllers/market/images";
 import { followUpOrders } from "../controllers/market/settleOrder";
 import { pruneNews } from "../controllers/news/pruneNews";
-import { pruneScrapeLog, sweep } from "../controllers/sources/sweep";
-import { describeRun } from "../controllers/sources/describeRun";
-import { seedSampleProducts } from "../sample/sampleProducts";
+import { isSweepDue, pruneScrapeLog } from "../controllers/sources/sweep";
 
 export interface TimedJob {
   /** A cron pattern with seconds, in Korea time. */
@@ -22,7 +20,7 @@ export const TIMED_JOBS = {
   readDueSources: {
     every: "*/15 * * * * *",
     mayOverlap: true,
-    run: (context) => sweep(context, { onRun: (run) => context.log.info(describeRun(run)) }),
+    run: async (context) => (await isSweepDue(context)) && context.doChore("readDueSources"),
   },
   pruneNews: { every: "0 20 * * * *", run: pruneNews },
   pruneScrapeLog: { every: "0 10 4 * * *", run: pruneScrapeLog },
@@ -33,6 +31,6 @@ export const TIMED_JOBS = {
   pruneImages: { every: "0 20 4 * * *", run: pruneImages },
   renewSampleProducts: {
     every: "0 1 * * * *",
-    run: async (context) => context.city.sample && seedSampleProducts(context),
+    run: async (context) => context.city.sample && context.doChore("stockSampleMarket"),
   },
 } satisfies Record<string, TimedJob>;

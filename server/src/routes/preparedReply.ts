@@ -28,6 +28,8 @@ interface Prepared {
 
 /** How long another process's change can go unnoticed. */
 const RECHECK_MS = 250;
+/** While one request waits for a rebuild, the others get the former body if it is this young. */
+const REBUILD_GRACE_MS = 1500;
 // Level 11 takes a hundred times as long to save a few per cent.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
@@ -100,7 +102,7 @@ export function preparedReply(
   }
 
   return (request, reply) => {
-    const trusted = performance.now() - checkedAt < RECHECK_MS;
+    const trusted = performance.now() - checkedAt < (refreshing ? REBUILD_GRACE_MS : RECHECK_MS);
     if (current && trusted && context.now() < current.validUntil) {
       return send(current, request, reply);
     }

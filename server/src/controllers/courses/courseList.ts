@@ -1,3 +1,4 @@
+import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { courseStatus, isListed, nextStatusChange } from "@local-courses/core/rules/courseStatus";
 import type { Course, CourseList, Institution } from "@local-courses/core/schemas/course";
 import { homepageOf } from "../../config/institutionSource";
@@ -53,6 +54,7 @@ export async function listCourses(context: Context): Promise<CourseList & { vali
       courses.push(publicCourse(context, course, now));
       validUntil = Math.min(validUntil, nextStatusChange(course, now));
     }
+    await yieldToRequests();
   }
   return { courses, institutions, validUntil };
 }

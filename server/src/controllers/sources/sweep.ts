@@ -1,6 +1,7 @@
 import { DAY, toIso } from "@local-courses/core/rules/koreaTime";
 import type { ScrapeRun } from "@local-courses/core/schemas/scrapeLog";
 import type { Context } from "../../context";
+import { spanToFold } from "../../models/news/newsStories";
 import { deleteScrapeRunsBefore } from "../../models/sources/scrapeRuns";
 import { allSources } from "../../models/sources/sources";
 import { announceNewCourses } from "../alerts/announceNewCourses";
@@ -18,10 +19,17 @@ export interface SweepOptions {
 
 async function dueTasks(context: Context): Promise<SourceTask[]> {
   const now = toIso(context.now());
-  const due = (await allSources(context.db)).filter((source) => source.nextRunAt <= now);
+  const due = (await allSources(context.db)).filter(
+    ({ nextRunAt, leaseUntil }) => nextRunAt <= now && (leaseUntil ?? "") < now,
+  );
   return sourceTasks(context).filter((task) =>
     due.some(({ topic, id }) => topic === task.topic && id === task.id),
   );
+}
+
+/** Whether a sweep would find a source to read or stories to fold. */
+export async function isSweepDue(context: Context): Promise<boolean> {
+  return (await dueTasks(context)).length > 0 || (await spanToFold(context.db)) !== null;
 }
 
 /** Reads the sources side by side; the fetcher keeps requests to one host apart. */

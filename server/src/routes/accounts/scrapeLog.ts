@@ -1,7 +1,6 @@
 import { scrapeLogQuerySchema, scrapeLogSchema } from "@local-courses/core/schemas/scrapeLog";
 import { z } from "zod";
 import { scrapeLog } from "../../controllers/sources/scrapeLog";
-import { sweep } from "../../controllers/sources/sweep";
 import type { FeatureRoutes } from "../routeTypes";
 
 export const scrapeLogRoutes: FeatureRoutes = {
@@ -30,7 +29,8 @@ export const scrapeLogRoutes: FeatureRoutes = {
         },
       },
       async (_request, reply) => {
-        running ??= sweep(context, { force: true })
+        running ??= context
+          .doChore("readAllSources")
           .catch((error) => context.log.error(error, "Run now"))
           .finally(() => (running = undefined));
         return reply.code(202).send();
