@@ -12,7 +12,7 @@ import { consoleLog, type Log } from "./log";
 import { openDatabase, type DatabaseLocation } from "./models/openDatabase";
 import { registerSources } from "./models/sources/sources";
 import { fetchFromSampleSites, SAMPLE_ORIGIN, swapOrigin } from "./sample/sampleOrigin";
-import { createFetcher } from "./scraper/fetching/fetcher";
+import { lazyFetcher } from "./scraper/fetching/lazyFetcher";
 
 export interface ContextOptions {
   city: City;
@@ -63,7 +63,7 @@ export async function openContext({
   const shutdown = new AbortController();
   const stopping = shutdown.signal;
   const { requestGapMs, folder } = city;
-  const fetcher = createFetcher({ requestGapMs, folder, signal: stopping });
+  const fetcher = lazyFetcher({ requestGapMs, folder, signal: stopping });
   const context: OpenContext = {
     db,
     city,

@@ -4,7 +4,6 @@ import { Kysely, Migrator } from "kysely";
 import { SetupError } from "../config/SetupError";
 import type { Db, Tables } from "./database";
 import { MIGRATIONS } from "./migrations";
-import { postgresDialect } from "./postgresDialect";
 import { sqliteDialect } from "./sqliteDialect";
 
 export type DatabaseLocation = { sqlitePath: string } | { postgresUrl: string };
@@ -30,7 +29,7 @@ export async function openDatabase(location: DatabaseLocation): Promise<Db> {
     dialect:
       "sqlitePath" in location
         ? sqliteDialect(location.sqlitePath)
-        : postgresDialect(location.postgresUrl),
+        : (await import("./postgresDialect")).postgresDialect(location.postgresUrl),
   });
   try {
     await migrate(db);

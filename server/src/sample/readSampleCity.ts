@@ -3,7 +3,7 @@ import type { ScrapeRun } from "@local-courses/core/schemas/scrapeLog";
 import type { Context } from "../context";
 import { sourceHealth } from "../controllers/sources/cityStatus";
 import { sweep, type SweepOptions } from "../controllers/sources/sweep";
-import { createFetcher } from "../scraper/fetching/fetcher";
+import { lazyFetcher } from "../scraper/fetching/lazyFetcher";
 import { fetchFromSampleSites } from "./sampleOrigin";
 import { MOVE_NOTICE } from "./sites/calendar/registration";
 
@@ -14,7 +14,7 @@ async function readAsOf(context: Context, instant: number): Promise<void> {
 
   const now = (): number => instant;
   const finished = new AbortController();
-  const fetcher = createFetcher({ ...context.city, signal: context.stopping });
+  const fetcher = lazyFetcher({ ...context.city, signal: context.stopping });
   const earlier: Context = {
     ...context,
     now,

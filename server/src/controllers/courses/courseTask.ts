@@ -3,7 +3,7 @@ import { homepageOf, type InstitutionSource } from "../../config/institutionSour
 import type { Context } from "../../context";
 import { coursesOf, insertCourses, updateCourses } from "../../models/courses/courses";
 import type { Db } from "../../models/database";
-import { readCourses, type CourseReading } from "../../scraper/courses/readCourses";
+import type { CourseReading } from "../../scraper/courses/readCourses";
 import { NO_COUNTS, type RunResult, type RunStart, type SourceTask } from "../sources/sourceRun";
 import { nextReadAt, retryDelay, SWEEP_INTERVAL } from "./readSchedule";
 import { isCurrent, reconcile } from "./reconcile";
@@ -50,12 +50,15 @@ async function storeReading(
 }
 
 export function courseTask(context: Context, institution: InstitutionSource): SourceTask {
-  const read = (known: CourseFacts[]): Promise<CourseReading> =>
-    readCourses(institution, {
+  async function read(known: CourseFacts[]): Promise<CourseReading> {
+    // Loaded here, because the server lists its sources and leaves their reading to a child process.
+    const { readCourses } = await import("../../scraper/courses/readCourses");
+    return readCourses(institution, {
       fetchPage: context.fetcher.open(institution),
       now: context.now(),
       known: new Map(known.map((course) => [course.externalId, course])),
     });
+  }
 
   return {
     topic: "courses",

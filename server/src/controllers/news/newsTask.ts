@@ -5,11 +5,9 @@ import type { Db } from "../../models/database";
 import { markChanged } from "../../models/marks";
 import { insertNews, markLeadsRead, updateNewsWords } from "../../models/news/newsItems";
 import { insertNewsKeys } from "../../models/news/newsKeys";
-import { readNews } from "../../scraper/news/readNews";
 import type { SourceTask } from "../sources/sourceRun";
-import { collectStories } from "./collectStories";
 import { newsChanges, passesFilters } from "./newsChanges";
-import { readLeads, type Leads } from "./newsLeads";
+import type { Leads } from "./newsLeads";
 
 const USUAL_MINUTES = 30;
 const WHILE_LEADS_WAIT = 3 * MINUTE;
@@ -38,6 +36,9 @@ function newsTask(context: Context, source: NewsSource): SourceTask {
     interval,
     retryDelay,
     async read(start) {
+      // Loaded here for the same reason as the course readers.
+      const { collectStories } = await import("./collectStories");
+      const { readLeads } = await import("./newsLeads");
       const fetchPage = context.fetcher.open(source);
       const { stories, warnings, memory } = await collectStories(context, source, fetchPage, start);
       // The lease makes this the source's only writer, so the changes still hold when stored.
@@ -59,6 +60,7 @@ function newsTask(context: Context, source: NewsSource): SourceTask {
       };
     },
     async check() {
+      const { readNews } = await import("../../scraper/news/readNews");
       const page = await context.fetcher.open(source)({ url });
       const { stories, warnings } = await readNews(page, source, context.now());
       return { found: stories.filter((story) => passesFilters(story, source)).length, warnings };
