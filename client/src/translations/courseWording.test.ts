@@ -1,6 +1,6 @@
 import { isoAt, listedCourse } from "@local-courses/core/testing/courses";
 import { i18n } from ".";
-import { deadlineText, feeText, relativeTo, scheduleText } from "./courseWording";
+import { deadlineText, feeText, relativeTo, scheduleText, seatsText } from "./courseWording";
 
 const en = i18n.getFixedT("en");
 const ko = i18n.getFixedT("ko");
@@ -36,4 +36,9 @@ test("a schedule gives weekdays from Monday, the time and the first date", () =>
   expect(scheduleText(en, listedCourse({ sessions: sessions.slice(1) }))).toBe("Tue 10:00 · Feb 9");
   const undated = { sessions: [], classStart: null, classEnd: null, scheduleText: "추후 안내" };
   expect(scheduleText(en, listedCourse(undated))).toBe("추후 안내");
+});
+
+test("more applicants than seats is not worded as seats taken", () => {
+  const lottery = listedCourse({ applied: 19, capacity: 12, selection: "lottery" });
+  expect(seatsText(en, lottery)).toBe("19 applied for 12 · Lottery");
 });

@@ -100,9 +100,11 @@ export function scheduleText(t: TFunction, course: Course): string {
 
 export function seatCountText(t: TFunction, { applied, capacity }: Course): string {
   if (!capacity) return "";
-  return applied === null
-    ? t("courses.seatsOffered", { capacity })
-    : t("courses.seatsTaken", { applied, capacity });
+  if (applied === null) return t("courses.seatsOffered", { capacity });
+  return t(applied > capacity ? "courses.seatsWanted" : "courses.seatsTaken", {
+    applied,
+    capacity,
+  });
 }
 
 export const seatsText = (t: TFunction, course: Course): string =>

@@ -27,7 +27,7 @@ const CardActions = memo(function CardActions({
   const upcoming = status === "upcoming";
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 px-3 pb-3">
-      <View aria-hidden className="min-w-24 max-w-full grow gap-1">
+      <View aria-hidden className="max-w-full grow basis-24 gap-1">
         <AppText size={14} tone="inkSoft">
           {seatsText(t, course)}
         </AppText>

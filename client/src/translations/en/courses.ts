@@ -69,6 +69,7 @@ export const courses = {
   },
   selections: { firstCome: "First come", lottery: "Lottery" },
   seatsTaken: "{{applied}} of {{capacity}} taken",
+  seatsWanted: "{{applied}} applied for {{capacity}}",
   seatsOffered: "{{capacity}} seats",
   from: "from {{date}}",
   weekdaySeparator: "/",

@@ -60,6 +60,7 @@ export const courses = {
   seatWarnings: { closedBySource: "기관에서 마감", waitlist: "대기 접수", full: "정원 마감" },
   selections: { firstCome: "선착순", lottery: "추첨" },
   seatsTaken: "{{applied}} / {{capacity}}명",
+  seatsWanted: "{{capacity}}명 모집에 {{applied}}명",
   seatsOffered: "정원 {{capacity}}명",
   from: "{{date}}부터",
   weekdaySeparator: "·",
