@@ -52,7 +52,16 @@ test("only changed rows are written, and surplus ones are deleted", async () => 
   await storage.setItem("lists", `${start}2`);
   expect(deviceStorage.multiSet.mock.lastCall[0]).toEqual([
     ["lists.1", "2"],
-    ["lists", "2"],
+    ["lists", expect.any(String)],
   ]);
   expect((await deviceStorage.getAllKeys()).sort()).toEqual(["lists", "lists.0", "lists.1"]);
+});
+
+test("two tabs never leave a mixture of their rows", async () => {
+  const [first, second] = [chunkedStorage(), chunkedStorage()];
+  const start = "a".repeat(400_000);
+  await first.setItem("lists", `${start}1`);
+  await second.setItem("lists", `${"b".repeat(400_000)}2`);
+  await first.setItem("lists", `${start}3`);
+  expect((await chunkedStorage().getItem("lists")) === `${start}3`).toBe(true);
 });
