@@ -50,6 +50,16 @@ export function joinSchedules(...texts: (string | null | undefined)[]): string |
   return wording(joined);
 }
 
+/** An unreadable period for the log, with its cause where that is a known one. */
+function quotedPeriod(written = ""): string {
+  const text = clip(written, 80);
+  if (/(^|~ )[45]\d{4}(\.\d+)?( ~|$)/.test(text)) {
+    return `"${text}": it has a spreadsheet's day number; save the column as YYYY-MM-DD`;
+  }
+  const endsInYear = /(^|~ )\d\d?[./ -](\d\d?|[a-z]{3,9})[./ -](\d{4}|\d\d)( |$)/i.test(text);
+  return endsInYear ? `"${text}": write the year first, as YYYY-MM-DD` : `"${text}"`;
+}
+
 /** Reads every field of one course. `known` is its last reading, whose years are kept. */
 export function readCourseFacts(
   { externalId, applyUrl, texts }: WrittenCourse,
@@ -109,8 +119,8 @@ export function readCourseFacts(
       sourceState: parseState(texts.state),
     },
     unreadable: [
-      ...(applyUnreadable ? [`registration period "${clip(applyText, 80)}"`] : []),
-      ...(classPeriod.unreadable ? [`class period "${clip(classText ?? "", 80)}"`] : []),
+      ...(applyUnreadable ? [`registration period ${quotedPeriod(applyText)}`] : []),
+      ...(classPeriod.unreadable ? [`class period ${quotedPeriod(classText)}`] : []),
     ],
   };
 }

@@ -59,6 +59,8 @@ test.each([
   ["empty last columns", CLEAN.replaceAll("\n", ",,\n")],
   ["two files joined", CLEAN + CLEAN],
   ["decomposed Hangul", CLEAN.normalize("NFD")],
+  ["a row of totals", `${CLEAN}합계${",".repeat(9)}16,36000${",".repeat(6)}`],
+  ["a spreadsheet's numbers", CLEAN.replace("16,36000", "1.6E+01,36 000")],
   ["dotted dates", withDates("$1. $2. $3.")],
   ["bare dates", withDates("$1$2$3")],
   ["dates at 0:00", withDates("$1/$2/$3 0:00")],
@@ -75,6 +77,16 @@ test("a course keeps its id when its deadline moves, and `include` keeps one cit
   expect(moved.map(({ externalId }) => externalId)).toEqual([before.externalId]);
 });
 
+test.each([
+  ["01/02/2027", "write the year first"],
+  ["46395", "a spreadsheet's day number"],
+])("the deadline %s is not guessed, and the warning says why", async (date, cause) => {
+  const text = CLEAN.replace("2027-01-08", date);
+  const { courses, warnings } = await readCanned(() => text, { reader: "standard-csv" });
+  expect(courses).toMatchObject([{ applyEnd: null }]);
+  expect(warnings).toEqual([expect.stringContaining(cause)]);
+});
+
 test("a header alone is an empty list", async () => {
   expect(await read(HEADER)).toEqual([]);
 });
@@ -84,6 +96,8 @@ test.each([
   ["CP949 that was not named", iconv.encode(CLEAN, "cp949").toString(), /"encoding": "cp949"/],
   ["a missing column", CLEAN.replace("운영기관명", "기관"), /lacks the columns 운영기관명/],
   ["a file that was cut off", CLEAN.slice(0, -40), /values on line 2/],
+  ["an empty file", "", /is empty/],
+  ["a file with no titles", CLEAN.replace("똠얌꿍 만들기", ""), /no 강좌명 on line 2/],
   ["an open quote", `${CLEAN}"도예,`, /damaged/],
 ])("%s is refused with its cause", async (_what, text, cause) => {
   await expect(read(text)).rejects.toThrow(cause);

@@ -15,6 +15,14 @@ const SLICE_BYTES = 64 * 1024;
 
 type Cell = (heading: string) => string;
 
+/** Undoes a spreadsheet's number formats: `36.000`, `36 000` and `3.6E+04`. */
+function plainNumber(text: string): string {
+  if (/^\d{1,3}([,. ]\d{3})+$/.test(text)) return text.replace(/\D/g, "");
+  return /^\d+(\.\d+)?(e\+?\d\d?)?$/i.test(text) ? String(Number(text)) : text;
+}
+
+const isTotal = (cell: Cell): boolean => /^(합 ?계|총 ?계|소 ?계|계|total)$/i.test(cell("강좌명"));
+
 function toCourse(cell: Cell, source: InstitutionSource): ListedCourse {
   const site = cell("홈페이지주소");
   const address = /^[\w-]+(\.[\w-]+)+(\/|$)/.test(site) ? `https://${site}` : site;
@@ -39,8 +47,8 @@ function toCourse(cell: Cell, source: InstitutionSource): ListedCourse {
       schedule: `${cell("운영요일")} ${span(cell("교육시작시각"), cell("교육종료시각"))}`,
       audience: cell("교육대상구분"),
       subject: cell("강좌내용"),
-      fee: cell("수강료"),
-      seats: cell("강좌정원수"),
+      fee: plainNumber(cell("수강료")),
+      seats: plainNumber(cell("강좌정원수")),
       selection: cell("선정방법구분"),
       venue: cell("교육장소"),
     },
@@ -62,6 +70,7 @@ async function* records(page: Page): AsyncGenerator<{ cells: string[]; line: num
     .normalize("NFC")
     .split(/\r\n?|\n/);
   const headerAt = lines.findIndex((line) => line.includes("강좌명") && /접수.?종료/.test(line));
+  if (!page.text.trim()) unrecognised(page, "is empty");
   if (headerAt < 0) {
     unrecognised(
       page,
@@ -93,6 +102,7 @@ export const standardCsv: CourseReader = {
   async parseList(page, source) {
     const courses: ListedCourse[] = [];
     let headings: string[] | undefined;
+    let untitledLine: number | undefined;
     for await (const { cells, line } of records(page)) {
       if (!headings) {
         headings = cells.map(foldText);
@@ -113,8 +123,11 @@ export const standardCsv: CourseReader = {
       }
       const place = `${cell("교육장도로명주소")} ${cell("운영기관명")}`;
       const wanted = source.include?.some((word) => place.includes(word)) ?? true;
-      if (wanted && cell("강좌명")) courses.push(toCourse(cell, source));
+      if (!cell("강좌명") && cell("접수종료일자")) untitledLine ??= line;
+      if (wanted && cell("강좌명") && !isTotal(cell)) courses.push(toCourse(cell, source));
     }
+    if (courses.length === 0 && untitledLine)
+      unrecognised(page, `has no 강좌명 on line ${untitledLine}`);
     return { courses, next: null };
   },
 };
