@@ -2,7 +2,7 @@ import type { Published } from "@local-courses/core/rules/newsOrder";
 import { isTag, isText, type AnyNode, type Element } from "domhandler";
 import { cleanText, isBlock, textOf } from "../html/text";
 import { classesOf, dateOf, within } from "./boardParts";
-import type { BoardPage, Row } from "./boardRows";
+import type { BoardPage, Row } from "./boardLists";
 import { cleanHeadline, linesOf } from "./storyText";
 
 const BADGE_WORD =
