@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { parseState } from "./state";
+import { isStateBadge, parseState } from "./state";
 
 test.each([
   ["접수중", "open"],
@@ -54,4 +54,8 @@ test.each([
   ["온라인", null],
 ])("reads %s", (text, state) => {
   expect(parseState(text)).toBe(state);
+});
+
+test("the label of a reserve list's count is not a badge", () => {
+  expect(isStateBadge("예비접수/예비정원")).toBe(false);
 });
