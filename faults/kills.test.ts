@@ -14,7 +14,9 @@ const delays = (numRuns, max) => fc.sample(fc.noBias(fc.nat(max)), { seed, numRu
 
 test(`${KILLS} kills during sweeps and payments lose nothing that was acknowledged`, async () => {
   const pauses = delays(KILLS * 4, 300);
-  const { inside, db, product, order, start } = await realCity({ feedPause: () => pauses.pop() });
+  const { inside, db, site, product, order, start } = await realCity({
+    feedPause: () => pauses.pop(),
+  });
   const [course] = await inside.addCourses({ applyEnd: toIso(Date.now() + 9 * DAY) });
   const acknowledged = { placed: [], paid: [], followers: [], posts: [] };
   const refused = [];
@@ -41,19 +43,22 @@ test(`${KILLS} kills during sweeps and payments lose nothing that was acknowledg
     }
   }
 
-  for (const delay of delays(KILLS, 300)) {
+  for (const [round, delay] of delays(KILLS, 300).entries()) {
     // Stands for the wait until the dead server's leases run out and the sources are due.
     await db
       .updateTable("sources")
       .set({ nextRunAt: toIso(0), leaseUntil: null })
       .execute();
+    const requestsBefore = site.requests.length;
     const server = await start();
     let residents;
     await new Promise((onPaid, onFailure) => {
       residents = [1, 2, 3, 4].map(() => keepBusy(server, onPaid).catch(onFailure));
     });
+    await expect.poll(() => site.requests.length, { interval: 10 }).toBeGreaterThan(requestsBefore);
     await sleep(delay);
-    server.child.kill("SIGKILL");
+    // Every other kill also takes the process that reads the sources; otherwise it must end by itself.
+    process.kill(round % 2 ? -server.child.pid : server.child.pid, "SIGKILL");
     expect(await server.exit).toEqual([null, "SIGKILL"]);
     await Promise.all(residents);
   }

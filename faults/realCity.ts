@@ -67,7 +67,7 @@ export async function realCity({ stock = 100_000, feedPause = (): number => 0 } 
   const printed: string[] = [];
 
   async function start(): Promise<ServerProcess> {
-    const child = spawn(process.execPath, [BUNDLE, "start"], { env });
+    const child = spawn(process.execPath, [BUNDLE, "start"], { env, detached: true });
     const exit = once(child, "close");
     onTestFinished(async () => void (child.kill("SIGKILL"), await exit));
     for (const stream of [child.stdout, child.stderr]) {
