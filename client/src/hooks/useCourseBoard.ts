@@ -8,7 +8,7 @@ import {
 import { koreaDay } from "@local-courses/core/rules/koreaTime";
 import { weekOutlook, type WeekOutlook } from "@local-courses/core/rules/weekOutlook";
 import type { CourseList } from "@local-courses/core/schemas/course";
-import { useCallback, useMemo } from "react";
+import { useCallback, useDeferredValue, useMemo } from "react";
 import { useCourseFilter, useCourseSearch } from "../stores/courseFilter";
 import { useNow } from "./useNow";
 
@@ -27,8 +27,9 @@ const size = (sections: CourseSections): number =>
 /** The list as it stands now, filtered. One timer waits for the next boundary. */
 export function useCourseBoard({ courses, institutions }: CourseList): CourseBoard {
   const now = useNow(useCallback((from) => nextBoundary(courses, from), [courses]));
-  const filter = useCourseFilter();
-  const { search } = useCourseSearch();
+  // Deferred, so that a tap or a key shows at once and fast typing skips the lists between.
+  const filter = useDeferredValue(useCourseFilter());
+  const search = useDeferredValue(useCourseSearch().search);
   const all = useMemo(() => buildSections(courses, now), [courses, now]);
 
   return useMemo(() => {

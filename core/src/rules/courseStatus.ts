@@ -33,9 +33,14 @@ export function endsAt(course: CourseTimes): number {
 export const isListed = (course: CourseTimes, now: number): boolean =>
   now < endsAt(course) + LINGER;
 
+const ifAfter = (now: number, instant: number): number => (instant > now ? instant : Infinity);
+
 /** The first instant after `now` at which the course changes status or leaves the lists. */
 export function nextStatusChange(course: CourseTimes, now: number): number {
   const end = endsAt(course);
-  const ifAhead = (instant: number): number => (instant > now ? instant : Infinity);
-  return Math.min(ifAhead(parse(course.applyStart)), ifAhead(end + 1), ifAhead(end + LINGER));
+  return Math.min(
+    ifAfter(now, parse(course.applyStart)),
+    ifAfter(now, end + 1),
+    ifAfter(now, end + LINGER),
+  );
 }

@@ -80,6 +80,8 @@ export function CourseBoardList({ catalogue, ...refresh }: Props): ReactNode {
       getItemType={typeOf}
       renderItem={renderRow}
       stickyHeaderIndices={headings}
+      // The phones' default. The web's is twice that, and a filter redraws every mounted card.
+      drawDistance={250}
       ListHeaderComponent={<CourseFilters institutions={institutions} />}
       keyboardShouldPersistTaps="handled"
       {...refresh}
