@@ -28,7 +28,7 @@ class AtomicMigrationAdapter extends SqliteAdapter {
 function open(path: string): SqliteDatabase {
   const connection = new Database(path);
   connection.exec(
-    "pragma busy_timeout = 10000; pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on; pragma secure_delete = on",
+    "pragma busy_timeout = 10000; pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on; pragma secure_delete = on; pragma cache_size = -16000",
   );
   // Statements hold native memory that the garbage collector cannot see, so they are reused.
   const statements = new LRUCache<string, SqliteStatement>({

@@ -12,6 +12,7 @@ import { registerApi } from "./api";
 import { limitWrites } from "./limitWrites";
 import { sendProblem } from "./problems";
 import type { Api } from "./routeTypes";
+import { registerShortcuts } from "./shortcuts";
 import { registerWebApp } from "./webApp";
 
 const BODY_LIMIT = 64 * 1024;
@@ -26,6 +27,7 @@ export async function buildApp(
     .setSerializerCompiler(serializerCompiler)
     .setErrorHandler(sendProblem(context));
 
+  registerShortcuts(app);
   // Any origin may call: the API reads no cookies, so a foreign page gains nothing.
   await app.register(cors, { methods: ["GET", "POST", "PUT", "PATCH", "DELETE"] });
   await app.register(helmet, {

@@ -14,10 +14,10 @@ export const newsRoutes: FeatureRoutes = {
     const sendFirstPage = preparedReply(context, "news", async () => ({
       json: JSON.stringify(await listNews(context, {})),
     }));
+    api.shortcuts.set("/api/news", sendFirstPage);
     api.get(
       "/news",
       {
-        helmet: false,
         schema: {
           summary: "One page of news, newest first",
           querystring: newsQuerySchema,
@@ -26,7 +26,6 @@ export const newsRoutes: FeatureRoutes = {
       },
       (request, reply) => {
         if (!Object.values(request.query).some(Boolean)) return sendFirstPage(request, reply);
-        reply.header("x-content-type-options", "nosniff");
         return listNews(context, request.query);
       },
     );

@@ -7,6 +7,11 @@ import type { FastifyReply, FastifyRequest } from "fastify";
 import type { Context } from "../context";
 import { revisionOf } from "../controllers/changes";
 
+export type PreparedHandler = (
+  request: FastifyRequest,
+  reply: FastifyReply,
+) => void | Promise<void>;
+
 export interface Preparation {
   json: string;
   /** What the ETag covers, where that is less than the whole body. */
@@ -30,8 +35,10 @@ interface Prepared {
 const RECHECK_MS = 250;
 /** While one request waits for a rebuild, the others get the former body if it is this young. */
 const REBUILD_GRACE_MS = 1500;
-// Level 11 takes a hundred times as long to save a few per cent.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
+// Level 11 takes a hundred times as long, and the default window far more memory, to save little.
+const BROTLI = {
+  params: { [constants.BROTLI_PARAM_QUALITY]: 6, [constants.BROTLI_PARAM_LGWIN]: 19 },
+};
 
 async function encode(preparation: Preparation, revision: string | undefined): Promise<Prepared> {
   const plain = Buffer.from(preparation.json);
@@ -86,7 +93,7 @@ export function preparedReply(
   context: Context,
   subject: string,
   prepare: () => Promise<Preparation>,
-): (request: FastifyRequest, reply: FastifyReply) => void | Promise<void> {
+): PreparedHandler {
   let current: Prepared | undefined;
   let checkedAt = -Infinity;
   let refreshing: Promise<Prepared> | undefined;
