@@ -15,6 +15,8 @@ export interface Context {
   payments?: PaymentGateway;
   /** PUBLIC_URL, where it is set. */
   publicUrl?: string;
+  /** How long a prepared list is sent before the database is asked whether it changed. */
+  recheckMs: number;
   log: Log;
   /** Aborted at shutdown. */
   stopping: AbortSignal;

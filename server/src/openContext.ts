@@ -19,6 +19,7 @@ export interface ContextOptions {
   database: DatabaseLocation;
   now?: () => number;
   log?: Log;
+  recheckMs?: number;
   /** A real card payment service. It takes the place of the city's test payments. */
   payments?: PaymentGateway;
   publicUrl?: string;
@@ -49,6 +50,7 @@ export async function openContext({
   database,
   now = Date.now,
   log = consoleLog,
+  recheckMs = 250,
   payments,
   publicUrl,
   choresApart,
@@ -69,6 +71,7 @@ export async function openContext({
     city,
     now,
     log,
+    recheckMs,
     stopping,
     publicUrl,
     payments: payments ?? (city.market.testPayments ? standInOf({ db, now }) : undefined),

@@ -31,10 +31,8 @@ interface Prepared {
   variants: Record<Encoding, { body: Buffer; headers: OutgoingHttpHeaders }>;
 }
 
-/** How long another process's change can go unnoticed. */
-const RECHECK_MS = 250;
-/** While one request waits for a rebuild, the others get the former body if it is this young. */
-const REBUILD_GRACE_MS = 1500;
+/** While one request waits for a rebuild, the others get the former body for this many rechecks. */
+const REBUILD_GRACE = 6;
 // Level 11 takes a hundred times as long, and the default window far more memory, to save little.
 const BROTLI = {
   params: { [constants.BROTLI_PARAM_QUALITY]: 6, [constants.BROTLI_PARAM_LGWIN]: 19 },
@@ -109,7 +107,8 @@ export function preparedReply(
   }
 
   return (request, reply) => {
-    const trusted = performance.now() - checkedAt < (refreshing ? REBUILD_GRACE_MS : RECHECK_MS);
+    const trusted =
+      performance.now() - checkedAt < context.recheckMs * (refreshing ? REBUILD_GRACE : 1);
     if (current && trusted && context.now() < current.validUntil) {
       return send(current, request, reply);
     }

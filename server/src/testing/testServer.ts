@@ -51,6 +51,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
           },
     database: options.database ?? own!.location,
     now: () => clock.now,
+    // What a test stores shows in its very next request.
+    recheckMs: 0,
     payments: options.payments,
     log: { ...consoleLog, info: () => {} },
   });
