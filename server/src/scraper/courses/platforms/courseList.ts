@@ -1,7 +1,6 @@
 import type { CheerioAPI } from "cheerio";
 import type { InstitutionSource } from "../../../config/institutionSource";
-import { PAGE_PARAMETER } from "../../html/links";
-import { pageNumberOf, readPager, withPageNumber } from "../../html/pager";
+import { nextPage } from "../../html/nextPage";
 import { textOf } from "../../html/text";
 import { unrecognised, type CourseReader } from "../courseReader";
 import { cardItems } from "../labels/cardItems";
@@ -46,22 +45,8 @@ export const courseList: CourseReader = {
       findItems($, source, pageNumber === 1) ??
       unrecognised(page, `is not a course list. It begins: "${textOf($("body")).slice(0, 80)}"`);
 
-    const inAddress =
-      source.pageParameter ??
-      [...new URL(url).searchParams.keys()].find((name) => PAGE_PARAMETER.test(name));
-    const number = inAddress ? pageNumberOf(url, inAddress) : pageNumber;
-    const pager = readPager($, { url, page: number, parameter: source.pageParameter });
-    // With no pager to go by, an address that has a page number is counted up until the list ends.
-    const next =
-      pager.lastPage === null && inAddress
-        ? withPageNumber(url, inAddress, number + 1)
-        : pager.next;
-    const pageParameter = source.pageParameter ?? pager.parameter;
-    return {
-      courses: identifyCourses($, items, url, { ...source, pageParameter }),
-      next: next ? { url: next } : null,
-      pagesAhead: pager.pagesAhead,
-    };
+    const { pageParameter, ...paging } = nextPage($, page, pageNumber, source.pageParameter);
+    return { courses: identifyCourses($, items, url, { ...source, pageParameter }), ...paging };
   },
   parseDetail: labelledDetail,
 };
