@@ -49,7 +49,7 @@ export const paymentRoutes: FeatureRoutes = {
         schema: {
           summary: "Where a payment page ends. The gateway, not the query, tells the outcome",
           params,
-          querystring: z.record(z.string(), z.string()),
+          querystring: z.object({}).catchall(z.string()),
         },
       },
       async ({ params: { ref }, query }, reply) => {
