@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { PASSWORD_LENGTH, USERNAME_LENGTH } from "../rules/accountLimits";
 import { instantSchema } from "./common";
-import { fault, typedText, withinLimits } from "./typedText";
+import { fault, typedText, withinLimits, withoutInvisibles } from "./typedText";
 
 export const userSchema = z.object({
   id: z.uuid(),
@@ -28,10 +28,9 @@ export const signInSchema = z.object({
 export type Credentials = z.infer<typeof signInSchema>;
 
 export const signUpSchema = z.object({
-  username: withinLimits(username, USERNAME_LENGTH).regex(
-    /^[\p{L}\p{N}._@+-]+$/u,
-    fault("badUsername"),
-  ),
+  username: withinLimits(username, USERNAME_LENGTH)
+    .regex(/^[\p{L}\p{N}._@+-]+$/u, fault("badUsername"))
+    .refine((name) => name === withoutInvisibles(name), fault("badUsername")),
   password: newPasswordSchema,
 });
 

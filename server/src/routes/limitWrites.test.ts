@@ -33,6 +33,14 @@ test("limits each user apart, and never a read", async () => {
   }
 });
 
+test("never counts the web app's files or pages", async () => {
+  const server = await serverForTest({ writesPerMinute: 2 });
+  for (const url of ["/", "/favicon.ico", "/courses/any"]) {
+    const open = () => fetch(server.url + url, { headers: { accept: "text/html" } });
+    expect(await statuses(3, open)).not.toContain(429);
+  }
+});
+
 test.each([
   [undefined, 429],
   ["127.0.0.1", 400],

@@ -7,15 +7,11 @@ import type { Api } from "./routeTypes";
  * address, so an address counts only where there is no user, and for each route apart.
  */
 export async function limitWrites(app: Api, writesPerMinute: number): Promise<void> {
-  // Reads skip the limiter altogether: a whole city may read from a few addresses.
-  app.addHook("onRoute", (route) => {
-    if (["GET", "HEAD"].includes(String(route.method))) {
-      route.config = { ...route.config, rateLimit: false };
-    }
-  });
   await app.register(rateLimit, {
     max: writesPerMinute,
     timeWindow: MINUTE,
+    // A whole city may read from a few addresses.
+    allowList: ({ method }) => method === "GET" || method === "HEAD",
     // After the token is checked, and before the body is read.
     hook: "preParsing",
     keyGenerator: ({ user, ip, routeOptions }) =>

@@ -41,6 +41,11 @@ test("names the fault of each field", async () => {
   expect(body.fields).toEqual({ username: "badUsername", password: "tooShort" });
 });
 
+test("refuses a name of invisible letters", async () => {
+  const { body } = await signUp(await serverForTest(), "\u3164\u3164");
+  expect(body.fields).toEqual({ username: "badUsername" });
+});
+
 test("gives one answer for a wrong name and a wrong password", async () => {
   const server = await serverForTest();
   const { username, password } = await signedIn(server);
