@@ -6,6 +6,7 @@ import { requireRole } from "./access";
 import { accountRoutes } from "./accounts";
 import { cityRoutes } from "./city";
 import { courseRoutes } from "./courses";
+import { feedbackRoutes } from "./feedback";
 import { marketRoutes } from "./market";
 import { newsRoutes } from "./news";
 import type { Api, FeatureRoutes } from "./routeTypes";
@@ -15,6 +16,7 @@ const FEATURES: FeatureRoutes[] = [
   courseRoutes,
   newsRoutes,
   ...accountRoutes,
+  feedbackRoutes,
   ...marketRoutes,
 ];
 

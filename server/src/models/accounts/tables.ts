@@ -1,5 +1,4 @@
 import type { KeywordAlert } from "@local-courses/core/schemas/alert";
-import type { Feedback } from "@local-courses/core/schemas/feedback";
 import type { Notice } from "@local-courses/core/schemas/notification";
 import type { User } from "@local-courses/core/schemas/user";
 
@@ -25,8 +24,6 @@ export interface NotificationRow extends Pick<Notice, "kind" | "refId"> {
   delivered: number;
 }
 
-export type FeedbackRow = Omit<Feedback, "mine"> & { userId: string };
-
 export interface AccountTables {
   users: UserRow;
   tokens: { digest: string; userId: string; expiresAt: string };
@@ -34,5 +31,4 @@ export interface AccountTables {
   follows: FollowRow;
   keywordAlerts: KeywordAlertRow;
   notifications: NotificationRow;
-  feedback: FeedbackRow;
 }

@@ -7,7 +7,7 @@ import { deleteAccount, savePushToken } from "../../controllers/accounts/account
 import { changePassword } from "../../controllers/accounts/passwords";
 import { bearerToken } from "../access";
 import type { FeatureRoutes } from "../routeTypes";
-import { NO_CONTENT } from "./noContent";
+import { NO_CONTENT } from "../noContent";
 
 export const ownAccountRoutes: FeatureRoutes = {
   resident(api, context) {

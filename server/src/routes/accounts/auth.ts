@@ -2,7 +2,7 @@ import { signedInSchema, signInSchema, signUpSchema } from "@local-courses/core/
 import { signIn, signOut, signUp } from "../../controllers/accounts/signIn";
 import { bearerToken } from "../access";
 import type { FeatureRoutes } from "../routeTypes";
-import { NO_CONTENT } from "./noContent";
+import { NO_CONTENT } from "../noContent";
 
 export const authRoutes: FeatureRoutes = {
   guest(api, context) {

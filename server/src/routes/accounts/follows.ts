@@ -2,7 +2,7 @@ import { followListSchema } from "@local-courses/core/schemas/alert";
 import { idParamsSchema } from "@local-courses/core/schemas/common";
 import { follow, listFollows, unfollow } from "../../controllers/alerts/follows";
 import type { FeatureRoutes } from "../routeTypes";
-import { NO_CONTENT } from "./noContent";
+import { NO_CONTENT } from "../noContent";
 
 export const followRoutes: FeatureRoutes = {
   resident(api, context) {

@@ -1,7 +1,6 @@
 import type { FeatureRoutes } from "../routeTypes";
 import { ownAccountRoutes } from "./account";
 import { authRoutes } from "./auth";
-import { feedbackRoutes } from "./feedback";
 import { followRoutes } from "./follows";
 import { inboxRoutes } from "./inbox";
 import { keywordAlertRoutes } from "./keywordAlerts";
@@ -13,6 +12,5 @@ export const accountRoutes: FeatureRoutes[] = [
   followRoutes,
   keywordAlertRoutes,
   inboxRoutes,
-  feedbackRoutes,
   scrapeLogRoutes,
 ];

@@ -10,7 +10,7 @@ import {
   removeKeywordAlert,
 } from "../../controllers/alerts/keywordAlerts";
 import type { FeatureRoutes } from "../routeTypes";
-import { NO_CONTENT } from "./noContent";
+import { NO_CONTENT } from "../noContent";
 
 export const keywordAlertRoutes: FeatureRoutes = {
   resident(api, context) {

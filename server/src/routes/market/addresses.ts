@@ -5,7 +5,7 @@ import {
 } from "@local-courses/core/schemas/address";
 import { idParamsSchema } from "@local-courses/core/schemas/common";
 import { listAddresses, removeAddress, saveAddress } from "../../controllers/market/addresses";
-import { NO_CONTENT } from "../accounts/noContent";
+import { NO_CONTENT } from "../noContent";
 import type { FeatureRoutes } from "../routeTypes";
 
 export const addressRoutes: FeatureRoutes = {

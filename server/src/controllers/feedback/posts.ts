@@ -15,8 +15,8 @@ import {
   insertPost,
   latestPosts,
   updatePost,
-} from "../../models/accounts/feedback";
-import type { FeedbackRow } from "../../models/accounts/tables";
+} from "../../models/feedback/posts";
+import type { FeedbackRow } from "../../models/feedback/tables";
 import { notFound } from "../Refusal";
 
 function shownTo(reader: User, row: FeedbackRow | undefined): Feedback {
@@ -25,7 +25,7 @@ function shownTo(reader: User, row: FeedbackRow | undefined): Feedback {
   return { ...post, mine: userId === reader.id };
 }
 
-export async function readBoard(
+export async function listPosts(
   { db }: Context,
   reader: User,
   query: FeedbackQuery,

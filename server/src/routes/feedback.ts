@@ -10,11 +10,11 @@ import {
   answerPost,
   createPost,
   editPost,
-  readBoard,
+  listPosts,
   readPost,
   removePost,
-} from "../../controllers/feedback/board";
-import type { FeatureRoutes } from "../routeTypes";
+} from "../controllers/feedback/posts";
+import type { FeatureRoutes } from "./routeTypes";
 import { NO_CONTENT } from "./noContent";
 
 const params = idParamsSchema;
@@ -25,12 +25,12 @@ export const feedbackRoutes: FeatureRoutes = {
       "/feedback",
       {
         schema: {
-          summary: "The feedback board, newest first",
+          summary: "Everyone's posts, newest first",
           querystring: feedbackQuerySchema,
           response: { 200: feedbackPageSchema },
         },
       },
-      ({ user, query }) => readBoard(context, user, query),
+      ({ user, query }) => listPosts(context, user, query),
     );
 
     api.get(

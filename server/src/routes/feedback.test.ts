@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
-import { PAGE_SIZE } from "../../models/newestFirst";
-import { signedIn } from "../../testing/accounts";
-import { serverForTest } from "../../testing/serverForTest";
+import { PAGE_SIZE } from "../models/newestFirst";
+import { signedIn } from "../testing/accounts";
+import { serverForTest } from "../testing/serverForTest";
 
 const INPUT = { category: "missing", body: "<b>호수도서관</b> 강좌가 빠졌어요" };
 
-async function board() {
+async function withOnePost() {
   const server = await serverForTest();
   const as =
     ({ token }) =>
@@ -21,7 +21,7 @@ async function board() {
 }
 
 test("shows a post to others with nothing about its author", async () => {
-  const { neighbour, post } = await board();
+  const { neighbour, post } = await withOnePost();
   expect(post.mine).toBe(true);
   expect((await neighbour("GET", "/feedback")).body.posts).toEqual([
     { ...INPUT, id: post.id, createdAt: post.createdAt, status: "open", reply: null, mine: false },
@@ -29,7 +29,7 @@ test("shows a post to others with nothing about its author", async () => {
 });
 
 test("the author edits the text but not the answer, and deletes the post", async () => {
-  const { author, staff, post } = await board();
+  const { author, staff, post } = await withOnePost();
   await staff("PUT", `/admin/feedback/${post.id}`, { status: "planned", reply: "확인 중입니다" });
   const edit = { category: "bug", body: "날짜가 틀렸어요", status: "done", reply: "x" };
   expect((await author("PUT", `/feedback/${post.id}`, edit)).body).toMatchObject({
@@ -42,7 +42,7 @@ test("the author edits the text but not the answer, and deletes the post", async
 });
 
 test("staff clear a reply, filter by status and take a post down", async () => {
-  const { staff, post } = await board();
+  const { staff, post } = await withOnePost();
   const path = `/admin/feedback/${post.id}`;
   expect((await staff("PUT", path, { status: "done", reply: " " })).body.reply).toBeNull();
   expect((await staff("GET", "/feedback?status=open")).body.posts).toEqual([]);
@@ -55,14 +55,14 @@ test.each([
   ["tooShort", "네 글자"],
   ["tooLong", "가".repeat(1001)],
 ])("refuses a body that is %s", async (code, body) => {
-  const { author } = await board();
+  const { author } = await withOnePost();
   expect((await author("POST", "/feedback", { ...INPUT, body })).body.fields).toEqual({
     body: code,
   });
 });
 
 test("pages through posts of one instant with no gap or repeat", async () => {
-  const { author } = await board();
+  const { author } = await withOnePost();
   for (let count = 0; count < PAGE_SIZE; count++) await author("POST", "/feedback", INPUT);
   const first = (await author("GET", "/feedback")).body;
   const second = (await author("GET", `/feedback?cursor=${first.nextCursor}`)).body;
