@@ -16,7 +16,7 @@ export function weekOf(now: number): Week {
   return { start, end: start + 7 * DAY };
 }
 
-/** The rule of "Closing this week". `week` is `weekOf(now)`. */
+/** The rule of "Closing this week". `course` is in its current round; `week` is `weekOf(now)`. */
 export function closesThisWeek(
   course: Pick<Course, "applyEnd" | "removedAt">,
   now: number,

@@ -11,6 +11,7 @@ const course = (overrides) => ({
   applyStartHasTime: true,
   applyEnd: iso("15 18:00"),
   applyEndHasTime: true,
+  rounds: [],
   sourceState: null,
   closedAt: null,
   removedAt: null,

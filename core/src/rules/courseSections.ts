@@ -3,6 +3,7 @@ import { closesThisWeek, weekOf } from "./closingWeek";
 import { byDeadline, byLatestEnded, byNewest, byOpening } from "./courseOrder";
 import { courseStatus, isListed, nextStatusChange } from "./courseStatus";
 import { endOfKoreaDay } from "./koreaTime";
+import { inCurrentRound } from "./rounds";
 
 /** Each listed course is in exactly one of these. */
 export interface CourseSections {
@@ -12,7 +13,7 @@ export interface CourseSections {
   recentlyClosed: Course[];
 }
 
-/** Sorts by the clock alone: the `status` that the server sent may be hours old. */
+/** Sorts by the clock alone: the `status` and the round that the server sent may be hours old. */
 export function buildSections(courses: readonly Course[], now: number): CourseSections {
   const week = weekOf(now);
   const sections: CourseSections = {
@@ -21,7 +22,8 @@ export function buildSections(courses: readonly Course[], now: number): CourseSe
     openingSoon: [],
     recentlyClosed: [],
   };
-  for (const course of courses) {
+  for (const listed of courses) {
+    const course = inCurrentRound(listed, now);
     if (closesThisWeek(course, now, week)) {
       sections.closingThisWeek.push(course);
       continue;

@@ -1,6 +1,6 @@
 import type { Course } from "../schemas/course";
 
-export type SeatWarning = "closedBySource" | "waitlist" | "full";
+export type SeatWarning = "cancelled" | "closedBySource" | "waitlist" | "full";
 
 /** Why applying may not bring a seat. It is shown as a badge and never changes the order. */
 export function seatWarning({
@@ -9,6 +9,7 @@ export function seatWarning({
   capacity,
   selection,
 }: Pick<Course, "sourceState" | "applied" | "capacity" | "selection">): SeatWarning | null {
+  if (sourceState === "cancelled") return "cancelled";
   if (sourceState === "closed") return "closedBySource";
   if (sourceState === "waitlist") return "waitlist";
   // A lottery takes applications past its capacity, and each has the same chance.

@@ -1,4 +1,4 @@
-import type { Course, CourseFacts } from "../schemas/course";
+import type { Course, CourseDetail, CourseFacts, Round } from "../schemas/course";
 
 type StoredCourse = Omit<Course, "status">;
 
@@ -15,6 +15,7 @@ export function courseFacts(overrides: Partial<CourseFacts> = {}): CourseFacts {
     title: "어린이 코딩 교실",
     audiences: ["elementary"],
     audienceText: "초등 1~3학년",
+    birthYears: { from: 2017, to: 2020 },
     field: "digital",
     fee: 0,
     feeText: "무료",
@@ -25,6 +26,8 @@ export function courseFacts(overrides: Partial<CourseFacts> = {}): CourseFacts {
     applyStartHasTime: true,
     applyEnd: isoAt("2027-01-20 18:00"),
     applyEndHasTime: true,
+    rounds: [],
+    applyText: null,
     classStart: "2027-02-02",
     classEnd: "2027-02-09",
     sessions: [
@@ -57,4 +60,32 @@ export function storedCourse(overrides: Partial<StoredCourse> = {}): StoredCours
 export const listedCourse = (overrides: Partial<Course> = {}): Course => ({
   ...storedCourse(overrides),
   status: "open",
+});
+
+/** A course as its own address gives it. */
+export const detailedCourse = (overrides: Partial<CourseDetail> = {}): CourseDetail => ({
+  ...listedCourse(),
+  description: null,
+  phone: null,
+  materials: null,
+  eligibility: null,
+  readAt: isoAt("2027-01-06 12:00"),
+  ...overrides,
+});
+
+/** A round between two times in Korea. */
+export const round = (label: string | null, opens: string, closes: string): Round => ({
+  label,
+  applyStart: isoAt(opens),
+  applyStartHasTime: true,
+  applyEnd: isoAt(closes),
+  applyEndHasTime: true,
+  previousApplyEnd: null,
+});
+
+/** The dates of a stored course with these rounds: from the first opening to the last deadline. */
+export const inRounds = (...rounds: Round[]): Partial<CourseFacts> => ({
+  rounds,
+  applyStart: rounds[0]!.applyStart,
+  applyEnd: rounds.at(-1)!.applyEnd,
 });

@@ -23,6 +23,10 @@ export const COLUMNS = [
   "selection",
   "venue",
   "state",
+  "description",
+  "phone",
+  "materials",
+  "eligibility",
 ] as const;
 export type Column = (typeof COLUMNS)[number];
 

@@ -1,6 +1,6 @@
 import { idParamsSchema } from "@local-courses/core/schemas/common";
-import { courseListSchema, courseSchema } from "@local-courses/core/schemas/course";
-import { getCourse, listCourses } from "../controllers/courses/courseList";
+import { courseDetailSchema, courseListSchema } from "@local-courses/core/schemas/course";
+import { getCourseDetail, listCourses } from "../controllers/courses/courseList";
 import { preparedReply } from "./preparedReply";
 import type { FeatureRoutes } from "./routeTypes";
 
@@ -32,9 +32,13 @@ export const courseRoutes: FeatureRoutes = {
     api.get(
       "/courses/:id",
       {
-        schema: { summary: "One course", params: idParamsSchema, response: { 200: courseSchema } },
+        schema: {
+          summary: "One course",
+          params: idParamsSchema,
+          response: { 200: courseDetailSchema },
+        },
       },
-      (request) => getCourse(context, request.params.id),
+      (request) => getCourseDetail(context, request.params.id),
     );
   },
 };

@@ -1,6 +1,7 @@
 import { toIso } from "@local-courses/core/rules/koreaTime";
 import { storeImage } from "../controllers/market/images";
 import { sweep } from "../controllers/sources/sweep";
+import { saveCourseDetails } from "../models/courses/courseDetails";
 import type { Tables } from "../models/database";
 import { openDatabase, type DatabaseLocation } from "../models/openDatabase";
 import { TEST_NOW } from "./fixedRecords";
@@ -23,6 +24,7 @@ export async function fillWholeCity(database: DatabaseLocation): Promise<void> {
   const images = [await storeImage(context, await photo.png().toBuffer())];
   const product = await addProduct(server, { images });
   const [course] = await server.addCourses({});
+  await saveCourseDetails(context.db, [{ courseId: course!.id, phone: "031-000-0000" }]);
   const resident = await shopper(server);
   await resident.buy([[product, 2]]);
   await resident.call("PUT", `/courses/${course!.id}/follow`);

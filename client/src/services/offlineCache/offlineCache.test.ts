@@ -31,7 +31,14 @@ test("the first format stays readable", () => {
     '{"clientState":{"queries":[{"queryKey":["courses"],"state":{"data":{"courses":[]}}}]}}',
   ].join("\n");
   expect(deserializeCache(saved).clientState.queries[0].state.data.courses).toEqual([
-    { id: "a", fee: null, sessions: [{ date: "2027-02-02", start: "10:00", end: null }] },
+    {
+      id: "a",
+      fee: null,
+      rounds: [],
+      applyText: null,
+      birthYears: null,
+      sessions: [{ date: "2027-02-02", start: "10:00", end: null }],
+    },
   ]);
 });
 

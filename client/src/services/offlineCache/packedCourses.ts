@@ -35,10 +35,16 @@ export function packCourses(courses: Course[]): string {
   return JSON.stringify(packed);
 }
 
+/** What a list saved before these fields existed has for them. */
+const LATER_FIELDS: Partial<Course> = { rounds: [], applyText: null, birthYears: null };
+
 export function unpackCourses(text: string): Course[] {
   const { fields, values, sessions, rows }: PackedCourses = JSON.parse(text);
   return rows.map(([sessionIndexes, ...indexes]) => {
-    const course: Record<string, unknown> = { sessions: sessionIndexes.map((at) => sessions[at]) };
+    const course: Record<string, unknown> = {
+      ...LATER_FIELDS,
+      sessions: sessionIndexes.map((at) => sessions[at]),
+    };
     fields.forEach((field, column) => (course[field] = values[indexes[column]!]));
     return course as Course;
   });

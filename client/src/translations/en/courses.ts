@@ -63,6 +63,7 @@ export const courses = {
   },
   moves: { extended: "Extended", earlier: "Closes earlier" },
   seatWarnings: {
+    cancelled: "Cancelled",
     closedBySource: "Closed by the institution",
     waitlist: "Waiting list",
     full: "Full",

@@ -57,7 +57,12 @@ export const courses = {
   noDeadline: "마감일 안내 없음",
   statuses: { upcoming: "접수 예정", open: "접수 중", closed: "마감", removed: "게시 종료" },
   moves: { extended: "마감 연장", earlier: "마감 앞당김" },
-  seatWarnings: { closedBySource: "기관에서 마감", waitlist: "대기 접수", full: "정원 마감" },
+  seatWarnings: {
+    cancelled: "폐강",
+    closedBySource: "기관에서 마감",
+    waitlist: "대기 접수",
+    full: "정원 마감",
+  },
   selections: { firstCome: "선착순", lottery: "추첨" },
   seatsTaken: "{{applied}} / {{capacity}}명",
   seatsWanted: "{{capacity}}명 모집에 {{applied}}명",

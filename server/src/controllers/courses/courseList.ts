@@ -1,8 +1,15 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { courseStatus, isListed, nextStatusChange } from "@local-courses/core/rules/courseStatus";
-import type { Course, CourseList, Institution } from "@local-courses/core/schemas/course";
+import { inCurrentRound } from "@local-courses/core/rules/rounds";
+import type {
+  Course,
+  CourseDetail,
+  CourseList,
+  Institution,
+} from "@local-courses/core/schemas/course";
 import { homepageOf } from "../../config/institutionSource";
 import type { Context } from "../../context";
+import { findCourseDetail } from "../../models/courses/courseDetails";
 import { findCourse, recentCoursesOf } from "../../models/courses/courses";
 import type { StoredCourse } from "../../models/courses/tables";
 import { notFound } from "../Refusal";
@@ -10,7 +17,7 @@ import { sourceHealth } from "../sources/cityStatus";
 
 export function publicCourse(context: Context, course: StoredCourse, now: number): Course {
   return {
-    ...course,
+    ...inCurrentRound(course, now),
     applyUrl: context.publicLink(course.applyUrl),
     status: courseStatus(course, now),
   };
@@ -21,6 +28,20 @@ export async function getCourse(context: Context, id: string): Promise<Course> {
   const course = await findCourse(context.db, id);
   if (!course) throw notFound("course");
   return publicCourse(context, course, context.now());
+}
+
+export async function getCourseDetail(context: Context, id: string): Promise<CourseDetail> {
+  const course = await getCourse(context, id);
+  const detail = await findCourseDetail(context.db, id);
+  const source = (await listInstitutions(context)).find((one) => one.id === course.institutionId);
+  return {
+    ...course,
+    description: detail?.description ?? null,
+    phone: detail?.phone ?? null,
+    materials: detail?.materials ?? null,
+    eligibility: detail?.eligibility ?? null,
+    readAt: detail?.readAt ?? source?.lastFetchedAt ?? null,
+  };
 }
 
 async function listInstitutions(context: Context): Promise<Institution[]> {

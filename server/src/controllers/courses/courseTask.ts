@@ -1,3 +1,4 @@
+import { isCurrent } from "@local-courses/core/rules/courseStatus";
 import type { CourseFacts } from "@local-courses/core/schemas/course";
 import { homepageOf, type InstitutionSource } from "../../config/institutionSource";
 import type { Context } from "../../context";
@@ -6,7 +7,7 @@ import type { Db } from "../../models/database";
 import type { CourseReading } from "../../scraper/courses/readCourses";
 import { NO_COUNTS, type RunResult, type RunStart, type SourceTask } from "../sources/sourceRun";
 import { nextReadAt, retryDelay, SWEEP_INTERVAL } from "./readSchedule";
-import { isCurrent, reconcile } from "./reconcile";
+import { reconcile } from "./reconcile";
 import { holdBackRemoval, RECHECK_DELAY } from "./removalGuard";
 import type { StoredCourse } from "../../models/courses/tables";
 

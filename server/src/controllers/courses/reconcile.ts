@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import { courseStatus } from "@local-courses/core/rules/courseStatus";
+import { isCurrent } from "@local-courses/core/rules/courseStatus";
 import { koreaDay, toIso } from "@local-courses/core/rules/koreaTime";
 import type { CourseFacts } from "@local-courses/core/schemas/course";
 import type { StoredCourse } from "../../models/courses/tables";
@@ -10,9 +10,6 @@ export interface CourseChanges {
   changed: StoredCourse[];
   removed: StoredCourse[];
 }
-
-export const isCurrent = (course: StoredCourse, now: number): boolean =>
-  ["open", "upcoming"].includes(courseStatus(course, now));
 
 /** A source that adds or drops the hour of the same day has not moved its deadline. */
 function deadlineMoved(before: CourseFacts, after: CourseFacts): boolean {

@@ -65,13 +65,14 @@ export interface FollowedCourse
 export async function followedCourses(db: Db, now: number): Promise<FollowedCourse[]> {
   const rows = await followsAliveAt(db, now)
     .select(["id", "title", "sourceState", "closedAt", "removedAt"])
-    .select(["applyStart", "applyStartHasTime", "applyEnd", "applyEndHasTime"])
+    .select(["applyStart", "applyStartHasTime", "applyEnd", "applyEndHasTime", "rounds"])
     .select(["notifiedOpenFor", "notifiedCloseFor"])
     .select((row) => row.fn.min("createdAt").as("firstFollowedAt"))
     .groupBy(["id", "notifiedOpenFor", "notifiedCloseFor"])
     .execute();
   return rows.map((row) => ({
     ...row,
+    rounds: JSON.parse(row.rounds),
     applyStartHasTime: row.applyStartHasTime === 1,
     applyEndHasTime: row.applyEndHasTime === 1,
   }));

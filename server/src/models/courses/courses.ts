@@ -7,6 +7,8 @@ export function courseFromRow({ announced: _announced, ...row }: CourseRow): Sto
   return {
     ...row,
     audiences: JSON.parse(row.audiences),
+    birthYears: JSON.parse(row.birthYears ?? "null"),
+    rounds: JSON.parse(row.rounds),
     sessions: JSON.parse(row.sessions),
     applyStartHasTime: row.applyStartHasTime === 1,
     applyEndHasTime: row.applyEndHasTime === 1,
@@ -17,6 +19,8 @@ function toRow(course: StoredCourse): Omit<CourseRow, "announced"> {
   return {
     ...course,
     audiences: JSON.stringify(course.audiences),
+    birthYears: course.birthYears && JSON.stringify(course.birthYears),
+    rounds: JSON.stringify(course.rounds),
     sessions: JSON.stringify(course.sessions),
     applyStartHasTime: Number(course.applyStartHasTime),
     applyEndHasTime: Number(course.applyEndHasTime),

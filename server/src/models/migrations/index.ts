@@ -4,6 +4,7 @@ import * as courses from "./002-courses";
 import * as news from "./003-news";
 import * as accounts from "./004-accounts";
 import * as market from "./005-market";
+import * as courseDetails from "./006-course-details";
 
 /** A released migration never changes: a new format is a new entry at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -12,4 +13,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "003-news": news,
   "004-accounts": accounts,
   "005-market": market,
+  "006-course-details": courseDetails,
 };

@@ -5,7 +5,13 @@ import { page } from "../layout";
 import { json, numberParam, type Platform } from "../site";
 import { courseFacts, courseLinks, definitionList, dotted } from "./courseWording";
 
-const STATES = { upcoming: "wait", open: "open", waitlist: "open", closed: "end" };
+const STATES = {
+  upcoming: "wait",
+  open: "open",
+  waitlist: "open",
+  closed: "end",
+  cancelled: "end",
+};
 const PROGRAM_PAGE = "experience-program/program/";
 
 const row = (course: SampleCourse, total: number): object => ({

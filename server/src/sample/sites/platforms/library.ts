@@ -7,7 +7,13 @@ import type { Platform } from "../site";
 import { applyPeriod, classPeriod, feeText, selectionText } from "./courseWording";
 
 const HEADERS = ["번호", "대상", "강좌명", "교육기간", "접수기간", "신청/정원/대기", "상태"];
-const STATES = { upcoming: "접수대기", open: "접수중", waitlist: "대기접수", closed: "접수마감" };
+const STATES = {
+  upcoming: "접수대기",
+  open: "접수중",
+  waitlist: "대기접수",
+  closed: "접수마감",
+  cancelled: "폐강",
+};
 
 function list(courses: SampleCourse[], params: URLSearchParams): Markup {
   const { rows, skipped, pager } = paged(courses, params, "pageIndex");

@@ -14,7 +14,13 @@ import {
   type Facts,
 } from "./courseWording";
 
-const STATES = { upcoming: "모집예정", open: "모집중", waitlist: "대기접수", closed: "마감" };
+const STATES = {
+  upcoming: "모집예정",
+  open: "모집중",
+  waitlist: "대기접수",
+  closed: "마감",
+  cancelled: "폐강",
+};
 
 const period = (...days: string[]): string =>
   days.map((day) => `${dotted(day)}.(${weekdayName(day)})`).join(" ~ ");

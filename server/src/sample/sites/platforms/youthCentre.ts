@@ -6,7 +6,13 @@ import { markup, type Markup } from "../markup";
 import type { Platform } from "../site";
 import { classTime, courseFacts, definitionList, feeText, lastApplyDay } from "./courseWording";
 
-const STATES = { upcoming: "준비", open: "접수", waitlist: "대기", closed: "마감" };
+const STATES = {
+  upcoming: "준비",
+  open: "접수",
+  waitlist: "대기",
+  closed: "마감",
+  cancelled: "폐강",
+};
 
 const digits = (text: string): string => text.replace(/\D/g, "");
 const formEncoded = (text: string): string => new URLSearchParams({ "": text }).toString().slice(1);
