@@ -4,9 +4,11 @@ import { join } from "node:path";
 import { PROJECT_ROOT } from "./buildIfStale.mjs";
 
 export const CLIENT_ROOT = join(PROJECT_ROOT, "client");
-const EXPO_CLI = createRequire(join(CLIENT_ROOT, "package.json")).resolve("expo/bin/cli");
+const fromClient = createRequire(join(CLIENT_ROOT, "package.json"));
+const EXPO_CLI = fromClient.resolve("expo/bin/cli");
+export const EXPO_SDK = parseInt(fromClient("expo/package.json").version);
 
-/** The arguments that start Expo's CLI in offline mode, without telemetry. */
+/** The arguments that start Expo's CLI without telemetry, and offline unless `env` says not. */
 export function expoCommand(
   args: string[],
   env: NodeJS.ProcessEnv = {},

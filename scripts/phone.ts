@@ -3,7 +3,7 @@ import { createInterface } from "node:readline";
 import { renderUnicodeCompact } from "uqr";
 import { lanAddress, originOf } from "../server/src/config/publicOrigin";
 import { readSettings } from "../server/src/config/settings";
-import { expoCommand } from "./expo";
+import { EXPO_SDK, expoCommand } from "./expo";
 
 if (!lanAddress() && !process.env.PUBLIC_URL) {
   console.error("This machine is on no network that a phone could share.");
@@ -18,7 +18,9 @@ const { hostname } = new URL(origin);
 const expoPort = process.env.EXPO_PORT ?? "8081";
 const { argv, ...options } = expoCommand(["start", "--port", expoPort, ...process.argv.slice(2)], {
   EXPO_PUBLIC_API_URL: origin,
-  // Even offline, Expo would otherwise download React Native DevTools. This also hides its QR code.
+  // Offline, Expo leaves out the login that Expo Go asks for on an iPhone.
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? (process.env.CI ? "1" : "0"),
+  // Expo would otherwise download React Native DevTools. This also hides its QR code.
   EXPO_UNSTABLE_HEADLESS: "1",
   REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
 });
@@ -33,6 +35,9 @@ createInterface(backend.stdout).on("line", (line) => {
   if (!line.endsWith(`ready at ${origin}`)) return;
   const link = `exp://${hostname}:${expoPort}`;
   console.log(`${renderUnicodeCompact(link, { border: 2 })}\nScan to open ${link} in Expo Go.`);
+  console.log(`It needs the Expo Go for SDK ${EXPO_SDK}, which may not be the one in the stores:
+  Android  https://expo.dev/go?sdkVersion=${EXPO_SDK}&platform=android&device=true
+  iPhone   https://sign.expo.dev, signed in to the same account as "npx expo login"`);
 });
 
 function stopBoth(): void {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { phoneAppOf, phoneAppVariables, type PhoneApp } from "./phoneApp";
 import { SetupError } from "./SetupError";
 
 export const SAMPLE_CITY = "sample";
@@ -12,6 +13,7 @@ const environmentSchema = z.object({
   DATA_DIR: z.string().default("data"),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   CITY: z.string().default(SAMPLE_CITY),
+  ...phoneAppVariables,
 });
 
 export interface Settings {
@@ -26,6 +28,7 @@ export interface Settings {
   dataDir: string;
   databaseUrl?: string;
   city: string;
+  phoneApp?: PhoneApp;
 }
 
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
@@ -41,5 +44,6 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     dataDir: data.DATA_DIR,
     databaseUrl: data.DATABASE_URL,
     city: data.CITY,
+    phoneApp: phoneAppOf(data),
   };
 }

@@ -9,6 +9,7 @@ import {
 import type { Settings } from "../config/settings";
 import type { Context } from "../context";
 import { registerApi } from "./api";
+import { registerAppLinks } from "./appLinks";
 import { limitWrites } from "./limitWrites";
 import { sendProblem } from "./problems";
 import type { Api } from "./routeTypes";
@@ -19,7 +20,11 @@ const BODY_LIMIT = 64 * 1024;
 
 export async function buildApp(
   context: Context,
-  { trustProxy, writesPerMinute }: Pick<Settings, "trustProxy" | "writesPerMinute"> = {},
+  {
+    trustProxy,
+    writesPerMinute,
+    phoneApp,
+  }: Pick<Settings, "trustProxy" | "writesPerMinute" | "phoneApp"> = {},
 ): Promise<Api> {
   const app = fastify({ bodyLimit: BODY_LIMIT, requestTimeout: 60_000, trustProxy })
     .withTypeProvider<ZodTypeProvider>()
@@ -44,6 +49,7 @@ export async function buildApp(
   });
   if (writesPerMinute) await limitWrites(app, writesPerMinute);
   await registerApi(app, context);
+  registerAppLinks(app, phoneApp);
   await registerWebApp(app);
   return app;
 }
