@@ -1,7 +1,8 @@
 import { HOUR } from "@local-courses/core/rules/koreaTime";
 import { useLayoutEffect, useState } from "react";
-import { AppState } from "react-native";
+
 import { trueNow } from "../services/clock";
+import { onReturnToApp } from "../services/foreground";
 import { useClockOffset } from "../stores/clockOffset";
 
 /**
@@ -22,11 +23,11 @@ export function useNow(nextChange: (now: number) => number): number {
       else timer = setTimeout(wait, left);
     };
     wait();
-    const appState = AppState.addEventListener("change", (state) => state === "active" && renew());
+    const stopWatching = onReturnToApp(renew);
     const stopListening = useClockOffset.subscribe(renew);
     return () => {
       clearTimeout(timer);
-      appState.remove();
+      stopWatching();
       stopListening();
     };
   }, [now, nextChange]);

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
+import { onReturnToApp } from "../services/foreground";
 import { allowPush } from "../services/alerts/enablePush";
 import type { PermissionStatus } from "../services/alerts/push";
 import { pushGateway } from "../services/alerts/pushGateway";
@@ -11,8 +11,7 @@ export function usePushPermission(): { status: PermissionStatus | undefined; all
   useEffect(() => {
     const read = (): void => void pushGateway.permissionStatus().then(setStatus);
     read();
-    const appState = AppState.addEventListener("change", read);
-    return () => appState.remove();
+    return onReturnToApp(read);
   }, []);
   return { status, allow: () => void allowPush().then(setStatus, showProblem) };
 }

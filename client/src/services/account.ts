@@ -1,8 +1,8 @@
-import type { Credentials, PasswordChange, SignedIn } from "@local-courses/core/schemas/user";
+import type { Credentials, PasswordChange } from "@local-courses/core/schemas/user";
 import { useAlertLedger, useFollows } from "../stores/follows";
 import { useRememberedName } from "../stores/rememberedName";
 import { endSession, startSession, useSession } from "../stores/session";
-import { api } from "./api";
+import { call } from "./call";
 import { isPublic, queryClient } from "./queryClient";
 
 export function forgetFollows(): void {
@@ -10,8 +10,11 @@ export function forgetFollows(): void {
   useFollows.setState({ courseIds: [] });
 }
 
-export async function enter(door: "sign-in" | "sign-up", credentials: Credentials): Promise<void> {
-  const { data } = await api.post<SignedIn>(`/auth/${door}`, credentials);
+export async function authenticate(
+  action: "sign-in" | "sign-up",
+  credentials: Credentials,
+): Promise<void> {
+  const data = await call(`POST /auth/${action}`, { body: credentials });
   const username = data.user.authSubject;
   if (username !== useRememberedName.getState().username) forgetFollows();
   useRememberedName.setState({ username });
@@ -26,17 +29,17 @@ export async function enter(door: "sign-in" | "sign-up", credentials: Credential
 /** Works offline too: the only copy of the token is dropped, whatever the server hears. */
 export function signOut(): void {
   const headers = { Authorization: `Bearer ${useSession.getState().session?.token}` };
-  api.post("/auth/sign-out", undefined, { headers }).catch(() => {});
+  call("POST /auth/sign-out", { headers }).catch(() => {});
   endSession();
   forgetFollows();
 }
 
 export async function changePassword(change: PasswordChange): Promise<void> {
-  await api.put("/account/password", change);
+  await call("PUT /account/password", { body: change });
 }
 
 export async function deleteAccount(): Promise<void> {
-  await api.delete("/account");
+  await call("DELETE /account");
   endSession();
   forgetFollows();
   useRememberedName.setState({ username: "" });

@@ -1,6 +1,5 @@
-import type { CityStatus } from "@local-courses/core/schemas/city";
 import { queryOptions } from "@tanstack/react-query";
-import { api } from "./api";
+import { call } from "./call";
 import { correctClock } from "./clock";
 import { PUBLIC_LIST } from "./queryClient";
 
@@ -10,7 +9,7 @@ export const cityQuery = queryOptions({
   async queryFn() {
     const sentAt = Date.now();
     // The parameter defeats a proxy that ignores no-store, whose old reply would skew the clock.
-    const { data } = await api.get<CityStatus>("/city", { params: { at: sentAt } });
+    const data = await call("GET /city", { query: { at: String(sentAt) } });
     correctClock(Date.parse(data.now), sentAt, Date.now());
     return data;
   },

@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { t } from "i18next";
 import { AppState } from "react-native";
 import { useConnection } from "../stores/connection";
-import { api } from "./api";
+import { call } from "./call";
 import { watchNetwork } from "./network";
 import { showToast } from "./toast";
 
@@ -11,7 +11,7 @@ const PROBE_INTERVAL = 10 * SECOND;
 
 function probe(): void {
   // The API client records the outcome.
-  api.get("/health").catch(() => {});
+  call("GET /health").catch(() => {});
 }
 
 /** Tells the resident when the server is lost, and refetches when it is back or the app returns. */

@@ -1,7 +1,7 @@
 import { MINUTE } from "@local-courses/core/rules/koreaTime";
 import type { Course, CourseList } from "@local-courses/core/schemas/course";
 import { queryOptions } from "@tanstack/react-query";
-import { api } from "./api";
+import { call, request } from "./call";
 import { cityQuery } from "./city";
 import { PUBLIC_LIST } from "./queryClient";
 
@@ -12,7 +12,7 @@ export interface CourseCatalogue extends CourseList {
 }
 
 async function fetchIfChanged(cached: CourseCatalogue | undefined): Promise<CourseCatalogue> {
-  const { status, data, headers } = await api.get<CourseList>("/courses", {
+  const { status, data, headers } = await request("GET /courses", {
     headers: { "If-None-Match": cached?.etag },
     validateStatus: (code) => code === 200 || code === 304,
   });
@@ -40,6 +40,5 @@ export const coursesQuery = queryOptions({
   },
 });
 
-export async function fetchCourse(id: string): Promise<Course> {
-  return (await api.get<Course>(`/courses/${encodeURIComponent(id)}`)).data;
-}
+export const fetchCourse = (id: string): Promise<Course> =>
+  call("GET /courses/{id}", { path: { id } });

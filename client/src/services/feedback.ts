@@ -5,30 +5,30 @@ import type {
   FeedbackPage,
   FeedbackQuery,
 } from "@local-courses/core/schemas/feedback";
-import { api } from "./api";
+import { call } from "./call";
 import { queryClient } from "./queryClient";
 
-export const BOARD_KEY = "feedbackBoard";
+export const POSTS_KEY = "feedbackPosts";
 
-export async function fetchBoard(params: FeedbackQuery): Promise<FeedbackPage> {
-  return (await api.get<FeedbackPage>("/feedback", { params })).data;
-}
+export const fetchPosts = (query: FeedbackQuery): Promise<FeedbackPage> =>
+  call("GET /feedback", { query });
 
-export async function fetchPost(id: string): Promise<Feedback> {
-  return (await api.get<Feedback>(`/feedback/${encodeURIComponent(id)}`)).data;
-}
+export const fetchPost = (id: string): Promise<Feedback> =>
+  call("GET /feedback/{id}", { path: { id } });
 
-async function changeBoard(request: Promise<unknown>): Promise<void> {
+async function changePosts(request: Promise<unknown>): Promise<void> {
   await request;
-  await queryClient.invalidateQueries({ queryKey: [BOARD_KEY] });
+  await queryClient.invalidateQueries({ queryKey: [POSTS_KEY] });
 }
 
-export const savePost = (input: FeedbackInput, id?: string): Promise<void> =>
-  changeBoard(id ? api.put(`/feedback/${id}`, input) : api.post("/feedback", input));
+export const savePost = (body: FeedbackInput, id?: string): Promise<void> =>
+  changePosts(
+    id ? call("PUT /feedback/{id}", { path: { id }, body }) : call("POST /feedback", { body }),
+  );
 
 export const answerPost = (id: string, answer: FeedbackAnswer): Promise<void> =>
-  changeBoard(api.put(`/admin/feedback/${id}`, answer));
+  changePosts(call("PUT /admin/feedback/{id}", { path: { id }, body: answer }));
 
 /** Someone else's post can be deleted by staff only. */
 export const deletePost = ({ id, mine }: Feedback): Promise<void> =>
-  changeBoard(api.delete(`${mine ? "" : "/admin"}/feedback/${id}`));
+  changePosts(call(`DELETE ${mine ? "" : "/admin"}/feedback/{id}`, { path: { id } }));

@@ -11,7 +11,7 @@ import { isFiltered, type NewsFilter } from "@local-courses/core/rules/newsStori
 import type { NewsPage, NewsQuery } from "@local-courses/core/schemas/news";
 import type { QueryKey, UseQueryOptions } from "@tanstack/react-query";
 import { useNewsPlace } from "../stores/newsView";
-import { api } from "./api";
+import { call, request } from "./call";
 import { PUBLIC_LIST, queryClient } from "./queryClient";
 
 const ITEMS_KEPT = 150;
@@ -32,16 +32,14 @@ const keyOf = (filter: NewsFilter): QueryKey => ["news", paramsOf(filter)];
 const cachedFeed = (filter: NewsFilter): CachedFeed | undefined =>
   queryClient.getQueryData(keyOf(filter));
 
-async function fetchPage(filter: NewsFilter, cursor: string, limit?: number): Promise<NewsPage> {
-  const params = { ...paramsOf(filter), cursor, limit };
-  return (await api.get<NewsPage>("/news", { params })).data;
-}
+const fetchPage = (filter: NewsFilter, cursor: string, limit?: number): Promise<NewsPage> =>
+  call("GET /news", { query: { ...paramsOf(filter), cursor, limit } });
 
 /** Away from the tab, and with nothing new, this is one conditional request. */
 async function refreshFeed(filter: NewsFilter): Promise<CachedFeed> {
   const inFront = useNewsPlace.getState().tab === "inFront";
-  const { status, data, headers } = await api.get<NewsPage>("/news", {
-    params: paramsOf(filter),
+  const { status, data, headers } = await request("GET /news", {
+    query: paramsOf(filter),
     // An unchanged first page says nothing of the later ones, which a reader may be looking at.
     headers: { "If-None-Match": inFront ? undefined : cachedFeed(filter)?.etag },
     validateStatus: (code) => code === 200 || code === 304,

@@ -25,6 +25,9 @@ export const cityRoutes: FeatureRoutes = {
       {
         schema: {
           summary: "The city, the server's clock and the state of each source",
+          querystring: z.object({
+            at: z.string().optional().describe("Ignored; it defeats a cache"),
+          }),
           response: { 200: cityStatusSchema },
         },
       },

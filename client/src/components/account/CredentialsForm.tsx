@@ -4,7 +4,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useServerForm } from "../../hooks/useServerForm";
-import { enter } from "../../services/account";
+import { authenticate } from "../../services/account";
 import { resumeInterrupted } from "../../services/signInFlow";
 import { useRememberedName } from "../../stores/rememberedName";
 import { Button } from "../controls/Button";
@@ -22,7 +22,7 @@ export function CredentialsForm({ isNew }: { isNew: boolean }): ReactNode {
     defaults: { username: remembered, password: "" },
     guardDraft: false,
     fieldOfProblem: { wrongCredentials: "password", tooManyAttempts: "password" },
-    save: (credentials) => enter(isNew ? "sign-up" : "sign-in", credentials),
+    save: (credentials) => authenticate(isNew ? "sign-up" : "sign-in", credentials),
     onSaved() {
       navigation.goBack();
       resumeInterrupted();

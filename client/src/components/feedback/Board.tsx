@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useWrite } from "../../hooks/useWrite";
-import { BOARD_KEY, deletePost, fetchBoard } from "../../services/feedback";
+import { POSTS_KEY, deletePost, fetchPosts } from "../../services/feedback";
 import { useUser } from "../../stores/session";
 import { Button } from "../controls/Button";
 import { PagedCards } from "../layout/PagedCards";
@@ -52,8 +52,8 @@ export function Board({
 }): ReactNode {
   return (
     <PagedCards
-      queryKey={[BOARD_KEY, status]}
-      fetchPage={(cursor) => fetchBoard({ cursor, status })}
+      queryKey={[POSTS_KEY, status]}
+      fetchPage={(cursor) => fetchPosts({ cursor, status })}
       cards={({ posts }) =>
         posts.map((post) => (
           <PostCard key={post.id} post={post}>

@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import { confirm } from "../../stores/confirmation";
 import { useSession } from "../../stores/session";
-import { api } from "../api";
+import { call } from "../call";
 import { openSystemSettings } from "../systemSettings";
 import { notifier } from "./notifier";
 import type { PermissionStatus } from "./push";
@@ -12,7 +12,7 @@ export async function registerDevice(): Promise<boolean> {
   const pushToken = await pushGateway.register();
   const { session } = useSession.getState();
   if (pushToken && session && session.user.pushToken !== pushToken) {
-    await api.put("/account/push-token", { pushToken });
+    await call("PUT /account/push-token", { body: { pushToken } });
     if (useSession.getState().session === session) {
       useSession.setState({ session: { ...session, user: { ...session.user, pushToken } } });
     }

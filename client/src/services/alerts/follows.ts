@@ -1,9 +1,8 @@
-import type { CourseFollow } from "@local-courses/core/schemas/alert";
 import { queryOptions } from "@tanstack/react-query";
 import { t } from "i18next";
 import { useFollows } from "../../stores/follows";
 import { useSession } from "../../stores/session";
-import { api } from "../api";
+import { call } from "../call";
 import { oneAtATime } from "../oneAtATime";
 import { resumeOrShowProblem } from "../problemText";
 import { queryClient } from "../queryClient";
@@ -23,7 +22,7 @@ export const followsQuery = queryOptions({
   queryKey: ["follows"],
   queryFn: () =>
     inTurn(async () => {
-      const { follows } = (await api.get<{ follows: CourseFollow[] }>("/follows")).data;
+      const { follows } = await call("GET /follows");
       keep(follows.map(({ courseId }) => courseId));
       return follows;
     }),
@@ -32,7 +31,7 @@ export const followsQuery = queryOptions({
 async function save(courseId: string, following: boolean): Promise<void> {
   if (following && !(await registerDevice())) return promptToEnablePush();
   await inTurn(async () => {
-    await api.request({ method: following ? "put" : "delete", url: `/courses/${courseId}/follow` });
+    await call(`${following ? "PUT" : "DELETE"} /courses/{id}/follow`, { path: { id: courseId } });
     const others = useFollows.getState().courseIds.filter((id) => id !== courseId);
     keep(following ? [courseId, ...others] : others);
   });

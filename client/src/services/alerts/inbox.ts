@@ -1,7 +1,7 @@
 import type { InboxNotification } from "@local-courses/core/schemas/notification";
 import { queryOptions } from "@tanstack/react-query";
 import { t } from "i18next";
-import { api } from "../api";
+import { call } from "../call";
 import { COURSES_KEY } from "../courses";
 import { refreshOrder } from "../market/orders";
 import { queryClient } from "../queryClient";
@@ -12,15 +12,14 @@ import { notifier } from "./notifier";
 export const inboxQuery = queryOptions({
   queryKey: ["inbox"],
   staleTime: 0,
-  queryFn: async () =>
-    (await api.get<{ notifications: InboxNotification[] }>("/notifications")).data.notifications,
+  queryFn: async () => (await call("GET /notifications")).notifications,
 });
 
 /** Shows the inbox's undelivered notifications as a push. The server grants each only once. */
 export async function deliverNew(inbox: InboxNotification[]): Promise<void> {
   const ids = inbox.filter(({ delivered }) => !delivered).map(({ id }) => id);
   if (ids.length === 0) return;
-  const granted = (await api.post<{ ids: string[] }>("/notifications/delivered", { ids })).data.ids;
+  const granted = (await call("POST /notifications/delivered", { body: { ids } })).ids;
   const fresh = await withoutScheduled(inbox.filter(({ id }) => granted.includes(id)));
   if (fresh.some(({ kind }) => kind === "keyword")) {
     void queryClient.invalidateQueries({ queryKey: [COURSES_KEY] });

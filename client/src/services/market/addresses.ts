@@ -1,20 +1,22 @@
 import type { Address, AddressInput } from "@local-courses/core/schemas/address";
 import { queryOptions } from "@tanstack/react-query";
-import { api } from "../api";
+import { call } from "../call";
 import { queryClient } from "../queryClient";
 
 export const addressesQuery = queryOptions({
   queryKey: ["addresses"],
-  queryFn: async () => (await api.get<{ addresses: Address[] }>("/addresses")).data.addresses,
+  queryFn: async () => (await call("GET /addresses")).addresses,
 });
 
-export async function saveAddress(input: AddressInput, id?: string): Promise<Address> {
-  const { data } = await (id ? api.put(`/addresses/${id}`, input) : api.post("/addresses", input));
+export async function saveAddress(body: AddressInput, id?: string): Promise<Address> {
+  const saved = await (id
+    ? call("PUT /addresses/{id}", { path: { id }, body })
+    : call("POST /addresses", { body }));
   await queryClient.invalidateQueries(addressesQuery);
-  return data;
+  return saved;
 }
 
 export async function deleteAddress(id: string): Promise<void> {
-  await api.delete(`/addresses/${id}`);
+  await call("DELETE /addresses/{id}", { path: { id } });
   await queryClient.invalidateQueries(addressesQuery);
 }

@@ -1,7 +1,7 @@
 import { SECOND } from "@local-courses/core/rules/koreaTime";
 import type { Order, OrderInput, OrderPage, PaymentPage } from "@local-courses/core/schemas/order";
 import type { UseQueryOptions } from "@tanstack/react-query";
-import { api } from "../api";
+import { call } from "../call";
 import { queryClient } from "../queryClient";
 import { cartQuery } from "./cart";
 import { PRODUCTS_KEY } from "./products";
@@ -9,16 +9,13 @@ import { PRODUCTS_KEY } from "./products";
 /** Starts the key of every list of orders. */
 export const ORDERS_KEY = "orders";
 
-const pathOf = (id: string): string => `/orders/${encodeURIComponent(id)}`;
-
-export async function fetchOrders(cursor: string | undefined): Promise<OrderPage> {
-  return (await api.get<OrderPage>("/orders", { params: { cursor } })).data;
-}
+export const fetchOrders = (cursor: string | undefined): Promise<OrderPage> =>
+  call("GET /orders", { query: { cursor } });
 
 /** Keeps asking while the order is pending. */
 export const orderQuery = (id: string): UseQueryOptions<Order> => ({
   queryKey: ["order", id],
-  queryFn: async () => (await api.get<Order>(pathOf(id))).data,
+  queryFn: () => call("GET /orders/{id}", { path: { id } }),
   refetchInterval: ({ state }) => state.data?.status === "pending" && 2 * SECOND,
   staleTime: 0,
 });
@@ -44,19 +41,18 @@ export function orderPlacer(): (input: OrderInput) => Promise<Order> {
       unanswered = { request, idempotencyKey: `${Date.now()}-${Math.random()}` };
     }
     const { idempotencyKey } = unanswered;
-    const { data } = await api.post<Order>("/orders", { ...input, idempotencyKey });
+    const order = await call("POST /orders", { body: { ...input, idempotencyKey } });
     unanswered = undefined;
-    return data;
+    return order;
   };
 }
 
-export async function startPayment(id: string): Promise<PaymentPage> {
-  return (await api.post<PaymentPage>(`${pathOf(id)}/pay`)).data;
-}
+export const startPayment = (id: string): Promise<PaymentPage> =>
+  call("POST /orders/{id}/pay", { path: { id } });
 
 export async function endOrder(id: string, how: "abandon" | "cancel"): Promise<Order> {
   try {
-    return (await api.post<Order>(`${pathOf(id)}/${how}`)).data;
+    return await call(`POST /orders/{id}/${how}`, { path: { id } });
   } finally {
     await refreshOrder(id);
   }

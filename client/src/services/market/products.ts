@@ -1,7 +1,6 @@
-import type { MarketInfo } from "@local-courses/core/schemas/market";
 import type { Product } from "@local-courses/core/schemas/product";
 import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
-import { api } from "../api";
+import { call } from "../call";
 import { PUBLIC_LIST } from "../queryClient";
 import { SERVER_URL } from "../serverAddress";
 
@@ -11,18 +10,17 @@ export const PRODUCTS_KEY = "products";
 export const productsQuery = queryOptions({
   ...PUBLIC_LIST,
   queryKey: [PRODUCTS_KEY],
-  queryFn: async () => (await api.get<{ products: Product[] }>("/products")).data.products,
+  queryFn: async () => (await call("GET /products")).products,
 });
 
 export const marketInfoQuery = queryOptions({
   ...PUBLIC_LIST,
   queryKey: ["marketInfo"],
-  queryFn: async () => (await api.get<MarketInfo>("/market")).data,
+  queryFn: () => call("GET /market"),
 });
 
-export async function fetchProduct(id: string): Promise<Product> {
-  return (await api.get<Product>(`/products/${encodeURIComponent(id)}`)).data;
-}
+export const fetchProduct = (id: string): Promise<Product> =>
+  call("GET /products/{id}", { path: { id } });
 
 export const productQuery = (id: string): UseQueryOptions<Product> => ({
   queryKey: [PRODUCTS_KEY, id],

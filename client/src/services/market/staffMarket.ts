@@ -3,7 +3,6 @@ import { MAX_IMAGE_MEGABYTES } from "@local-courses/core/rules/marketLimits";
 import type { OrderStatus } from "@local-courses/core/rules/orderSteps";
 import type {
   Order,
-  PackingDay,
   PackingList,
   StaffOrderFilter,
   StaffOrderPage,
@@ -15,21 +14,19 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
 import { t } from "i18next";
-import { api } from "../api";
+import { call } from "../call";
 import { queryClient } from "../queryClient";
 import { showToast } from "../toast";
 import { ORDERS_KEY, refreshAfterOrderChange } from "./orders";
 import { PRODUCTS_KEY } from "./products";
 
-async function read<Data>(path: string, params?: object): Promise<Data> {
-  return (await api.get<Data>(`/admin/${path}`, { params })).data;
-}
-
 export const fetchAllProducts = (cursor?: string): Promise<ProductPage> =>
-  read("products", { cursor });
+  call("GET /admin/products", { query: { cursor } });
 
-export async function saveProduct(input: ProductInput | ProductEdit, id?: string): Promise<void> {
-  await (id ? api.put(`/admin/products/${id}`, input) : api.post("/admin/products", input));
+export async function saveProduct(body: ProductInput | ProductEdit, id?: string): Promise<void> {
+  await (id
+    ? call("PUT /admin/products/{id}", { path: { id }, body: body as ProductEdit })
+    : call("POST /admin/products", { body }));
   void queryClient.invalidateQueries({ queryKey: [PRODUCTS_KEY] });
 }
 
@@ -50,25 +47,25 @@ export async function uploadChosenImage(): Promise<string | undefined> {
   // A browser gives a File; React Native's FormData takes a description of one.
   const described = { uri: asset.uri, name: "photo", type: asset.mimeType ?? "image/jpeg" };
   form.append("file", asset.file ?? (described as unknown as Blob));
-  return (await api.postForm<{ path: string }>("/admin/images", form, { timeout: MINUTE })).data
-    .path;
+  const headers = { "Content-Type": "multipart/form-data" };
+  return (await call("POST /admin/images", { body: form, headers, timeout: MINUTE })).path;
 }
 
 export const fetchAllOrders = (
   status: StaffOrderFilter,
   cursor?: string,
-): Promise<StaffOrderPage> => read("orders", { status, cursor });
+): Promise<StaffOrderPage> => call("GET /admin/orders", { query: { status, cursor } });
 
 export const staffOrderQuery = (id: string): UseQueryOptions<Order> => ({
   queryKey: [ORDERS_KEY, "staff", id],
-  queryFn: () => read(`orders/${encodeURIComponent(id)}`),
+  queryFn: () => call("GET /admin/orders/{id}", { path: { id } }),
   staleTime: 0,
 });
 
 export async function stepOrder(id: string, status: OrderStatus): Promise<void> {
   try {
-    const { data } = await api.patch<Order>(`/admin/orders/${id}`, { status });
-    queryClient.setQueryData(staffOrderQuery(id).queryKey, data);
+    const order = await call("PATCH /admin/orders/{id}", { path: { id }, body: { status } });
+    queryClient.setQueryData(staffOrderQuery(id).queryKey, order);
   } finally {
     refreshAfterOrderChange();
   }
@@ -76,9 +73,9 @@ export async function stepOrder(id: string, status: OrderStatus): Promise<void> 
 
 export const packingDaysQuery = queryOptions({
   queryKey: [ORDERS_KEY, "packingDays"],
-  queryFn: async () => (await read<{ days: PackingDay[] }>("packing")).days,
+  queryFn: async () => (await call("GET /admin/packing")).days,
   staleTime: 0,
 });
 
 export const fetchPackingList = (date: string, cursor?: string): Promise<PackingList> =>
-  read(`packing/${date}`, { cursor });
+  call("GET /admin/packing/{date}", { path: { date }, query: { cursor } });
