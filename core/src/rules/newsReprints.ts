@@ -102,3 +102,9 @@ export function reprintScore(first: Fingerprint, second: Fingerprint): number {
   const [a, b] = [first.details(), second.details()];
   return (isRetoldBy(a, b) || isRetoldBy(b, a)) && !contradict(first, second) ? score : 0;
 }
+
+/** Whether `headline` holds a word or figure that `shown` does not. */
+export function saysMore(headline: string, shown: string): boolean {
+  const [a, b] = [detailsOf(plainText(headline), ""), detailsOf(plainText(shown), "")];
+  return unsaidWords(a, b).length + unmatchedFigures(a, b).length > 0;
+}

@@ -43,9 +43,35 @@ export const newsPageSchema = z.object({
 });
 export type NewsPage = z.infer<typeof newsPageSchema>;
 
+export const reprintSchema = newsItemSchema.extend({
+  saysMore: z.boolean().describe("Its headline says something that the story's own does not"),
+});
+export type Reprint = z.infer<typeof reprintSchema>;
+
+export const newsStorySchema = z.object({
+  id: z.uuid().describe("The `storyId` of its articles"),
+  sortKey: z.string().describe("Stories are in descending string order of this key"),
+  listedAt: instantSchema.describe(
+    "When the story first appeared. A story that appears later has a later one, wherever it sorts",
+  ),
+  article: newsItemSchema.describe("The article that stands for the story, under every filter"),
+  reprints: z.array(reprintSchema).describe("The other publishers' articles, oldest first"),
+});
+export type NewsStory = z.infer<typeof newsStorySchema>;
+
+export const storyPageSchema = z.object({
+  stories: z.array(newsStorySchema),
+  nextCursor: z.string().nullable(),
+});
+export type StoryPage = z.infer<typeof storyPageSchema>;
+
 export const newsHiddenSchema = z.object({ hidden: z.boolean() });
 
-export const staffNewsItemSchema = newsItemSchema.extend(newsHiddenSchema.shape);
+/** A whole story, as the article that stands for it. */
+export const staffNewsItemSchema = newsItemSchema.extend({
+  ...newsHiddenSchema.shape,
+  reprints: newsStorySchema.shape.reprints,
+});
 export type StaffNewsItem = z.infer<typeof staffNewsItemSchema>;
 
 export const staffNewsPageSchema = newsPageSchema.extend({ items: z.array(staffNewsItemSchema) });

@@ -1,6 +1,6 @@
 import { toIso } from "../rules/koreaTime";
 import { sortKeyAt } from "../rules/newsOrder";
-import type { NewsItem } from "../schemas/news";
+import type { NewsItem, NewsStory, Reprint } from "../schemas/news";
 import { TEST_NOW } from "./courses";
 
 /** A paper's article. A higher `rank` is newer. */
@@ -19,3 +19,14 @@ export const newsItem = (rank: number, overrides: Partial<NewsItem> = {}): NewsI
   sortKey: sortKeyAt(TEST_NOW + rank),
   ...overrides,
 });
+
+/** The story of `newsItem(rank, overrides)`. */
+export function newsStory(
+  rank: number,
+  overrides: Partial<NewsItem> = {},
+  reprints: Reprint[] = [],
+): NewsStory {
+  const article = newsItem(rank, overrides);
+  const { storyId: id, sortKey, firstSeenAt: listedAt } = article;
+  return { id, sortKey, listedAt, article, reprints };
+}

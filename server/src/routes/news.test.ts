@@ -62,7 +62,9 @@ test("filters by kind and publishers, and leaves out a source that left the city
 });
 
 test.each([
-  ["평생학습", ["평생 학습 축제"]],
+  ["평생 학습", ["평생 학습 축제"]],
+  ["생학", []],
+  ["수공", ["평생 학습 축제"]],
   ["축제 평생", ["평생 학습 축제"]],
   ["호수공원", ["평생 학습 축제"]],
   ["ＡＩ", ["ai 교실 100% 무료!"]],

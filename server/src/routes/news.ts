@@ -4,31 +4,48 @@ import {
   newsPageSchema,
   newsQuerySchema,
   staffNewsPageSchema,
+  storyPageSchema,
 } from "@local-courses/core/schemas/news";
-import { listNews, listNewsForStaff, setNewsHidden } from "../controllers/news/newsList";
+import {
+  listArticles,
+  listStories,
+  listStoriesForStaff,
+  setNewsHidden,
+} from "../controllers/news/newsList";
 import { preparedReply } from "./preparedReply";
 import type { FeatureRoutes } from "./routeTypes";
 
+const PUBLIC_LISTS = [
+  {
+    path: "/news/stories",
+    summary: "One page of stories, each with its reprints, newest first",
+    page: storyPageSchema,
+    list: listStories,
+  },
+  {
+    path: "/news",
+    summary: "One page of single articles, newest first",
+    page: newsPageSchema,
+    list: listArticles,
+  },
+];
+
 export const newsRoutes: FeatureRoutes = {
   guest(api, context) {
-    const sendFirstPage = preparedReply(context, "news", async () => ({
-      json: JSON.stringify(await listNews(context, {})),
-    }));
-    api.shortcuts.set("/api/news", sendFirstPage);
-    api.get(
-      "/news",
-      {
-        schema: {
-          summary: "One page of news, newest first",
-          querystring: newsQuerySchema,
-          response: { 200: newsPageSchema },
+    for (const { path, summary, page, list } of PUBLIC_LISTS) {
+      const sendFirstPage = preparedReply(context, "news", async () => ({
+        json: JSON.stringify(await list(context, {})),
+      }));
+      api.shortcuts.set(`/api${path}`, sendFirstPage);
+      api.get(
+        path,
+        { schema: { summary, querystring: newsQuerySchema, response: { 200: page } } },
+        (request, reply) => {
+          if (!Object.values(request.query).some(Boolean)) return sendFirstPage(request, reply);
+          return list(context, request.query);
         },
-      },
-      (request, reply) => {
-        if (!Object.values(request.query).some(Boolean)) return sendFirstPage(request, reply);
-        return listNews(context, request.query);
-      },
-    );
+      );
+    }
   },
 
   staff(api, context) {
@@ -36,19 +53,19 @@ export const newsRoutes: FeatureRoutes = {
       "/news",
       {
         schema: {
-          summary: "One page of news, hidden items included",
+          summary: "One page of stories, hidden ones included",
           querystring: newsQuerySchema,
           response: { 200: staffNewsPageSchema },
         },
       },
-      (request) => listNewsForStaff(context, request.query),
+      (request) => listStoriesForStaff(context, request.query),
     );
 
     api.put(
       "/news/:id/hidden",
       {
         schema: {
-          summary: "Hide a news item from residents, or show it again",
+          summary: "Hide an article's whole story from residents, or show it again",
           params: idParamsSchema,
           body: newsHiddenSchema,
           response: { 200: newsHiddenSchema },

@@ -8,7 +8,7 @@ import type { TestServer } from "./testServer";
 
 /**
  * Stores news items, by default the city's releases of an hour ago. Items of one instant are listed
- * in the order given, and items given one `storyId` are reprints of each other.
+ * in the order given, and an item whose `storyId` is another's `id` is its reprint.
  */
 export async function addNews(
   server: TestServer,

@@ -9,6 +9,7 @@ import {
   saveStories,
   spanToFold,
   type FoldingRow,
+  type Move,
   type Span,
 } from "../../models/news/newsStories";
 import { revisionOf } from "../changes";
@@ -25,8 +26,21 @@ async function storiesAround(db: Db, { from, until }: Span): Promise<FoldingRow[
   return folder.stories();
 }
 
+/**
+ * The article that stands for a story and gives it its id and place: the city's release, or else
+ * the earliest. Once residents have seen one, it stays, whatever joins it.
+ */
+function mainArticle(story: FoldingRow[], cityPressIds: Set<string>): FoldingRow {
+  const [listedFirst] = story
+    .filter((item) => item.id === item.storyId)
+    .sort((a, b) => a.listedAt.localeCompare(b.listedAt));
+  if (listedFirst) return listedFirst;
+  const oldestFirst = story.toSorted((a, b) => a.sortKey.localeCompare(b.sortKey));
+  return oldestFirst.find((item) => cityPressIds.has(item.publisherId)) ?? oldestFirst[0]!;
+}
+
 /** The items whose story changes. Stories that no due item touches are left as they are. */
-function movesOf(stories: FoldingRow[][]): { id: string; storyId: string }[] {
+function movesOf(stories: FoldingRow[][], cityPressIds: Set<string>): Move[] {
   const isDue = (story: FoldingRow[]): boolean => story.some(({ foldDue }) => foldDue);
   const touched = new Set(
     stories.filter(isDue).flatMap((story) => story.map((item) => item.storyId)),
@@ -34,8 +48,7 @@ function movesOf(stories: FoldingRow[][]): { id: string; storyId: string }[] {
   return stories
     .filter((story) => isDue(story) || story.some((item) => touched.has(item.storyId)))
     .flatMap((story) => {
-      // A story keeps the id that residents already have, also when an earlier item joins it.
-      const storyId = (story.find((item) => item.id === item.storyId) ?? story[0]!).id;
+      const storyId = mainArticle(story, cityPressIds).id;
       return story
         .filter((item) => (item.storyId ?? item.id) !== storyId)
         .map(({ id }) => ({ id, storyId }));
@@ -47,14 +60,17 @@ function movesOf(stories: FoldingRow[][]): { id: string; storyId: string }[] {
  * no lock: every writer of news changes its mark first, so a stale result is seen and done again.
  */
 export async function foldNews(context: Context): Promise<void> {
-  const { db, stopping } = context;
+  const { db, city, now, stopping } = context;
+  const cityPressIds = new Set(
+    city.news.filter(({ source }) => source === "cityPress").map(({ id }) => id),
+  );
   while (!stopping.aborted) {
     const revision = await revisionOf(context, "news");
     const span = await spanToFold(db);
     if (!span || !revision) return;
-    const moves = movesOf(await storiesAround(db, span));
+    const moves = movesOf(await storiesAround(db, span), cityPressIds);
     await inTransaction(db, async (trx) => {
-      if (await markChangedIf(trx, "news", revision)) await saveStories(trx, moves);
+      if (await markChangedIf(trx, "news", revision)) await saveStories(trx, moves, now());
     });
   }
 }

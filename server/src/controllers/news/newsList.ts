@@ -1,50 +1,97 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { searchWords } from "@local-courses/core/rules/newsSearch";
-import type { NewsPage, NewsQuery, StaffNewsPage } from "@local-courses/core/schemas/news";
+import type {
+  NewsPage,
+  NewsQuery,
+  StaffNewsPage,
+  StoryPage,
+} from "@local-courses/core/schemas/news";
+import pLimit from "p-limit";
 import type { Context } from "../../context";
 import { inTransaction } from "../../models/database";
 import { markChanged } from "../../models/marks";
-import { newestNews, updateHidden } from "../../models/news/newsList";
+import { updateStoryHidden } from "../../models/news/newsList";
 import { notFound } from "../Refusal";
+import { newsCatalogue, type NewsCatalogue } from "./newsCatalogue";
 
 const PAGE_SIZE = 30;
 
-async function readPage(
-  context: Context,
-  { cursor, limit = PAGE_SIZE, kind, publisher, q = "" }: NewsQuery,
-  { withHidden }: { withHidden: boolean },
-): Promise<StaffNewsPage> {
-  const chosen = publisher ? publisher.split(",").map((id) => id.trim()) : undefined;
-  const publishers = new Map(
-    context.city.news
-      .filter(({ id, source }) => (!kind || source === kind) && (!chosen || chosen.includes(id)))
-      .map((source) => [source.id, source]),
+/** One search to a turn of the event loop: however many wait, other requests pass between them. */
+const oneSearchAtATime = pLimit(1);
+
+interface Selection extends NewsCatalogue {
+  /** Whether the article at this place in `articles` meets the query's filters. */
+  passes(place: number): boolean;
+}
+
+async function select(context: Context, query: NewsQuery): Promise<Selection> {
+  const words = searchWords(query.q ?? "");
+  if (words.length > 0) await oneSearchAtATime(() => nextTurn());
+  const catalogue = await newsCatalogue(context);
+  const holdsWords = words.length > 0 ? (await catalogue.index()).holding(words) : () => true;
+  const chosen = query.publisher ? query.publisher.split(",").map((id) => id.trim()) : undefined;
+  const isFromChosen = ({ source, publisherId }: NewsCatalogue["articles"][number]): boolean =>
+    (!query.kind || source === query.kind) && (!chosen || chosen.includes(publisherId));
+  return {
+    ...catalogue,
+    passes: (place) => holdsWords(place) && isFromChosen(catalogue.articles[place]!),
+  };
+}
+
+function pageOf<Entry extends { sortKey: string }>(
+  entries: Entry[],
+  { cursor, limit = PAGE_SIZE }: NewsQuery,
+  isWanted: (entry: Entry, place: number) => boolean,
+): { found: Entry[]; nextCursor: string | null } {
+  const found: Entry[] = [];
+  const start = cursor ? entries.findIndex(({ sortKey }) => sortKey < cursor) : 0;
+  for (let place = start; place >= 0 && place < entries.length; place++) {
+    if (!isWanted(entries[place]!, place)) continue;
+    if (found.length === limit) return { found, nextCursor: found.at(-1)!.sortKey };
+    found.push(entries[place]!);
+  }
+  return { found, nextCursor: null };
+}
+
+export async function listArticles(context: Context, query: NewsQuery): Promise<NewsPage> {
+  const { articles, hiddenStoryIds, passes } = await select(context, query);
+  const { found, nextCursor } = pageOf(
+    articles,
+    query,
+    (article, place) => passes(place) && !hiddenStoryIds.has(article.storyId),
   );
-  const found = await newestNews(context.db, {
-    publisherIds: [...publishers.keys()],
-    words: searchWords(q),
-    withHidden,
-    before: cursor,
-    limit: limit + 1,
-  });
-  const items = found.slice(0, limit).map((item) => {
-    const { name, source } = publishers.get(item.publisherId)!;
-    return { ...item, source, publisher: name, url: context.publicLink(item.url) };
-  });
-  return { items, nextCursor: found.length > limit ? items.at(-1)!.sortKey : null };
+  return { items: found, nextCursor };
 }
 
-export async function listNews(context: Context, query: NewsQuery): Promise<NewsPage> {
-  const { items, nextCursor } = await readPage(context, query, { withHidden: false });
-  return { items: items.map(({ hidden: _hidden, ...item }) => item), nextCursor };
+/** A story is listed, whole, when any of its articles meets the filters. */
+export async function listStories(context: Context, query: NewsQuery): Promise<StoryPage> {
+  const { stories, hiddenStoryIds, passes, wholeStory } = await select(context, query);
+  const { found, nextCursor } = pageOf(
+    stories,
+    query,
+    ({ id, members }) => members.some(passes) && !hiddenStoryIds.has(id),
+  );
+  return { stories: found.map(wholeStory), nextCursor };
 }
 
-export function listNewsForStaff(context: Context, query: NewsQuery): Promise<StaffNewsPage> {
-  return readPage(context, query, { withHidden: true });
+export async function listStoriesForStaff(
+  context: Context,
+  query: NewsQuery,
+): Promise<StaffNewsPage> {
+  const { stories, hiddenStoryIds, passes, wholeStory } = await select(context, query);
+  const { found, nextCursor } = pageOf(stories, query, ({ members }) => members.some(passes));
+  const items = found.map(wholeStory).map(({ id, article, reprints }) => ({
+    ...article,
+    reprints,
+    hidden: hiddenStoryIds.has(id),
+  }));
+  return { items, nextCursor };
 }
 
-export function setNewsHidden(context: Context, id: string, hidden: boolean): Promise<void> {
+/** Hides or shows the whole story that the article is in. */
+export function setNewsHidden(context: Context, articleId: string, hidden: boolean): Promise<void> {
   return inTransaction(context.db, async (trx) => {
     await markChanged(trx, "news");
-    if (!(await updateHidden(trx, id, hidden))) throw notFound("news item");
+    if (!(await updateStoryHidden(trx, articleId, hidden))) throw notFound("news item");
   });
 }

@@ -18,7 +18,9 @@ const retryDelay = (failures: number): number =>
 
 async function store(trx: Db, { changes, readIds }: Leads): Promise<void> {
   // First, because the mark's row is also the lock on which writers of news take turns.
-  await markChanged(trx, "news");
+  if (changes.added.length + changes.edited.length + readIds.length > 0) {
+    await markChanged(trx, "news");
+  }
   await insertNews(trx, changes.added);
   await insertNewsKeys(trx, changes.keys);
   await updateNewsWords(trx, changes.edited);

@@ -5,6 +5,7 @@ import * as news from "./003-news";
 import * as accounts from "./004-accounts";
 import * as market from "./005-market";
 import * as courseDetails from "./006-course-details";
+import * as newsStories from "./007-news-stories";
 
 /** A released migration never changes: a new format is a new entry at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "004-accounts": accounts,
   "005-market": market,
   "006-course-details": courseDetails,
+  "007-news-stories": newsStories,
 };

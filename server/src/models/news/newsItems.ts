@@ -1,5 +1,4 @@
 import { sortKeyAt } from "@local-courses/core/rules/newsOrder";
-import { searchableText } from "@local-courses/core/rules/newsSearch";
 import { batches, type Db } from "../database";
 import type { StoredNews } from "./tables";
 
@@ -19,7 +18,7 @@ export async function insertNews(db: Db, items: NewNews[]): Promise<void> {
       ...item,
       hasTime: Number(item.hasTime),
       hidden: Number(item.hidden),
-      searchText: searchableText(item),
+      listedAt: item.firstSeenAt,
       foldDue: Number(item.storyId === null),
       leadDue: Number(item.leadDue ?? false),
     }));
@@ -40,7 +39,7 @@ export async function updateNewsWords(db: Db, items: NewsWords[]): Promise<void>
   for (const { id, ...words } of items) {
     await db
       .updateTable("newsItems")
-      .set({ ...words, searchText: searchableText(words), foldDue: 1 })
+      .set({ ...words, foldDue: 1 })
       .$if(words.summary !== null, (query) => query.set({ leadDue: 0 }))
       .where("id", "=", id)
       .execute();
@@ -64,10 +63,20 @@ export async function markLeadsRead(db: Db, ids: string[]): Promise<void> {
   }
 }
 
+/** A story goes whole, with its last article, so that what is left never changes its look or place. */
 export async function deleteNewsBefore(db: Db, instant: number): Promise<number> {
   const { numDeletedRows } = await db
     .deleteFrom("newsItems")
     .where("sortKey", "<", sortKeyAt(instant))
+    .where(
+      ({ fn }) => fn.coalesce("storyId", "id"),
+      "not in",
+      db
+        .selectFrom("newsItems")
+        .select("storyId")
+        .where("storyId", "is not", null)
+        .where("sortKey", ">=", sortKeyAt(instant)),
+    )
     .executeTakeFirst();
   return Number(numDeletedRows);
 }

@@ -1,48 +1,32 @@
-import { sql } from "kysely";
 import type { Db } from "../database";
 import type { StoredNews } from "./tables";
 
-export interface NewsFilter {
-  publisherIds: string[];
-  /** Folded words, all of which an item must hold. */
-  words: string[];
-  withHidden: boolean;
-  /** Only items whose sort key is below this one. */
-  before?: string;
-  limit: number;
-}
+export type ListedNews = StoredNews & { listedAt: string };
 
-const containing = (word: string): string => `%${word.replace(/[%_!]/g, "!$&")}%`;
-
-export async function newestNews(
-  db: Db,
-  { publisherIds, words, withHidden, before, limit }: NewsFilter,
-): Promise<StoredNews[]> {
-  if (publisherIds.length === 0) return [];
-  let query = db
+/** Every article that is in a story, newest first, in batches. */
+export async function* listedNews(db: Db): AsyncGenerator<ListedNews[]> {
+  const all = db
     .selectFrom("newsItems")
     .select(["id", "publisherId", "headline", "summary", "url", "publishedAt", "hasTime"])
-    .select(["firstSeenAt", "storyId", "sortKey", "hidden"])
+    .select(["firstSeenAt", "storyId", "sortKey", "hidden", "listedAt"])
     .where("storyId", "is not", null)
     .$narrowType<{ storyId: string }>()
-    .where("publisherId", "in", publisherIds)
     .orderBy("sortKey", "desc")
-    .limit(limit);
-  if (!withHidden) query = query.where("hidden", "=", 0);
-  if (before) query = query.where("sortKey", "<", before);
-  for (const word of words) {
-    query = query.where(sql<boolean>`"searchText" like ${containing(word)} escape '!'`);
+    .limit(200);
+  let rows = await all.execute();
+  while (rows.length > 0) {
+    yield rows.map((row) => ({ ...row, hasTime: row.hasTime === 1, hidden: row.hidden === 1 }));
+    rows = await all.where("sortKey", "<", rows.at(-1)!.sortKey).execute();
   }
-  const rows = await query.execute();
-  return rows.map((row) => ({ ...row, hasTime: row.hasTime === 1, hidden: row.hidden === 1 }));
 }
 
-/** Returns false when there is no such item. */
-export async function updateHidden(db: Db, id: string, hidden: boolean): Promise<boolean> {
+/** Marks every article in the story of article `id`. Returns false when there is no such article. */
+export async function updateStoryHidden(db: Db, id: string, hidden: boolean): Promise<boolean> {
+  const storyId = db.selectFrom("newsItems").select("storyId").where("id", "=", id);
   const { numUpdatedRows } = await db
     .updateTable("newsItems")
     .set({ hidden: Number(hidden) })
-    .where("id", "=", id)
+    .where("storyId", "=", storyId)
     .executeTakeFirst();
   return numUpdatedRows > 0n;
 }

@@ -1,3 +1,4 @@
+import { toIso } from "@local-courses/core/rules/koreaTime";
 import { positionOfKey, sortKeyAt } from "@local-courses/core/rules/newsOrder";
 import { sql } from "kysely";
 import { batches, type Db } from "../database";
@@ -9,6 +10,7 @@ const FOLDING = [
   "publisherId",
   "storyId",
   "foldDue",
+  "listedAt",
   "headline",
   "summary",
 ] as const;
@@ -46,13 +48,30 @@ export async function* newsWithin(db: Db, { from, until }: Span): AsyncGenerator
   }
 }
 
+/** When the last story to appear did so. */
+export async function latestListedAt(db: Db): Promise<number> {
+  const { latest } = await db
+    .selectFrom("newsItems")
+    .select(({ fn }) => fn.max<string | null>("listedAt").as("latest"))
+    .whereRef("storyId", "=", "id")
+    .executeTakeFirstOrThrow();
+  return latest ? Date.parse(latest) : 0;
+}
+
+export interface Move {
+  id: string;
+  storyId: string;
+}
+
 /** Ends the folding of every due item. One that was in no story and is given none starts its own. */
-export async function saveStories(db: Db, moves: { id: string; storyId: string }[]): Promise<void> {
+export async function saveStories(db: Db, moves: Move[], now: number): Promise<void> {
+  // Later than every story's so far, whatever the clocks of other servers said.
+  const listedAt = toIso(Math.max(now, (await latestListedAt(db)) + 1));
   for (const batch of batches(moves, 100)) {
     const cases = batch.map(({ id, storyId }) => sql`when ${id} then ${storyId}`);
     await db
       .updateTable("newsItems")
-      .set({ storyId: sql`case id ${sql.join(cases, sql` `)} end`, foldDue: 0 })
+      .set({ storyId: sql`case id ${sql.join(cases, sql` `)} end`, listedAt, foldDue: 0 })
       .where(
         "id",
         "in",
@@ -62,7 +81,11 @@ export async function saveStories(db: Db, moves: { id: string; storyId: string }
   }
   await db
     .updateTable("newsItems")
-    .set(({ fn }) => ({ storyId: fn.coalesce("storyId", "id"), foldDue: 0 }))
+    .set(({ fn }) => ({
+      storyId: fn.coalesce("storyId", "id"),
+      listedAt: sql`case when "storyId" is null then ${listedAt} else "listedAt" end`,
+      foldDue: 0,
+    }))
     .where("foldDue", "=", 1)
     .execute();
 }
