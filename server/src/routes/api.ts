@@ -10,11 +10,13 @@ import { feedbackRoutes } from "./feedback";
 import { marketRoutes } from "./market";
 import { newsRoutes } from "./news";
 import type { Api, FeatureRoutes } from "./routeTypes";
+import { sourceRoutes } from "./sources";
 
 const FEATURES: FeatureRoutes[] = [
   cityRoutes,
   courseRoutes,
   newsRoutes,
+  sourceRoutes,
   ...accountRoutes,
   feedbackRoutes,
   ...marketRoutes,

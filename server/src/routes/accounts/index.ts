@@ -4,7 +4,6 @@ import { authRoutes } from "./auth";
 import { followRoutes } from "./follows";
 import { inboxRoutes } from "./inbox";
 import { keywordAlertRoutes } from "./keywordAlerts";
-import { scrapeLogRoutes } from "./scrapeLog";
 
 export const accountRoutes: FeatureRoutes[] = [
   authRoutes,
@@ -12,5 +11,4 @@ export const accountRoutes: FeatureRoutes[] = [
   followRoutes,
   keywordAlertRoutes,
   inboxRoutes,
-  scrapeLogRoutes,
 ];

@@ -1,9 +1,9 @@
 import { scrapeLogQuerySchema, scrapeLogSchema } from "@local-courses/core/schemas/scrapeLog";
 import { z } from "zod";
-import { scrapeLog } from "../../controllers/sources/scrapeLog";
-import type { FeatureRoutes } from "../routeTypes";
+import { scrapeLog } from "../controllers/sources/scrapeLog";
+import type { FeatureRoutes } from "./routeTypes";
 
-export const scrapeLogRoutes: FeatureRoutes = {
+export const sourceRoutes: FeatureRoutes = {
   staff(api, context) {
     let running: Promise<unknown> | undefined;
     api.addHook("onClose", async () => running);

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
-import { signedIn } from "../../testing/accounts";
-import { serverForTest } from "../../testing/serverForTest";
-import { siteForTest } from "../../testing/siteForTest";
+import { signedIn } from "../testing/accounts";
+import { serverForTest } from "../testing/serverForTest";
+import { siteForTest } from "../testing/siteForTest";
 
 test("run now answers before the source does, and the log then gives the reason", async () => {
   let answer;
