@@ -24,10 +24,10 @@ export interface ServerProcess {
 }
 
 /** Answers every read with new stories, after a pause that keeps the sweep under way. */
-function endlessFeeds(pause: () => number) {
+function endlessFeeds(pause: () => number, allowed: Promise<unknown>) {
   let told = 0;
   return siteForTest(async () => {
-    await sleep(pause());
+    await Promise.all([sleep(pause()), allowed]);
     const story = () => ({
       title: `한빛시 소식 ${++told}호`,
       link: `/story/${told}`,
@@ -42,8 +42,12 @@ function endlessFeeds(pause: () => number) {
  * A city served by real processes on the real clock. `inside` is a server in this process with no
  * timed jobs, through which a test prepares and inspects the same database.
  */
-export async function realCity({ stock = 100_000, feedPause = (): number => 0 } = {}) {
-  const site = await endlessFeeds(feedPause);
+export async function realCity({
+  stock = 100_000,
+  feedPause = (): number => 0,
+  feedsAnswer = Promise.resolve(),
+} = {}) {
+  const site = await endlessFeeds(feedPause, feedsAnswer);
   const news = TEST_CITY.news!.map((source) => ({ ...source, url: `${site.url}/${source.id}` }));
   const institutions = [{ ...TEST_CITY.institutions![0]!, url: `${site.url}/courses` }];
   const city = { ...TEST_CITY, news, institutions };
@@ -87,5 +91,5 @@ export async function realCity({ stock = 100_000, feedPause = (): number => 0 } 
   }
 
   const order = { ...CONTACT, method: "pickup", items: [{ productId: product.id, qty: 1 }] };
-  return { inside, db: inside.context.db, site, product, order, printed, start };
+  return { env, inside, database, db: inside.context.db, site, product, order, printed, start };
 }

@@ -1,9 +1,14 @@
-import type { Chore } from "./chores/chores";
 import type { City } from "./config/city";
 import type { PaymentGateway } from "./gateways/paymentGateway";
 import type { Log } from "./log";
 import type { Db } from "./models/database";
 import type { Fetcher } from "./scraper/fetching/page";
+
+/** Plain JSON, since it is passed to a child process. */
+export interface ReadRequest {
+  /** Reads every source, whatever its schedule or back-off says. */
+  force?: boolean;
+}
 
 /** Everything that controllers depend on, so that tests can swap the clock, city and database. */
 export interface Context {
@@ -20,8 +25,8 @@ export interface Context {
   log: Log;
   /** Aborted at shutdown. */
   stopping: AbortSignal;
-  /** A running server does these in a process of their own. */
-  doChore(chore: Chore): Promise<void>;
-  /** The address at which residents open a source's link. Only the sample city's links differ. */
+  /** Reads the sources that are due. The `start` command has a child process do it. */
+  readSources(request?: ReadRequest): Promise<void>;
+  /** The address at which residents open a source's link. */
   publicLink(url: string): string;
 }

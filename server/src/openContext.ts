@@ -1,17 +1,15 @@
-import { join } from "node:path";
-import { choreProcess } from "./chores/choreProcess";
-import { doChoreHere } from "./chores/chores";
 import { loadCity, type City } from "./config/city";
+import { sqlitePathOf } from "./config/dataFolder";
 import type { Settings } from "./config/settings";
 import type { Context } from "./context";
 import { claimForCity } from "./controllers/claimForCity";
 import { standInOf } from "./controllers/market/gateways";
 import { sourceTasks } from "./controllers/sources/sourceTasks";
+import { sweepAndLog } from "./controllers/sources/sweep";
 import type { PaymentGateway } from "./gateways/paymentGateway";
 import { consoleLog, type Log } from "./log";
 import { openDatabase, type DatabaseLocation } from "./models/openDatabase";
 import { registerSources } from "./models/sources/sources";
-import { fetchFromSampleSites, SAMPLE_ORIGIN, swapOrigin } from "./sample/sampleOrigin";
 import { lazyFetcher } from "./scraper/fetching/lazyFetcher";
 
 export interface ContextOptions {
@@ -23,10 +21,6 @@ export interface ContextOptions {
   /** A real card payment service. It takes the place of the city's test payments. */
   payments?: PaymentGateway;
   publicUrl?: string;
-  /** Does chores in a child process, which takes the real clock and a database that it can open. */
-  choresApart?: boolean;
-  /** The server's address as residents reach it, which is known only once it listens. */
-  publicOrigin?: () => string;
 }
 
 export interface OpenContext extends Context {
@@ -34,9 +28,6 @@ export interface OpenContext extends Context {
   stop(): void;
   close(): Promise<void>;
 }
-
-export const sqlitePathOf = ({ dataDir }: Settings, city: City): string =>
-  join(dataDir, city.sample ? "sample.sqlite" : "city.sqlite");
 
 export function contextOptions(settings: Settings): ContextOptions {
   const city = loadCity(settings.city);
@@ -53,8 +44,6 @@ export async function openContext({
   recheckMs = 250,
   payments,
   publicUrl,
-  choresApart,
-  publicOrigin = () => SAMPLE_ORIGIN,
 }: ContextOptions): Promise<OpenContext> {
   const db = await openDatabase(database);
   await claimForCity(db, city).catch(async (error) => {
@@ -65,7 +54,6 @@ export async function openContext({
   const shutdown = new AbortController();
   const stopping = shutdown.signal;
   const { requestGapMs, folder } = city;
-  const fetcher = lazyFetcher({ requestGapMs, folder, signal: stopping });
   const context: OpenContext = {
     db,
     city,
@@ -75,11 +63,9 @@ export async function openContext({
     stopping,
     publicUrl,
     payments: payments ?? (city.market.testPayments ? standInOf({ db, now }) : undefined),
-    fetcher: city.sample ? await fetchFromSampleSites(fetcher, now, stopping) : fetcher,
-    publicLink: (url) => (city.sample ? swapOrigin(url, SAMPLE_ORIGIN, publicOrigin()) : url),
-    doChore: choresApart
-      ? choreProcess({ city, database }, stopping)
-      : (chore) => doChoreHere(context, chore),
+    fetcher: lazyFetcher({ requestGapMs, folder, signal: stopping }),
+    publicLink: (url) => url,
+    readSources: (request) => sweepAndLog(context, request),
     stop: () => shutdown.abort(),
     close() {
       shutdown.abort();

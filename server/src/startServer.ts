@@ -4,16 +4,17 @@ import type { Settings } from "./config/settings";
 import { SetupError } from "./config/SetupError";
 import type { Context } from "./context";
 import { startJobs } from "./jobs/startJobs";
-import { openContext, type ContextOptions } from "./openContext";
+import type { OpenContext } from "./openContext";
 import { buildApp } from "./routes/app";
 import type { Api } from "./routes/routeTypes";
-import { sampleSites } from "./sample/sampleSites";
-import { seedSampleCity } from "./sample/seedSampleCity";
 
-export interface ServerOptions
-  extends
-    Omit<ContextOptions, "publicOrigin">,
-    Pick<Settings, "host" | "port" | "publicUrl" | "trustProxy" | "writesPerMinute"> {}
+export interface ServerOptions extends Pick<
+  Settings,
+  "host" | "port" | "trustProxy" | "writesPerMinute"
+> {
+  /** Declares routes beside the server's own. */
+  addRoutes?(app: Api): void;
+}
 
 export interface RunningServer {
   url: string;
@@ -24,25 +25,14 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-function serveSampleSites(app: Api, context: Context): void {
-  const listener = sampleSites(context.now);
-  // Taken over before Fastify reads the body, which the sites parse themselves.
-  app.all("/sample/*", {
-    schema: { hide: true },
-    onRequest: async (request, reply) => listener(request.raw, reply.hijack().raw),
-    handler: () => undefined,
-  });
-}
-
-export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { host, port, publicUrl } = options;
-  let url = publicUrl ?? originOf(host, port);
-  const context = await openContext({ ...options, publicOrigin: () => url });
+/** Serves `context`, and closes it when the server closes. */
+export async function startServer(
+  context: OpenContext,
+  options: ServerOptions,
+): Promise<RunningServer> {
+  const { host, port } = options;
   const app = await buildApp(context, options);
-  if (context.city.sample) {
-    serveSampleSites(app, context);
-    await seedSampleCity(context);
-  }
+  options.addRoutes?.(app);
   try {
     await app.listen({ host, port });
   } catch (error) {
@@ -50,11 +40,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     throw new SetupError(`Cannot listen on ${host}:${port}: ${(error as Error).message}`);
   }
 
-  url = publicUrl ?? originOf(host, (app.server.address() as AddressInfo).port);
-
   let stopJobs: (() => Promise<void>) | undefined;
   return {
-    url,
+    url: context.publicUrl ?? originOf(host, (app.server.address() as AddressInfo).port),
     app,
     context,
     startJobs() {

@@ -1,9 +1,10 @@
 import { join } from "node:path";
+import { sqlitePathOf } from "../config/dataFolder";
 import { readSettings } from "../config/settings";
 import { SetupError } from "../config/SetupError";
 import { backUp } from "../controllers/backup/backUp";
 import { restore } from "../controllers/backup/restore";
-import { contextOptions, openContext, sqlitePathOf } from "../openContext";
+import { contextOptions, openContext } from "../openContext";
 
 interface ReplaceFlag {
   replace?: boolean;

@@ -1,7 +1,7 @@
 import { Command } from "commander";
-import { CHORES_COMMAND } from "../chores/choreProcess";
 import { VERSION } from "../config/packageInfo";
 import { SetupError } from "../config/SetupError";
+import { READER_COMMAND } from "../jobs/readerProcess";
 import { addPreviewTopic } from "./previewCommand";
 
 // Each action imports its own code, so that a command loads only what it uses.
@@ -23,8 +23,8 @@ program
   .action(async () => (await import("./sources")).checkAllSources());
 
 program
-  .command(CHORES_COMMAND, { hidden: true })
-  .action(async () => (await import("./chores")).serveChores());
+  .command(READER_COMMAND, { hidden: true })
+  .action(async () => (await import("./readForServer")).readForServer());
 
 const PASSWORD_STDIN = ["--password-stdin", "read the password from standard input"] as const;
 

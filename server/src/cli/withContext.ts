@@ -1,13 +1,18 @@
 import { readSettings } from "../config/settings";
 import type { Context } from "../context";
-import { contextOptions, openContext, type ContextOptions } from "../openContext";
+import { contextOptions, openContext, type ContextOptions, type OpenContext } from "../openContext";
+
+export async function openCity(options: ContextOptions): Promise<OpenContext> {
+  if (!options.city.sample) return openContext(options);
+  return (await import("../sample/sampleContext")).openSampleContext(options);
+}
 
 /** Runs one command against the city and database that the environment names. */
 export async function withContext(
   command: (context: Context) => Promise<void>,
   overrides: Partial<ContextOptions> = {},
 ): Promise<void> {
-  const context = await openContext({ ...contextOptions(readSettings(process.env)), ...overrides });
+  const context = await openCity({ ...contextOptions(readSettings(process.env)), ...overrides });
   try {
     await command(context);
   } finally {

@@ -6,16 +6,12 @@ import { TIMED_JOBS, type TimedJob } from "./timedJobs";
 export function startJobs(context: Context): () => Promise<void> {
   const running = new Set<Promise<unknown>>();
   const crons = Object.entries<TimedJob>(TIMED_JOBS).map(([name, job]) => {
-    const cron = new Cron(
-      job.every,
-      { timezone: "Asia/Seoul", protect: !job.mayOverlap },
-      async () => {
-        const run = job.run(context).catch((error) => context.log.error(error, name));
-        running.add(run);
-        await run;
-        running.delete(run);
-      },
-    );
+    const cron = new Cron(job.every, { timezone: "Asia/Seoul", protect: true }, async () => {
+      const run = job.run(context).catch((error) => context.log.error(error, name));
+      running.add(run);
+      await run;
+      running.delete(run);
+    });
     void cron.trigger();
     return cron;
   });

@@ -10,8 +10,6 @@ import { isSweepDue, pruneScrapeLog } from "../controllers/sources/sweep";
 export interface TimedJob {
   /** A cron pattern with seconds, in Korea time. */
   every: string;
-  /** For a job that guards against itself, so that one slow run does not hold up the next. */
-  mayOverlap?: boolean;
   run(context: Context): Promise<unknown>;
 }
 
@@ -19,8 +17,7 @@ export interface TimedJob {
 export const TIMED_JOBS = {
   readDueSources: {
     every: "*/15 * * * * *",
-    mayOverlap: true,
-    run: async (context) => (await isSweepDue(context)) && context.doChore("readDueSources"),
+    run: async (context) => (await isSweepDue(context)) && context.readSources(),
   },
   pruneNews: { every: "0 20 * * * *", run: pruneNews },
   pruneScrapeLog: { every: "0 10 4 * * *", run: pruneScrapeLog },
@@ -29,8 +26,4 @@ export const TIMED_JOBS = {
   pruneAccountRecords: { every: "0 20 4 * * *", run: pruneAccountRecords },
   followUpOrders: { every: "*/20 * * * * *", run: followUpOrders },
   pruneImages: { every: "0 20 4 * * *", run: pruneImages },
-  renewSampleProducts: {
-    every: "0 1 * * * *",
-    run: async (context) => context.city.sample && context.doChore("stockSampleMarket"),
-  },
 } satisfies Record<string, TimedJob>;

@@ -30,7 +30,7 @@ export const sourceRoutes: FeatureRoutes = {
       },
       async (_request, reply) => {
         running ??= context
-          .doChore("readAllSources")
+          .readSources({ force: true })
           .catch((error) => context.log.error(error, "Run now"))
           .finally(() => (running = undefined));
         return reply.code(202).send();

@@ -4,13 +4,15 @@ import type { Course } from "@local-courses/core/schemas/course";
 import type { NewsItem } from "@local-courses/core/schemas/news";
 import { expect, test } from "vitest";
 import { listCourses } from "../controllers/courses/courseList";
+import { sweep } from "../controllers/sources/sweep";
 import { at } from "../testing/fixedRecords";
 import { serverForTest } from "../testing/serverForTest";
 import type { TestServer } from "../testing/testServer";
-import { readSampleCity } from "./readSampleCity";
+import { readSamplePast } from "./readSamplePast";
 
 async function readCleanly(server: TestServer) {
-  const runs = await readSampleCity(server.context);
+  await readSamplePast(server.context);
+  const runs = await sweep(server.context, { force: true });
   expect(runs.flatMap((run) => [run.reason ?? [], run.warnings].flat())).toEqual([]);
   expect(runs).toHaveLength(18);
   return { runs, courses: (await listCourses(server.context)).courses };

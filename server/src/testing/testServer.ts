@@ -5,6 +5,10 @@ import { insertCourses } from "../models/courses/courses";
 import type { StoredCourse } from "../models/courses/tables";
 import { markChanged } from "../models/marks";
 import type { DatabaseLocation } from "../models/openDatabase";
+import { openContext } from "../openContext";
+import { seedSampleProducts } from "../sample/sampleProducts";
+import { openSampleContext } from "../sample/sampleContext";
+import { startSampleServer } from "../sample/sampleServer";
 import { startServer, type RunningServer, type ServerOptions } from "../startServer";
 import { storedCourse, TEST_CITY, TEST_NOW } from "./fixedRecords";
 import { createTestDatabase } from "./testDatabase";
@@ -36,11 +40,8 @@ export interface TestServer extends RunningServer {
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const clock = { now: options.now ?? TEST_NOW };
   const own = options.database ? undefined : await createTestDatabase();
-  const server = await startServer({
-    host: "127.0.0.1",
-    port: 0,
-    trustProxy: options.trustProxy,
-    writesPerMinute: options.writesPerMinute,
+  const sample = options.city === "sample";
+  const context = await (sample ? openSampleContext : openContext)({
     city:
       options.city === "sample"
         ? loadCity("sample")
@@ -56,6 +57,13 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     payments: options.payments,
     log: { ...consoleLog, info: () => {} },
   });
+  const server = await (sample ? startSampleServer : startServer)(context, {
+    host: "127.0.0.1",
+    port: 0,
+    trustProxy: options.trustProxy,
+    writesPerMinute: options.writesPerMinute,
+  });
+  if (sample) await seedSampleProducts(context);
 
   return {
     ...server,

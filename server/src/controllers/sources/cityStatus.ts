@@ -2,6 +2,7 @@ import { toIso } from "@local-courses/core/rules/koreaTime";
 import type { CityStatus, SourceHealth } from "@local-courses/core/schemas/city";
 import type { Context } from "../../context";
 import { allSources } from "../../models/sources/sources";
+import { rowOf } from "./schedule";
 import { sourceTasks } from "./sourceTasks";
 
 const MISSED_RUNS_WHEN_STALE = 2;
@@ -9,10 +10,11 @@ const MISSED_RUNS_WHEN_STALE = 2;
 export async function sourceHealth(context: Context): Promise<SourceHealth[]> {
   const rows = await allSources(context.db);
   return sourceTasks(context).flatMap(({ topic, id, name, url, interval }) => {
-    const row = rows.find((candidate) => candidate.topic === topic && candidate.id === id);
+    const row = rowOf(rows, { topic, id });
     if (!row) return [];
     const { lastFetchedAt, lastStatus, registeredAt } = row;
-    const age = context.now() - Date.parse(lastFetchedAt ?? registeredAt);
+    // A time far ahead was stored by a wrong clock, and proves nothing.
+    const age = Math.abs(context.now() - Date.parse(lastFetchedAt ?? registeredAt));
     const stale = lastStatus === "failed" || age > MISSED_RUNS_WHEN_STALE * interval;
     return { id, topic, name, url: context.publicLink(url), lastFetchedAt, lastStatus, stale };
   });

@@ -1,3 +1,8 @@
+/**
+ * One read of one source: take its lease, fetch outside any transaction while renewing the lease,
+ * then store the result, the source's state and the log entry in one transaction. What to fetch and
+ * store is the `SourceTask`'s business.
+ */
 import { randomUUID } from "node:crypto";
 import { SECOND, toIso } from "@local-courses/core/rules/koreaTime";
 import type { ScrapeCounts, ScrapeRun } from "@local-courses/core/schemas/scrapeLog";
@@ -53,7 +58,7 @@ function finish(
   context: Context,
   task: SourceTask,
   lease: Lease,
-  { source, startedAt }: RunStart,
+  { source, startedAt }: Pick<RunStart, "source" | "startedAt">,
   store: (trx: Db) => Promise<RunResult>,
 ): Promise<ScrapeRun | null> {
   return inTransaction(context.db, async (trx) => {
@@ -85,6 +90,18 @@ function finish(
   });
 }
 
+export function recordFailure(
+  context: Context,
+  task: SourceTask,
+  lease: Lease,
+  start: Pick<RunStart, "source" | "startedAt">,
+  failure: string,
+  retryIn = task.retryDelay(start.source.failures + 1),
+): Promise<ScrapeRun | null> {
+  const result = { ...NO_COUNTS, warnings: [], failure, nextRunAt: context.now() + retryIn };
+  return finish(context, task, lease, start, async () => result);
+}
+
 /**
  * Reads one source under a lease, so that servers and the CLI never store two reads of it at once.
  * Returns null when the source is not due, or when a forced run took it over.
@@ -112,12 +129,7 @@ export async function runSource(
       await updateLeased(db, lease, { leaseId: null, leaseUntil: null });
       return null;
     }
-    return await finish(context, task, lease, start, async () => ({
-      ...NO_COUNTS,
-      warnings: [],
-      failure: failureReason(context, error),
-      nextRunAt: now() + task.retryDelay(source.failures + 1),
-    }));
+    return await recordFailure(context, task, lease, start, failureReason(context, error));
   } finally {
     clearInterval(renewal);
   }

@@ -1,34 +1,24 @@
-import { DAY, toIso } from "@local-courses/core/rules/koreaTime";
+import { DAY } from "@local-courses/core/rules/koreaTime";
 import type { ScrapeRun } from "@local-courses/core/schemas/scrapeLog";
-import type { Context } from "../../context";
+import type { Context, ReadRequest } from "../../context";
 import { spanToFold } from "../../models/news/newsStories";
 import { deleteScrapeRunsBefore } from "../../models/sources/scrapeRuns";
-import { allSources } from "../../models/sources/sources";
 import { announceNewCourses } from "../alerts/announceNewCourses";
 import { foldNews } from "../news/foldNews";
+import { describeRun } from "./describeRun";
+import { dueTasks, mendSchedule } from "./schedule";
 import { failureReason, runSource, type SourceTask } from "./sourceRun";
 import { sourceTasks } from "./sourceTasks";
 
 const LOG_KEPT = 30 * DAY;
 
-export interface SweepOptions {
-  /** Reads every source, whatever its schedule or back-off says. */
-  force?: boolean;
+export interface SweepOptions extends ReadRequest {
   onRun?(run: ScrapeRun, total: number): void;
-}
-
-async function dueTasks(context: Context): Promise<SourceTask[]> {
-  const now = toIso(context.now());
-  const due = (await allSources(context.db)).filter(
-    ({ nextRunAt, leaseUntil }) => nextRunAt <= now && (leaseUntil ?? "") < now,
-  );
-  return sourceTasks(context).filter((task) =>
-    due.some(({ topic, id }) => topic === task.topic && id === task.id),
-  );
 }
 
 /** Whether a sweep would find a source to read or stories to fold. */
 export async function isSweepDue(context: Context): Promise<boolean> {
+  await mendSchedule(context);
   return (await dueTasks(context)).length > 0 || (await spanToFold(context.db)) !== null;
 }
 
@@ -54,6 +44,10 @@ export async function sweep(
   const rejected = outcomes.find((outcome) => outcome.status === "rejected");
   if (rejected) throw rejected.reason;
   return runs;
+}
+
+export async function sweepAndLog(context: Context, request?: ReadRequest): Promise<void> {
+  await sweep(context, { ...request, onRun: (run) => context.log.info(describeRun(run)) });
 }
 
 export interface SourceCheck extends Pick<SourceTask, "topic" | "id" | "name"> {

@@ -1,10 +1,20 @@
-import { toIso } from "@local-courses/core/rules/koreaTime";
+import { MINUTE, toIso } from "@local-courses/core/rules/koreaTime";
+import { sql, type Expression } from "kysely";
 import type { Db } from "../database";
 import type { SourceKey, SourceRow } from "./tables";
 
 export interface Lease extends SourceKey {
   leaseId: string;
 }
+
+/** No lease is given for this long, so one that ends later dates from a clock that ran ahead. */
+const IMPOSSIBLE_LEASE = 10 * MINUTE;
+
+const isHeld = (now: number): Expression<boolean> =>
+  sql`coalesce("leaseUntil", '') between ${toIso(now)} and ${toIso(now + IMPOSSIBLE_LEASE)}`;
+const isFree = (now: number): Expression<boolean> => sql`not (${isHeld(now)})`;
+const isDue = (now: number): Expression<boolean> =>
+  sql`("nextRunAt" <= ${toIso(now)} and ${isFree(now)})`;
 
 export async function registerSources(db: Db, keys: SourceKey[], now: number): Promise<void> {
   if (keys.length === 0) return;
@@ -20,6 +30,25 @@ export function allSources(db: Db): Promise<SourceRow[]> {
   return db.selectFrom("sources").selectAll().execute();
 }
 
+const sourcesThat =
+  (test: (now: number) => Expression<boolean>) =>
+  (db: Db, now: number): Promise<SourceRow[]> =>
+    db.selectFrom("sources").selectAll().where(test(now)).execute();
+
+export const heldSources = sourcesThat(isHeld);
+export const freeSources = sourcesThat(isFree);
+export const dueSources = sourcesThat(isDue);
+
+/** Changes nothing if a read has given the source another time since `source` was loaded. */
+export async function makeDue(db: Db, source: SourceRow, now: number): Promise<void> {
+  const { topic, id, nextRunAt } = source;
+  await db
+    .updateTable("sources")
+    .set({ nextRunAt: toIso(now) })
+    .where((row) => row.and({ topic, id, nextRunAt }))
+    .execute();
+}
+
 /** Takes the source if it is due and nobody holds it; with `force`, from whoever does. */
 export function takeLease(
   db: Db,
@@ -30,13 +59,7 @@ export function takeLease(
     .updateTable("sources")
     .set({ leaseId, leaseUntil: toIso(until) })
     .where((row) => row.and({ topic, id }))
-    .$if(!force, (query) =>
-      query
-        .where("nextRunAt", "<=", toIso(now))
-        .where((row) =>
-          row.or([row("leaseUntil", "is", null), row("leaseUntil", "<", toIso(now))]),
-        ),
-    )
+    .$if(!force, (query) => query.where(isDue(now)))
     .returningAll()
     .executeTakeFirst();
 }

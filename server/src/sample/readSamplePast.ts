@@ -1,8 +1,7 @@
 import { DAY } from "@local-courses/core/rules/koreaTime";
-import type { ScrapeRun } from "@local-courses/core/schemas/scrapeLog";
 import type { Context } from "../context";
 import { sourceHealth } from "../controllers/sources/cityStatus";
-import { sweep, type SweepOptions } from "../controllers/sources/sweep";
+import { sweep } from "../controllers/sources/sweep";
 import { lazyFetcher } from "../scraper/fetching/lazyFetcher";
 import { fetchFromSampleSites } from "./sampleOrigin";
 import { MOVE_NOTICE } from "./sites/calendar/registration";
@@ -31,13 +30,9 @@ async function readAsOf(context: Context, instant: number): Promise<void> {
 }
 
 /**
- * Reads every sample site now. A moved deadline shows only between two reads, so a new or
- * long-idle database first reads the sites as they stood before the latest moves.
+ * A moved deadline shows only between two reads, so a new or long-idle database first reads the
+ * sites as they stood before the latest moves.
  */
-export async function readSampleCity(
-  context: Context,
-  onRun?: SweepOptions["onRun"],
-): Promise<ScrapeRun[]> {
-  await readAsOf(context, context.now() - MOVE_NOTICE - DAY);
-  return sweep(context, { force: true, onRun });
+export function readSamplePast(context: Context): Promise<void> {
+  return readAsOf(context, context.now() - MOVE_NOTICE - DAY);
 }
