@@ -13,6 +13,7 @@ export interface SiteRequest {
   method: string;
   url: URL;
   headers: IncomingHttpHeaders;
+  body: string;
   form: URLSearchParams;
 }
 
@@ -45,11 +46,13 @@ export async function startLoopbackSite(
 ): Promise<LoopbackSite> {
   const requests: SiteRequest[] = [];
   async function listener(incoming: IncomingMessage, response: ServerResponse): Promise<void> {
+    const body = await text(incoming).catch(() => "");
     const request = {
       method: incoming.method ?? "GET",
       url: new URL(incoming.url ?? "/", url),
       headers: incoming.headers,
-      form: new URLSearchParams(await text(incoming).catch(() => "")),
+      body,
+      form: new URLSearchParams(body),
     };
     const forRobots = request.url.pathname === "/robots.txt";
     if (!forRobots) requests.push(request);

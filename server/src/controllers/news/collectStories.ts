@@ -54,7 +54,7 @@ export async function collectStories(
     const keys = recent.map(keyOf).filter((key) => !last.filtered.includes(key));
     return (await itemIdsByKey(db, keys)).size < keys.length;
   }
-  const { stories, warnings, unfinished } = await readNews(page, source, now(), {
+  const { stories, warnings, unfinished, validators } = await readNews(page, source, now(), {
     fetchPage,
     wantsMore,
   });
@@ -65,7 +65,7 @@ export async function collectStories(
     warnings,
     memory: {
       settings,
-      validators: page.validators,
+      validators,
       downloadedAt: startedAt,
       found: stories.length - dropped.length,
       unfinished,

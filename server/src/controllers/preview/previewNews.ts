@@ -25,6 +25,7 @@ export async function previewNews(
       saved ?? (await fetchPage({ url })),
       { linkTemplate },
       now,
+      fetchPage && { fetchPage },
     );
     return {
       warnings,

@@ -2,8 +2,9 @@ import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { DAY, koreaDay } from "@local-courses/core/rules/koreaTime";
 import type { CourseFacts } from "@local-courses/core/schemas/course";
 import type { InstitutionSource } from "../../config/institutionSource";
-import type { PageRequest } from "../fetching/page";
+import type { Page, PageRequest } from "../fetching/page";
 import { readCourseFacts, type CourseReadout } from "../fields/courseFacts";
+import { reachList } from "../html/reachList";
 import { SourceFailure } from "../SourceFailure";
 import type { CourseReader, ListedCourse, ListPage } from "./courseReader";
 import type { ReadOptions } from "./readCourses";
@@ -45,7 +46,11 @@ export async function readList(
     if (pageNumber > MAX_PAGES) {
       throw new SourceFailure("incomplete", `The list goes on past ${MAX_PAGES} pages`);
     }
-    const page = await reader.parseList(await fetchPage(request), source, pageNumber);
+    const parse = async (fetched: Page): Promise<ListPage> =>
+      reader.parseList(fetched, source, pageNumber);
+    const fetched = await fetchPage(request);
+    const page: ListPage =
+      pageNumber === 1 ? (await reachList(fetched, fetchPage, parse)).list : await parse(fetched);
     const fresh: ListEntry[] = [];
     for (const course of page.courses) {
       if (entries.has(course.externalId)) continue;

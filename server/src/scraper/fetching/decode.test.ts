@@ -1,5 +1,7 @@
 import iconv from "iconv-lite";
 import { expect, test } from "vitest";
+import { fetcherForTest } from "../../testing/fetcherForTest";
+import { siteForTest } from "../../testing/siteForTest";
 import { decodePage, isKnownEncoding } from "./decode";
 
 // 똠 is in CP949 but not in strict EUC-KR.
@@ -16,11 +18,11 @@ test.each([
   ["a setting over a wrong header", WORDS, cp949, { charset: "utf-8", encoding: "euc-kr" }],
   ["a header that means nothing", WORDS, Buffer.from, { charset: "none" }],
 ])("decodes %s", (_name, text, encode, hints) => {
-  expect(decodePage((encode as typeof cp949)(text), hints)).toBe(text);
+  expect(decodePage((encode as typeof cp949)(text), hints).text).toBe(text);
 });
 
 test("a byte-order mark wins over the source's setting, and is dropped", () => {
-  expect(decodePage(Buffer.from(`\uFEFF${WORDS}`), { encoding: "cp949" })).toBe(WORDS);
+  expect(decodePage(Buffer.from(`\uFEFF${WORDS}`), { encoding: "cp949" }).text).toBe(WORDS);
 });
 
 test("an unknown or undecodable encoding is a named failure", () => {
@@ -33,4 +35,36 @@ test("an unknown or undecodable encoding is a named failure", () => {
   ]);
   expect(() => decodePage(cp949(WORDS), { encoding: "korea" })).toThrow(/"korea" is not a known/);
   expect(() => decodePage(cp949(WORDS), { charset: "iso-2022-kr" })).toThrow(/cannot be read/);
+});
+
+const FEED = `\n<?xml version="1.0" encoding="EUC-KR"?><rss><title>${WORDS}</title></rss>`;
+
+test.each([
+  ["EUC-KR with a blank line before its declaration", cp949(FEED), "", "cp949"],
+  ["EUC-KR labelled UTF-8", cp949(FEED), "; charset=utf-8", "cp949"],
+  ["EUC-KR labelled Latin-1", cp949(FEED), "; charset=iso-8859-1", "cp949"],
+  ["UTF-8 labelled EUC-KR", Buffer.from(FEED), "; charset=euc-kr", "utf-8"],
+  ["UTF-8 labelled Latin-1", Buffer.from(FEED), "; charset=iso-8859-1", "utf-8"],
+])("%s fails, and the setting that it names mends it", async (_what, bytes, label, encoding) => {
+  const { url } = await siteForTest(
+    (_request, response) => void response.setHeader("content-type", `text/xml${label}`).end(bytes),
+  );
+  await expect(fetcherForTest().open({ url })({ url })).rejects.toMatchObject({
+    kind: "encoding",
+    message: expect.stringMatching(`"encoding": .*"${encoding}"`),
+  });
+  expect((await fetcherForTest().open({ url, encoding })({ url })).text).toBe(FEED);
+});
+
+test("real Latin-1 is read", () => {
+  const text = "Ação, größer, «été» ·····";
+  expect(decodePage(Buffer.from(text, "latin1"), { charset: "iso-8859-1" }).text).toBe(text);
+});
+
+test.each([
+  ["utf-8", Buffer.from],
+  ["euc-kr", cp949],
+])("a letter that the site cut in half is dropped in %s", (charset, encode) => {
+  const bytes = Buffer.concat([encode(WORDS).subarray(0, -1), Buffer.from("...")]);
+  expect(decodePage(bytes, { charset }).text).toBe("똠얌꿍 만들...");
 });

@@ -15,24 +15,43 @@ const standardLabel = (label?: string): string | undefined =>
 /** The Encoding Standard's name for the encodings that it refuses to decode. */
 const UNDECODABLE = "replacement";
 
+/** Half a letter, where a site shortened a text by counting bytes. */
+const CUT_LETTER = /(?<=[가-힣] ?)\uFFFD(?=\.\.|…|<|\]\]>)/g;
+/** Every byte fits Latin-1, but no Western word is a run of accents and signs, as Korean bytes are. */
+const KOREAN_AS_LATIN = /([^\s -~])(?!\1)[^\s -~]{3}/;
+
 export const isKnownEncoding = (label: string): boolean =>
   getEncoding(new Uint8Array(), {
     userEncoding: standardLabel(label),
     defaultEncoding: UNDECODABLE,
   }) !== UNDECODABLE;
 
-/** Turns HTML, XML, JSON or CSV bytes into text. What declares nothing is UTF-8. */
-export function decodePage(bytes: Buffer, { charset, encoding }: EncodingHints = {}): string {
-  if (encoding !== undefined && !isKnownEncoding(encoding)) {
-    throw new SourceFailure("unrecognised", `"${encoding}" is not a known encoding`);
+/** Turns HTML, XML, JSON or CSV bytes into text, or fails. What declares nothing is UTF-8. */
+export function decodePage(
+  bytes: Buffer,
+  hints: EncodingHints = {},
+): { text: string; encoding: string } {
+  if (hints.encoding !== undefined && !isKnownEncoding(hints.encoding)) {
+    throw new SourceFailure("encoding", `"${hints.encoding}" is not a known encoding`);
   }
-  try {
-    return decodeBuffer(bytes, {
-      userEncoding: standardLabel(encoding),
-      transportLayerEncodingLabel: standardLabel(charset),
-      defaultEncoding: "utf-8",
-    });
-  } catch {
-    throw new SourceFailure("unrecognised", "The page declares an encoding that cannot be read");
+  const options = {
+    userEncoding: standardLabel(hints.encoding),
+    transportLayerEncodingLabel: standardLabel(hints.charset),
+    defaultEncoding: "utf-8",
+  };
+  const encoding = getEncoding(bytes, options).toLowerCase();
+  if (encoding === UNDECODABLE) {
+    throw new SourceFailure("encoding", "The page declares an encoding that cannot be read");
   }
+  const text = decodeBuffer(bytes, options).replace(CUT_LETTER, "");
+  if (text.includes("\uFFFD") || (encoding === "windows-1252" && KOREAN_AS_LATIN.test(text))) {
+    const others = ["cp949", "utf-8"].filter(
+      (name) => name !== encoding.replace("euc-kr", "cp949"),
+    );
+    throw new SourceFailure(
+      "encoding",
+      `The text is garbled when read as ${encoding}. Give the source its real encoding, such as "encoding": "${others.join('" or "')}"`,
+    );
+  }
+  return { text, encoding };
 }

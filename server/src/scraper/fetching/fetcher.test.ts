@@ -109,8 +109,8 @@ describe("staying on the source's site", () => {
     );
     const fromWeb = fetcher.open(site);
     for (const url of ["other.txt", path, `file://${path}`, site.url]) {
-      await expect(fromFile({ url })).rejects.toMatchObject({ kind: "refused" });
-      await expect(fromWeb({ url })).rejects.toMatchObject({ kind: "refused" });
+      await expect(fromFile({ url })).rejects.toMatchObject({ kind: "offSite" });
+      await expect(fromWeb({ url })).rejects.toMatchObject({ kind: "offSite" });
     }
   });
 });

@@ -9,6 +9,7 @@ import { hostTurns } from "./hostTurns";
 import { FETCH_LIMITS, type FetchLimits } from "./limits";
 import type { Fetcher, FetchPage, Page, PageRequest, Site } from "./page";
 import { followRedirects } from "./redirects";
+import { formBody } from "./requestBody";
 import { withRetries } from "./retries";
 import { robotsKeeper } from "./robots";
 import { shortAddress, siteOf, webUrl } from "./sameSite";
@@ -24,6 +25,8 @@ export interface FetcherOptions {
   limits?: Partial<FetchLimits>;
 }
 
+const GONE = [404, 410];
+
 function toPage(reply: Reply, { validators = {} }: PageRequest, { encoding }: Site): Page {
   const { status, headers, body } = reply;
   const url = reply.url.href;
@@ -32,13 +35,13 @@ function toPage(reply: Reply, { validators = {} }: PageRequest, { encoding }: Si
   }
   if (!isSuccess(status)) {
     const answer = `${status} ${STATUS_CODES[status] ?? ""}`.trim();
-    const kind = status >= 500 ? "unreachable" : "refused";
+    const kind = status >= 500 ? "serverError" : GONE.includes(status) ? "notFound" : "refused";
     throw new SourceFailure(kind, `${shortAddress(reply.url)} answered ${answer}`);
   }
   const charset = headers["content-type"]?.match(/charset=["']?([\w-]+)/i)?.[1];
   return {
     url,
-    text: decodePage(body, { charset, encoding }),
+    ...decodePage(body, { charset, encoding }),
     notModified: false,
     validators: { etag: headers.etag, lastModified: headers["last-modified"] },
   };
@@ -47,7 +50,7 @@ function toPage(reply: Reply, { validators = {} }: PageRequest, { encoding }: Si
 function offSite(address: string): SourceFailure {
   const url = webUrl(address);
   const link = url ? shortAddress(url) : "A link that is not a web address";
-  return new SourceFailure("refused", `${link} is off the source's own site, so it is not read`);
+  return new SourceFailure("offSite", `${link} is off the source's own site, so it is not read`);
 }
 
 /** The one way out to the sources. Gaps and robots.txt are shared by every read that it opens. */
@@ -92,7 +95,11 @@ export function createFetcher(options: FetcherOptions): Fetcher {
         "if-modified-since": request.validators?.lastModified,
       };
       const reply = await followRedirects(
-        { url, form: request.form, headers },
+        {
+          url,
+          body: request.form ? formBody(Object.entries(request.form)) : request.body,
+          headers,
+        },
         (hop) => sendIfAllowed(hop, connection),
         limits.maxRedirects,
       );

@@ -1,4 +1,5 @@
 import type { SiteSource } from "../../config/siteSource";
+import type { RequestBody } from "./requestBody";
 
 export interface Validators {
   etag?: string;
@@ -9,6 +10,8 @@ export interface PageRequest {
   url: string;
   /** Makes the request a POST of this form. */
   form?: Record<string, string>;
+  /** Makes the request a POST of this body. */
+  body?: RequestBody;
   headers?: Record<string, string>;
   /** Makes the request conditional. */
   validators?: Validators;
@@ -19,6 +22,8 @@ export interface Page {
   url: string;
   /** Empty when `notModified`. */
   text: string;
+  /** What the text was decoded from, and so what its forms are sent in. */
+  encoding?: string;
   notModified: boolean;
   validators: Validators;
 }

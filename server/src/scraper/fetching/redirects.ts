@@ -2,13 +2,13 @@ import { SourceFailure } from "../SourceFailure";
 import type { Outgoing, Reply } from "./exchange";
 import { shortAddress, siteOf, webUrl } from "./sameSite";
 
-const KEEPS_FORM = [307, 308];
-const REDIRECTS = [301, 302, 303, ...KEEPS_FORM];
+const KEEPS_BODY = [307, 308];
+const REDIRECTS = [301, 302, 303, ...KEEPS_BODY];
 
 /** A redirect that leaves the site or never ends. */
 export class BadRedirect extends SourceFailure {
   constructor(from: URL, fault: string) {
-    super("refused", `${shortAddress(from)} redirects ${fault}`);
+    super("offSite", `${shortAddress(from)} redirects ${fault}`);
   }
 }
 
@@ -32,7 +32,7 @@ export async function followRedirects(
     request = {
       ...request,
       url,
-      form: KEEPS_FORM.includes(reply.status) ? request.form : undefined,
+      body: KEEPS_BODY.includes(reply.status) ? request.body : undefined,
     };
   }
   throw new BadRedirect(first.url, `more than ${maxRedirects} times`);

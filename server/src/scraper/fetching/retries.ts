@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND } from "@local-courses/core/rules/koreaTime";
-import { PassingFailure, type Connection, type Reply } from "./exchange";
+import type { Connection, Reply } from "./exchange";
+import { mayPass } from "./networkFaults";
 
 const PASSING_STATUSES = [408, 429, 500, 502, 503, 504];
 
@@ -24,7 +25,7 @@ export async function withRetries(
       wait = Math.max(wait, askedWait(reply));
       if (wait > limits.maxWaitMs) return reply;
     } catch (error) {
-      if (!(error instanceof PassingFailure)) throw error;
+      if (!mayPass(error)) throw error;
     }
     await sleep(wait, undefined, { signal });
   }

@@ -48,5 +48,5 @@ test("changed rules take effect once the kept ones expire", async () => {
   const fetchPage = fetcherForTest({ limits: { robotsKeptMs: 1 } }).open(site);
   await fetchPage(site);
   rules = "User-agent: *\nDisallow: /";
-  await expect.poll(() => fetchPage(site).catch(({ kind }) => kind)).toBe("refused");
+  await expect.poll(() => fetchPage(site).catch(({ kind }) => kind)).toBe("robots");
 });

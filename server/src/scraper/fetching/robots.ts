@@ -20,7 +20,7 @@ async function loadRules(url: URL, load: Load): Promise<Rules> {
   });
   if (reply && (reply.status >= 500 || reply.status === 429)) {
     throw new SourceFailure(
-      "unreachable",
+      "serverError",
       `${url.href} answered ${reply.status}, so the site may not be read for now`,
     );
   }
@@ -38,7 +38,7 @@ export function robotsKeeper(keptMs: number): AskRobots {
   return async (url, load) => {
     const rules = await byOrigin.forceFetch(url.origin, { context: load });
     if (rules.isDisallowed(url.href, USER_AGENT)) {
-      throw new SourceFailure("refused", `The site's robots.txt forbids ${shortAddress(url)}`);
+      throw new SourceFailure("robots", `The site's robots.txt forbids ${shortAddress(url)}`);
     }
     return { crawlDelayMs: (rules.getCrawlDelay(USER_AGENT) ?? 0) * SECOND };
   };

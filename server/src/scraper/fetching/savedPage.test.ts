@@ -9,7 +9,13 @@ const url = "https://library.example/list";
 test("reads a file as the page at an address", async () => {
   const folder = folderForTest({ "list.csv": iconv.encode("강좌명", "cp949") });
   const page = await readSavedPage(join(folder, "list.csv"), { url, encoding: "cp949" });
-  expect(page).toEqual({ url, text: "강좌명", notModified: false, validators: {} });
+  expect(page).toEqual({
+    url,
+    text: "강좌명",
+    encoding: "euc-kr",
+    notModified: false,
+    validators: {},
+  });
 });
 
 test("names a missing file, a folder and a file that is too large", async () => {

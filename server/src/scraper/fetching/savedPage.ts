@@ -23,7 +23,8 @@ export async function readLocalFile(path: string, maxBytes: number): Promise<Buf
   } catch (error) {
     if (error instanceof SourceFailure) throw error;
     const { code = "", message } = error as NodeJS.ErrnoException;
-    throw new SourceFailure("unreachable", `Cannot read ${path}: ${FILE_FAULTS[code] ?? message}`);
+    const kind = code === "ENOENT" ? "notFound" : "settings";
+    throw new SourceFailure(kind, `Cannot read ${path}: ${FILE_FAULTS[code] ?? message}`);
   }
 }
 
@@ -32,6 +33,6 @@ export async function readSavedPage(
   path: string,
   { url, encoding, maxBytes = FETCH_LIMITS.maxFileBytes }: SavedPageOptions,
 ): Promise<Page> {
-  const text = decodePage(await readLocalFile(path, maxBytes), { encoding });
-  return { url, text, notModified: false, validators: {} };
+  const decoded = decodePage(await readLocalFile(path, maxBytes), { encoding });
+  return { url, ...decoded, notModified: false, validators: {} };
 }

@@ -10,7 +10,7 @@ export async function trustedCertificates(caFile: string): Promise<string[]> {
   try {
     new X509Certificate(pem);
   } catch {
-    throw new SourceFailure("unreachable", `${caFile} holds no certificate in PEM form`);
+    throw new SourceFailure("settings", `${caFile} holds no certificate in PEM form`);
   }
   return [...rootCertificates, pem];
 }

@@ -65,7 +65,8 @@ describe("links", () => {
 });
 
 describe("readPager", () => {
-  const nextOf = (markup, page = 1) => readPager(loadHtml(markup), { url: BASE, page }).next;
+  const nextOf = (markup, page = 1) =>
+    readPager(loadHtml(markup), { url: BASE, page }).next?.url ?? null;
 
   it.each(["pageIndex", "currentPageNo", "page", "v_page"])("follows %s", (name) => {
     expect(nextOf(`<b>1</b><a href="?key=7&${name}=2">2</a>`)).toBe(`${BASE}&${name}=2`);

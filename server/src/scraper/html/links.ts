@@ -9,10 +9,27 @@ const LIST_STATE =
 /** Some sites name a record's own key like a search field: `searchLctreKey`, `srchSeq`. */
 const RECORD_KEY = /^(search|srch)\w*(?<!search_?|srch_?)(id|idx|no|seq|sn|key)$/i;
 
+const pairsOf = (url: URL): string[] => url.search.slice(1).split("&").filter(Boolean);
+const nameIn = (pair: string): string => [...new URLSearchParams(pair).keys()][0] ?? "";
+
+/** The others keep their spelling: `searchParams` would rewrite an EUC-KR value as broken UTF-8. */
 function dropParameters(url: URL, unwanted: (name: string, value: string) => boolean): void {
-  for (const [name, value] of [...url.searchParams]) {
-    if (unwanted(name, value)) url.searchParams.delete(name);
-  }
+  const names = new Set(
+    [...url.searchParams].flatMap((pair) => (unwanted(...pair) ? pair[0] : [])),
+  );
+  if (names.size === 0) return;
+  url.search = pairsOf(url)
+    .filter((pair) => !names.has(nameIn(pair)))
+    .join("&");
+}
+
+/** The address with the parameters of an encoded `query`, in place of its own of those names. */
+export function withQuery(address: string, query: string): string {
+  const url = new URL(address);
+  const added = new URLSearchParams(query);
+  dropParameters(url, (name) => added.has(name));
+  url.search = [...pairsOf(url), query].filter(Boolean).join("&");
+  return url.href;
 }
 
 /** An absolute http(s) address without session or tracking marks, or null if `href` is none. */
@@ -57,7 +74,7 @@ const MAX_SCRIPT_LENGTH = 2000;
 const CALL = /(?<![\w$.])([\w$.]+)\s?\(((?:'[^']*'|"[^"]*"|[^()'"])*)\)/g;
 const ARGUMENT = /'([^']*)'|"([^"]*)"|(?<![\w.])(\d+)(?![\w.])/g;
 
-const scriptOf = ({ attribs: { onclick = "", href = "" } }: Element): string =>
+export const scriptOf = ({ attribs: { onclick = "", href = "" } }: Element): string =>
   `${onclick};${/^\s*javascript:/i.test(href) ? href : ""}`.slice(0, MAX_SCRIPT_LENGTH);
 
 /** The call behind a link such as `onclick="fnDetail('33946')"`, with its literal arguments. */

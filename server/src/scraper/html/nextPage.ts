@@ -15,7 +15,7 @@ export interface Paging {
 /** How a list goes on after its page number `pageNumber`. `$` must still hold its hidden fields and scripts. */
 export function nextPage(
   $: CheerioAPI,
-  { url }: Page,
+  { url, encoding }: Page,
   pageNumber: number,
   pageParameter?: string,
 ): Paging {
@@ -23,12 +23,14 @@ export function nextPage(
     pageParameter ??
     [...new URL(url).searchParams.keys()].find((name) => PAGE_PARAMETER.test(name));
   const number = inAddress ? pageNumberOf(url, inAddress) : pageNumber;
-  const pager = readPager($, { url, page: number, parameter: pageParameter });
+  const pager = readPager($, { url, encoding, page: number, parameter: pageParameter });
   // With no pager to go by, an address that has a page number is counted up until the list ends.
   const next =
-    pager.lastPage === null && inAddress ? withPageNumber(url, inAddress, number + 1) : pager.next;
+    pager.lastPage === null && inAddress
+      ? { url: withPageNumber(url, inAddress, number + 1) }
+      : pager.next;
   return {
-    next: next ? { url: next } : null,
+    next,
     pagesAhead: pager.pagesAhead,
     pageParameter: pageParameter ?? pager.parameter,
   };

@@ -1,15 +1,19 @@
 import type { CheerioAPI } from "cheerio";
 import type { Element } from "domhandler";
+import type { PageRequest } from "../fetching/page";
 import { ancestorsOf } from "./ancestors";
-import { linkOf, PAGE_PARAMETER, scriptCall } from "./links";
+import { linkOf, PAGE_PARAMETER, scriptCall, withQuery, type ScriptCall } from "./links";
+import { isPostback, requestOfPress, type PagerSite } from "./pagerForm";
 import { textOf } from "./text";
 
 const PAGER = /pag(e|ing|inat)/i;
 const CERTAIN_PAGER = /(?<!swiper-)pag(ing|inat|er|e_?(nav|num))/i;
 const STEP = /다음|더 ?보기|마지막|끝|next|last|^[>›»▶]+$/i;
+const ONE_STEP = /다음|더 ?보기|next|^[>›▶]$|^(\.{3}|…)$/i;
 const NUMBER = /^\[?(\d{1,5})\]?\s?(페이지|page)?$/i;
 
 interface PagerLink {
+  link: Element;
   page: number;
   url?: string;
   parameter?: string;
@@ -21,11 +25,18 @@ interface NumberPlace {
   argument: number;
 }
 
+export interface PagerPlace extends PagerSite {
+  /** The page's number in its list. */
+  page: number;
+  /** Overrides the page parameter that the pager shows. */
+  parameter?: string;
+}
+
 export interface Pager {
   /** The highest page that the pager offers, or null if the page shows no pager. */
   lastPage: number | null;
-  /** The address of the following page, or null if the pager offers none. */
-  next: string | null;
+  /** The request for the following page, or null if the pager offers none. */
+  next: PageRequest | null;
   /** How many later pages it offers by their number, which therefore exist. */
   pagesAhead: number;
   /** The parameter in which its links carry the page number. */
@@ -43,9 +54,7 @@ export function pageNumberOf(url: string, parameter = pageParameterOf(url)): num
 }
 
 export function withPageNumber(url: string, parameter: string, page: number): string {
-  const paged = new URL(url);
-  paged.searchParams.set(parameter, String(page));
-  return paged.href;
+  return withQuery(url, String(new URLSearchParams({ [parameter]: String(page) })));
 }
 
 /** A link that shows a page's number, or steps forward. */
@@ -53,11 +62,19 @@ interface Control {
   link: Element;
   shown?: number;
   url: string | null;
-  args: string[];
+  call: ScriptCall | null;
+  /** It says "next", not "last". */
+  isOneStep: boolean;
   inPager: boolean;
   /** The markup leaves no doubt that this is a pager's link. */
   isCertain: boolean;
 }
+
+/** ASP.NET's pagers have no class: they are known by their target, or as a bare run of numbers. */
+const isPagingPostback = (link: Element, { args }: ScriptCall): boolean =>
+  /pager|paging|\bpage\$/i.test(args.join()) ||
+  (link.parent!.children.length < 100 &&
+    /^[. ]*\d+ \d[\d. ]*$/.test(textOf(link.parent!.children)));
 
 function readControl($: CheerioAPI, link: Element, pageUrl: string): Control | null {
   const text = textOf(link) || ($(link).find("img").attr("alt") ?? "");
@@ -66,28 +83,32 @@ function readControl($: CheerioAPI, link: Element, pageUrl: string): Control | n
     .filter(({ name }) => name !== "body")
     .map(({ attribs }) => `${attribs.class} ${attribs.id}`)
     .join();
-  const isCertain = CERTAIN_PAGER.test(marks);
+  const call = scriptCall(link);
+  const isCertain =
+    CERTAIN_PAGER.test(marks) || (isPostback(call) && isPagingPostback(link, call!));
   const shown = Number(NUMBER.exec(text)?.[1]) || undefined;
   const { title = "", class: classes = "" } = link.attribs;
-  const isStep = [text, title, classes].some((words) => STEP.test(words)) || (isCertain && !text);
-  if (!shown && !isStep) return null;
-  const args = scriptCall(link)?.args ?? [];
-  return { link, shown, url: linkOf(link, pageUrl), args, inPager: PAGER.test(marks), isCertain };
+  const says = (pattern: RegExp): boolean =>
+    [text, title, classes].some((words) => pattern.test(words));
+  const isOneStep = !shown && says(ONE_STEP);
+  if (!shown && !says(STEP) && !(isCertain && (isOneStep || !text))) return null;
+  const inPager = isCertain || PAGER.test(marks);
+  return { link, shown, url: linkOf(link, pageUrl), call, isOneStep, inPager, isCertain };
 }
 
 /** Where a pager's numbered links carry their number, which is where its arrows carry theirs. */
 function numberPlace(controls: Control[]): NumberPlace {
-  const { url, shown, args = [] } = controls.findLast((one) => one.shown && one.isCertain) ?? {};
+  const { url, shown, call } = controls.findLast((one) => one.shown && one.isCertain) ?? {};
   const pairs = url ? [...new URL(url).searchParams] : [];
   return {
     parameter:
       (url && pageParameterOf(url)) || pairs.find(([, value]) => value === `${shown}`)?.[0],
-    argument: args.indexOf(`${shown}`),
+    argument: call?.args.indexOf(`${shown}`) ?? -1,
   };
 }
 
 function readPagerLink(
-  { link, shown, url, args, inPager }: Control,
+  { link, shown, url, call, inPager }: Control,
   place: NumberPlace,
   pageUrl: string,
 ): PagerLink | null {
@@ -97,15 +118,32 @@ function readPagerLink(
     const page = parameter && pageNumberOf(url, parameter);
     const samePath = new URL(url).pathname === new URL(pageUrl).pathname;
     if (page && (samePath || inPager) && (!shown || shown === page))
-      return { page, url, parameter };
-    return inPager && shown ? { page: shown, url } : null;
+      return { link, page, url, parameter };
+    return inPager && shown ? { link, page: shown, url } : null;
   }
+  const args = call?.args.map((value) => value.replace(/^Page\$/, "")) ?? [];
   const argument = [args[place.argument], ...args].find((value = "") => /^\d{1,5}$/.test(value));
-  const page = shown ?? Number(argument ?? link.attribs["data-page"]);
-  return page && (inPager || /page|list/i.test(scriptCall(link)?.name ?? "")) ? { page } : null;
+  const page = shown ?? Number(argument ?? link.attribs["data-page"] ?? link.attribs.value);
+  return page && (inPager || /page|list/i.test(call?.name ?? "")) ? { link, page } : null;
 }
 
-/** A script pager submits a form, and the form's field names the parameter. */
+/** A postback's "next" names no page. One that stands before the numbers, as "…" can, leads back. */
+function postbackStep(controls: Control[], page: number): PagerLink[] {
+  const lastNumber = controls.findLastIndex(({ shown, inPager }) => shown && inPager);
+  const step = controls
+    .slice(lastNumber + 1)
+    .find(({ call, isOneStep }) => isOneStep && isPostback(call));
+  return step ? [{ link: step.link, page: page + 1 }] : [];
+}
+
+/** eGovFrame gives its links a bare `?pageIndex=2`, which loses the board's key; browsers run the script. */
+const isScripted = ({ link, url }: PagerLink): boolean =>
+  !url ||
+  (scriptCall(link) !== null &&
+    new URL(url).searchParams.size <= 1 &&
+    /return false/.test(link.attribs.onclick ?? ""));
+
+/** With no form to submit, a stray field or the script still names the parameter. */
 function formParameter($: CheerioAPI): string | undefined {
   const fields = $("input[name]").map((_, input) => input.attribs.name);
   const scriptWords = $("script")
@@ -114,28 +152,51 @@ function formParameter($: CheerioAPI): string | undefined {
   return [...fields, ...(scriptWords ?? [])].find((name) => PAGE_PARAMETER.test(name));
 }
 
-/** Reads the pager of page number `page` of a list. `parameter` overrides the one it finds. */
-export function readPager(
+/** The request for page number `page`, modelled on the link to it or else on one to another page. */
+function requestFor(
   $: CheerioAPI,
-  { url, page, parameter }: { url: string; page: number; parameter?: string },
-): Pager {
+  links: PagerLink[],
+  { page, parameter, ...site }: PagerPlace,
+): PageRequest {
+  const exact = links.filter((link) => link.page === page);
+  const direct = exact.find((link) => !isScripted(link))?.url;
+  if (direct && !parameter) return { url: direct };
+
+  const model = links.find((link) => link.parameter && !isScripted(link));
+  const pressed = model ? undefined : [...exact, ...links].find(isScripted);
+  if (pressed) {
+    const call = scriptCall(pressed.link);
+    const args = call?.args.map((value) => (value === `${pressed.page}` ? `${page}` : value)) ?? [];
+    const press = { link: pressed.link, call: call && { ...call, args }, page, parameter };
+    const request = requestOfPress($, press, site);
+    if (request) return request;
+  }
+  const name =
+    parameter ?? (model ?? pressed)?.parameter ?? pageParameterOf(site.url) ?? formParameter($);
+  return { url: withPageNumber(model?.url ?? site.url, name ?? "pageIndex", page) };
+}
+
+/** Reads the pager of one page of a list. */
+export function readPager($: CheerioAPI, at: PagerPlace): Pager {
+  const { url, page } = at;
   const controls = $("a, button")
     .toArray()
     .flatMap((link) => readControl($, link, url) ?? []);
   const place = numberPlace(controls);
-  const links = controls.flatMap((control) => readPagerLink(control, place, url) ?? []);
+  const links = [
+    ...controls.flatMap((control) => readPagerLink(control, place, url) ?? []),
+    ...postbackStep(controls, page),
+  ];
   if (links.length === 0) return { lastPage: null, next: null, pagesAhead: 0 };
   const lastPage = links.reduce((last, link) => Math.max(last, link.page), page);
   const lastNumbered = controls.reduce(
     (last, { shown = 0, isCertain }) => (isCertain ? Math.max(last, shown) : last),
     page,
   );
-  const pager = { lastPage, pagesAhead: lastNumbered - page, parameter: place.parameter };
-  if (lastPage === page) return { ...pager, next: null };
-
-  const direct = links.find((link) => link.page === page + 1 && link.url)?.url;
-  if (direct && !parameter) return { ...pager, next: direct };
-  const model = links.find((link) => link.parameter);
-  const name = parameter ?? model?.parameter ?? pageParameterOf(url) ?? formParameter($);
-  return { ...pager, next: withPageNumber(model?.url ?? url, name ?? "pageIndex", page + 1) };
+  return {
+    lastPage,
+    next: lastPage === page ? null : requestFor($, links, { ...at, page: page + 1 }),
+    pagesAhead: lastNumbered - page,
+    parameter: place.parameter,
+  };
 }

@@ -1,7 +1,7 @@
 import { koreaDay } from "@local-courses/core/rules/koreaTime";
 import type { CheerioAPI } from "cheerio";
 import { isTag, type AnyNode, type Element } from "domhandler";
-import type { Page } from "../fetching/page";
+import type { Page, PageRequest } from "../fetching/page";
 import { loadHtml } from "../html/loadHtml";
 import { readPager } from "../html/pager";
 import { textOf } from "../html/text";
@@ -18,8 +18,8 @@ const MAX_ROWS = 2000;
 const EMPTY_BOARD = /(게시물|게시글|등록된 (글|자료|데이터|내용))[이가] (없|존재하지 않)/;
 
 export interface Board extends StoryList {
-  /** The address of the following page. */
-  next: string | null;
+  /** The request for the following page. */
+  next: PageRequest | null;
 }
 
 function select($: CheerioAPI, selector: string | undefined, scope?: AnyNode[]): Element[] {
@@ -29,7 +29,7 @@ function select($: CheerioAPI, selector: string | undefined, scope?: AnyNode[]):
       .toArray()
       .filter(isTag);
   } catch {
-    throw new SourceFailure("unrecognised", `"${selector}" is not a valid CSS selector`);
+    throw new SourceFailure("settings", `"${selector}" is not a valid CSS selector`);
   }
 }
 
@@ -89,7 +89,12 @@ function whyUnread($: CheerioAPI, rows: Row[]): string {
 }
 
 /** Reads one page of a press-release board. `number` counts its pages from 1. */
-export function readBoard({ url, text }: Page, hints: BoardHints, now: number, number = 1): Board {
+export function readBoard(
+  { url, text, encoding }: Page,
+  hints: BoardHints,
+  now: number,
+  number = 1,
+): Board {
   const $ = loadHtml(text);
   const page: BoardPage = {
     url,
@@ -111,6 +116,6 @@ export function readBoard({ url, text }: Page, hints: BoardHints, now: number, n
     warnings: skipped
       ? [`${skipped} of ${rows.length} rows have no headline or no http(s) link`]
       : [],
-    next: readPager($, { url, page: number, parameter: hints.pageParameter }).next,
+    next: readPager($, { url, encoding, page: number, parameter: hints.pageParameter }).next,
   };
 }

@@ -65,9 +65,9 @@ test("reads CP949, resolves relative links and drops other schemes", async () =>
     { title: "똠방각하", link: "view?a=1&b=2" },
     { title: "덫", link: "javascript:x()" },
   ]);
-  expect(await read(decodePage(iconv.encode(feed, "cp949"), { charset: "euc-kr" }))).toMatchObject([
-    { headline: "똠방각하", url: "https://paper.example/a/view?a=1&b=2" },
-  ]);
+  expect(
+    await read(decodePage(iconv.encode(feed, "cp949"), { charset: "euc-kr" }).text),
+  ).toMatchObject([{ headline: "똠방각하", url: "https://paper.example/a/view?a=1&b=2" }]);
 });
 
 test.each([

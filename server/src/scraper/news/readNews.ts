@@ -1,5 +1,6 @@
-import type { FetchPage, Page } from "../fetching/page";
+import type { FetchPage, Page, Validators } from "../fetching/page";
 import { pageNumberOf } from "../html/pager";
+import { reachList } from "../html/reachList";
 import { SourceFailure } from "../SourceFailure";
 import { readBoard, type Board } from "./readBoard";
 import { isFeed, readFeed } from "./readFeed";
@@ -16,12 +17,14 @@ export interface NewsReading extends StoryList {
   stories: IdentifiedStory[];
   /** True when a later page of a board failed, so that older stories may be missing. */
   unfinished: boolean;
+  /** Empty where the stories are in a frame, which changes while the page around it does not. */
+  validators: Validators;
 }
 
 export interface ReadBack {
   fetchPage: FetchPage;
   /** Whether a page with these stories makes the one after it worth reading. */
-  wantsMore(stories: IdentifiedStory[]): Promise<boolean>;
+  wantsMore?(stories: IdentifiedStory[]): Promise<boolean>;
 }
 
 /** Reads a feed or a board's page, each story once; with `readBack`, a board's later pages too. */
@@ -31,7 +34,17 @@ export async function readNews(
   now: number,
   readBack?: ReadBack,
 ): Promise<NewsReading> {
-  const reading: NewsReading = { stories: [], warnings: [], unfinished: false };
+  const numberOf = ({ url }: Page): number => pageNumberOf(url, hints.pageParameter);
+  const read = async (page: Page): Promise<Board> =>
+    isFeed(page)
+      ? { ...(await readFeed(page, now)), next: null }
+      : readBoard(page, hints, now, numberOf(page));
+  const start = readBack
+    ? await reachList(first, readBack.fetchPage, read)
+    : { list: await read(first), page: first };
+
+  const validators = start.page === first ? first.validators : {};
+  const reading: NewsReading = { stories: [], warnings: [], unfinished: false, validators };
   const identities = new Set<string>();
   function take({ stories, warnings }: StoryList): IdentifiedStory[] {
     const fresh = stories
@@ -42,23 +55,20 @@ export async function readNews(
     return fresh;
   }
 
-  const firstNumber = pageNumberOf(first.url, hints.pageParameter);
-  let page: Board = isFeed(first)
-    ? { ...(await readFeed(first, now)), next: null }
-    : readBoard(first, hints, now, firstNumber);
+  let page = start.list;
   for (let count = 1; ; count++) {
     const fresh = take(page);
-    if (!page.next || fresh.length === 0 || !(await readBack?.wantsMore(fresh))) return reading;
+    if (!page.next || fresh.length === 0 || !(await readBack?.wantsMore?.(fresh))) return reading;
     if (count === MAX_PAGES) {
       reading.warnings.push(`Only the first ${MAX_PAGES} pages were read`);
       return reading;
     }
     try {
       page = readBoard(
-        await readBack!.fetchPage({ url: page.next }),
+        await readBack!.fetchPage(page.next),
         hints,
         now,
-        firstNumber + count,
+        numberOf(start.page) + count,
       );
     } catch (error) {
       if (!(error instanceof SourceFailure)) throw error;

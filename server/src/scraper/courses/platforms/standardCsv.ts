@@ -72,10 +72,7 @@ async function* records(page: Page): AsyncGenerator<{ cells: string[]; line: num
   const headerAt = lines.findIndex((line) => line.includes("강좌명") && /접수.?종료/.test(line));
   if (!page.text.trim()) unrecognised(page, "is empty");
   if (headerAt < 0) {
-    unrecognised(
-      page,
-      'has no header with 강좌명 and 접수종료일자. If it was saved as CP949, set "encoding": "cp949"',
-    );
+    unrecognised(page, "has no header with 강좌명 and 접수종료일자");
   }
   const delimiter = /[,;\t|]/.exec(lines[headerAt]!)?.[0];
   const parser = parse({
