@@ -7,7 +7,7 @@ import { typedText } from "./typedText";
 export const FEEDBACK_CATEGORIES = ["bug", "missing", "request"] as const;
 export const FEEDBACK_STATUSES = ["open", "planned", "done"] as const;
 
-/** A post as the board shows it: nothing in it names the author. */
+/** A post as everyone sees it: nothing in it names the author. */
 export const feedbackSchema = z.object({
   id: z.uuid(),
   category: z.enum(FEEDBACK_CATEGORIES),
@@ -15,6 +15,7 @@ export const feedbackSchema = z.object({
   status: z.enum(FEEDBACK_STATUSES),
   reply: z.string().nullable(),
   createdAt: instantSchema,
+  editedAt: instantSchema.nullable().describe("When its author last changed it"),
   mine: z.boolean(),
 });
 export type Feedback = z.infer<typeof feedbackSchema>;
@@ -28,6 +29,7 @@ export type FeedbackInput = z.infer<typeof feedbackInputSchema>;
 export const feedbackAnswerSchema = z.object({
   status: z.enum(FEEDBACK_STATUSES, "required"),
   reply: typedText({ min: 0, max: FEEDBACK_LENGTH.max }).describe("Empty for no reply"),
+  bodySeen: z.string().optional().describe("The text being answered; refused if it has changed"),
 });
 export type FeedbackAnswer = z.infer<typeof feedbackAnswerSchema>;
 

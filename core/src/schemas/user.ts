@@ -34,6 +34,14 @@ export const signUpSchema = z.object({
   password: newPasswordSchema,
 });
 
+/** What the app adds to a sign-in or sign-up. */
+export const deviceSchema = z.object({
+  deviceId: z
+    .uuid()
+    .optional()
+    .describe("Random, and kept. Once it has signed in, others' wrong passwords do not pause it"),
+});
+
 export const passwordChangeSchema = z.object({ currentPassword, newPassword: newPasswordSchema });
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 

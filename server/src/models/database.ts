@@ -4,6 +4,7 @@ import type { CourseTables } from "./courses/tables";
 import type { FeedbackTables } from "./feedback/tables";
 import type { MarketTables } from "./market/tables";
 import type { NewsTables } from "./news/tables";
+import type { ReceiptTables } from "./receipts/tables";
 import type { SourceTables } from "./sources/tables";
 
 /**
@@ -15,7 +16,8 @@ export type Tables = SourceTables &
   NewsTables &
   AccountTables &
   FeedbackTables &
-  MarketTables;
+  MarketTables &
+  ReceiptTables;
 
 /** The database, or a transaction on it. Inside a transaction, use only the transaction. */
 export type Db = Kysely<Tables>;

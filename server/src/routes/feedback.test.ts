@@ -24,21 +24,50 @@ test("shows a post to others with nothing about its author", async () => {
   const { neighbour, post } = await withOnePost();
   expect(post.mine).toBe(true);
   expect((await neighbour("GET", "/feedback")).body.posts).toEqual([
-    { ...INPUT, id: post.id, createdAt: post.createdAt, status: "open", reply: null, mine: false },
+    {
+      ...INPUT,
+      id: post.id,
+      createdAt: post.createdAt,
+      status: "open",
+      reply: null,
+      editedAt: null,
+      mine: false,
+    },
   ]);
 });
 
-test("the author edits the text but not the answer, and deletes the post", async () => {
+test("an edit marks an answered post and opens it again, and cannot touch the reply", async () => {
   const { author, staff, post } = await withOnePost();
   await staff("PUT", `/admin/feedback/${post.id}`, { status: "planned", reply: "확인 중입니다" });
   const edit = { category: "bug", body: "날짜가 틀렸어요", status: "done", reply: "x" };
   expect((await author("PUT", `/feedback/${post.id}`, edit)).body).toMatchObject({
     ...edit,
-    status: "planned",
+    status: "open",
     reply: "확인 중입니다",
+    editedAt: post.createdAt,
   });
   await author("DELETE", `/feedback/${post.id}`);
   expect((await author("GET", "/feedback")).body.posts).toEqual([]);
+});
+
+test("saving a post unchanged leaves its answer standing", async () => {
+  const { author, staff, post } = await withOnePost();
+  await staff("PUT", `/admin/feedback/${post.id}`, { status: "done", reply: "고쳤습니다" });
+  expect((await author("PUT", `/feedback/${post.id}`, INPUT)).body).toMatchObject({
+    status: "done",
+    editedAt: null,
+  });
+});
+
+test("an answer to words that have since been rewritten is refused", async () => {
+  const { author, staff, post } = await withOnePost();
+  const body = "전혀 다른 이야기예요";
+  await author("PUT", `/feedback/${post.id}`, { ...INPUT, body });
+  const answer = (bodySeen) =>
+    staff("PUT", `/admin/feedback/${post.id}`, { status: "done", reply: "", bodySeen });
+  expect((await answer(post.body)).body.code).toBe("postChanged");
+  expect((await author("GET", `/feedback/${post.id}`)).body.status).toBe("open");
+  expect((await answer(body)).body.status).toBe("done");
 });
 
 test("staff clear a reply, filter by status and take a post down", async () => {

@@ -14,8 +14,10 @@ import {
   readPost,
   removePost,
 } from "../controllers/feedback/posts";
-import type { FeatureRoutes } from "./routeTypes";
+import { writeOnce } from "../controllers/writeOnce";
 import { NO_CONTENT } from "./noContent";
+import type { FeatureRoutes } from "./routeTypes";
+import { writeKeyHeaders, writeKeyOf } from "./writeKey";
 
 const params = idParamsSchema;
 
@@ -44,18 +46,24 @@ export const feedbackRoutes: FeatureRoutes = {
       {
         schema: {
           summary: "Post feedback",
+          headers: writeKeyHeaders,
           body: feedbackInputSchema,
           response: { 201: feedbackSchema },
         },
       },
-      async ({ user, body }, reply) => reply.code(201).send(await createPost(context, user, body)),
+      async (request, reply) => {
+        const post = await writeOnce(context, writeKeyOf(request), (inside) =>
+          createPost(inside, request.user, request.body),
+        );
+        return reply.code(201).send(post);
+      },
     );
 
     api.put(
       "/feedback/:id",
       {
         schema: {
-          summary: "Edit your post",
+          summary: "Edit your post, which opens it again",
           params,
           body: feedbackInputSchema,
           response: { 200: feedbackSchema },

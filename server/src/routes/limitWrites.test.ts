@@ -9,8 +9,8 @@ async function statuses(count, send) {
   return seen;
 }
 
-const signInVia = (server, forwardedFor) =>
-  fetch(`${server.url}/api/auth/sign-in`, {
+const signUpVia = (server, forwardedFor) =>
+  fetch(`${server.url}/api/auth/sign-up`, {
     method: "POST",
     headers: { "x-forwarded-for": forwardedFor },
   });
@@ -41,12 +41,21 @@ test("never counts the web app's files or pages", async () => {
   }
 });
 
+test("lets a crowd sign in from one address, but not one person without end", async () => {
+  const server = await serverForTest({ writesPerMinute: 2 });
+  const signIn = ({ username, password }) =>
+    server.call("POST", "/api/auth/sign-in", { body: { username, password } });
+  expect(await statuses(3, async () => signIn(await signedIn(server)))).toEqual([200, 200, 200]);
+  const busy = await signedIn(server);
+  expect(await statuses(3, () => signIn(busy))).toEqual([200, 200, 429]);
+});
+
 test.each([
   [undefined, 429],
   ["127.0.0.1", 400],
-])("with trusted proxy %s, a third address's sign-in gets %i", async (trustProxy, third) => {
+])("with trusted proxy %s, a third address's sign-up gets %i", async (trustProxy, third) => {
   const server = await serverForTest({ writesPerMinute: 2, trustProxy });
-  expect(await statuses(3, (index) => signInVia(server, `192.0.2.${index}`))).toEqual([
+  expect(await statuses(3, (index) => signUpVia(server, `192.0.2.${index}`))).toEqual([
     400,
     400,
     third,

@@ -1,6 +1,13 @@
 import rateLimit, { normalizeIP } from "@fastify/rate-limit";
 import { MINUTE } from "@local-courses/core/rules/koreaTime";
+import type { FastifyContextConfig } from "fastify";
+import { digestOf } from "../controllers/accounts/tokens";
 import type { Api } from "./routeTypes";
+
+/** For sign-in, which a whole city does at once: only the very same request, repeated, is limited. */
+export const LIMIT_BY_BODY: FastifyContextConfig = {
+  rateLimit: { hook: "preHandler", keyGenerator: ({ body }) => digestOf(JSON.stringify(body)) },
+};
 
 /**
  * Limits the writes of the routes declared after it. A mobile carrier puts many people behind one

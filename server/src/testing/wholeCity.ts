@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { toIso } from "@local-courses/core/rules/koreaTime";
 import { storeImage } from "../controllers/market/images";
 import { sweep } from "../controllers/sources/sweep";
@@ -36,6 +37,12 @@ export async function fillWholeCity(database: DatabaseLocation): Promise<void> {
     body: "주말 강좌가 더 필요해요",
   });
   await resident.call("POST", "/auth/sign-in", { username: "nobody", password: "not this one" });
+  await server.app.inject({
+    method: "POST",
+    url: "/api/auth/sign-up",
+    headers: { "idempotency-key": randomUUID() },
+    body: { username: "newcomer", password: "long enough", deviceId: randomUUID() },
+  });
   await server.close();
   await site.close();
 }

@@ -8,10 +8,14 @@ import {
   deleteUser,
   findUserByName,
   releasePushToken,
+  staffIds,
   updateUser,
 } from "../../models/accounts/users";
-import { inTransaction } from "../../models/database";
+import { inTransaction, type Db } from "../../models/database";
+import { markChanged } from "../../models/marks";
+import { deleteExpiredReceipts } from "../../models/receipts/receipts";
 import { forgetBuyer } from "../market/forgetBuyer";
+import { Refusal } from "../Refusal";
 
 export const INBOX_KEPT = 90 * DAY;
 
@@ -35,8 +39,17 @@ export function savePushToken(
   });
 }
 
+async function refuseIfOnlyStaff(trx: Db, user: User): Promise<void> {
+  // Taken in turn, so that the last two cannot leave at the same moment.
+  await markChanged(trx, "staff");
+  if ((await staffIds(trx)).every((id) => id === user.id)) {
+    throw new Refusal(409, "onlyStaff", "The only staff account cannot be deleted");
+  }
+}
+
 export function deleteAccount({ db }: Context, user: User): Promise<void> {
   return inTransaction(db, async (trx) => {
+    if (user.role === "staff") await refuseIfOnlyStaff(trx, user);
     await forgetBuyer(trx, user.id);
     await deleteUser(trx, user.id);
   });
@@ -45,5 +58,6 @@ export function deleteAccount({ db }: Context, user: User): Promise<void> {
 export async function pruneAccountRecords({ db, now }: Context): Promise<void> {
   await deleteExpiredTokens(db, now());
   await deleteExpiredAttempts(db, now());
+  await deleteExpiredReceipts(db, now());
   await deleteNotificationsBefore(db, now() - INBOX_KEPT);
 }

@@ -1,69 +1,84 @@
-import { MINUTE } from "@local-courses/core/rules/koreaTime";
-import type { Credentials, PasswordChange, User } from "@local-courses/core/schemas/user";
+import type { Credentials, PasswordChange, SignedIn, User } from "@local-courses/core/schemas/user";
 import { hash, verify } from "@node-rs/argon2";
+import pLimit from "p-limit";
 import type { Context } from "../../context";
-import { clearAttempts, countAttempt } from "../../models/accounts/passwordAttempts";
 import type { UserRow } from "../../models/accounts/tables";
 import { deleteTokensOf } from "../../models/accounts/tokens";
 import { findUserByName, updateUser } from "../../models/accounts/users";
-import { inTransaction } from "../../models/database";
+import { inTransaction, type Db } from "../../models/database";
 import { Refusal } from "../Refusal";
+import { writeOnce, type WriteKey } from "../writeOnce";
+import {
+  countersOf,
+  countWrongPassword,
+  forgiveWrongPasswords,
+  refuseIfPaused,
+  type Caller,
+} from "./guessLimits";
 import { digestOf } from "./tokens";
 
-export const WRONG_PASSWORDS_ALLOWED = 10;
-export const ATTEMPT_PERIOD = 15 * MINUTE;
+/** Half of Node's four worker threads. Compression and the web app's files need the rest. */
+export const HASHES_AT_ONCE = 2;
+export const HASHES_WAITING = 2000;
+const hashing = pLimit(HASHES_AT_ONCE);
 
-/** Argon2id, at the library's defaults of 19 MiB and two passes. */
-export const hashPassword = (password: string): Promise<string> => hash(password);
-
-/** The account that the credentials open. An unknown name is counted and timed like a known one. */
-export async function checkPassword(
-  { db, now }: Context,
-  { username, password }: Credentials,
-): Promise<UserRow | undefined> {
-  // Kept as a digest, because people sometimes type their password into the name field.
-  const key = digestOf(username);
-  // Counted before the check, so that guesses sent side by side gain nothing.
-  const attempts = await countAttempt(db, key, { now: now(), period: ATTEMPT_PERIOD });
-  if (attempts > WRONG_PASSWORDS_ALLOWED) {
-    throw new Refusal(429, "tooManyAttempts", "Too many wrong passwords. Try again in 15 minutes.");
+async function inHashingTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  if (hashing.pendingCount >= HASHES_WAITING) {
+    throw new Refusal(429, "tooManyRequests", "Too many people are signing in. Try again.");
   }
-  const user = await findUserByName(db, username);
-  if (!user) {
-    await hashPassword(password);
-    return undefined;
-  }
-  if (!(await verify(user.passwordHash, password))) return undefined;
-  await clearAttempts(db, key);
-  return user;
+  return hashing(work);
 }
 
-/** Also lifts a lockout, and signs the account out everywhere but on `keptToken`. */
-export async function setPassword(
-  { db }: Context,
-  user: User,
-  password: string,
-  keptToken?: string,
-): Promise<void> {
-  const passwordHash = await hashPassword(password);
-  await inTransaction(db, async (trx) => {
+/** Argon2id, at the library's defaults of 19 MiB and two passes. */
+export const hashPassword = (password: string): Promise<string> =>
+  inHashingTurn(() => hash(password));
+
+/** The account that the credentials open. An unknown name is counted and timed like a known one. */
+export function checkPassword(
+  context: Context,
+  { username, password }: Credentials,
+  caller: Caller,
+): Promise<UserRow | undefined> {
+  // The counters are read and written within the turn, so guesses that wait in line gain nothing.
+  return inHashingTurn(async () => {
+    const counters = await countersOf(context.db, username, caller);
+    await refuseIfPaused(context, counters);
+    const user = await findUserByName(context.db, username);
+    if (!user) await hash(password);
+    else if (await verify(user.passwordHash, password)) return user;
+    await countWrongPassword(context, counters);
+    return undefined;
+  });
+}
+
+/** Also ends a pause, and signs the account out everywhere but on `keptToken`. */
+function replaceHash(db: Db, user: User, passwordHash: string, keptToken?: string): Promise<void> {
+  return inTransaction(db, async (trx) => {
     await updateUser(trx, user.id, { passwordHash });
     await deleteTokensOf(trx, user.id, keptToken && digestOf(keptToken));
-    await clearAttempts(trx, digestOf(user.authSubject));
+    await forgiveWrongPasswords(trx, user);
   });
+}
+
+export async function setPassword({ db }: Context, user: User, password: string): Promise<void> {
+  await replaceHash(db, user, await hashPassword(password));
 }
 
 export async function changePassword(
   context: Context,
-  user: User,
-  token: string,
+  { user, token }: SignedIn,
   { currentPassword, newPassword }: PasswordChange,
+  key?: WriteKey,
 ): Promise<void> {
-  if (!(await checkPassword(context, { username: user.authSubject, password: currentPassword }))) {
+  const credentials = { username: user.authSubject, password: currentPassword };
+  const allowed = await checkPassword(context, credentials, "signedIn");
+  const passwordHash = allowed && (await hashPassword(newPassword));
+  await writeOnce(context, key, async ({ db }) => {
+    // Refused only here, because a repeat's "current" password is by then the former one.
+    if (passwordHash) return replaceHash(db, user, passwordHash, token);
     // Not a 401, which would tell the app that its token is void.
     throw new Refusal(400, "invalid", "The current password is wrong", {
       currentPassword: "wrongPassword",
     });
-  }
-  await setPassword(context, user, newPassword, token);
+  });
 }

@@ -7,6 +7,8 @@ import { deleteToken } from "../../models/accounts/tokens";
 import { insertUser, lockUser, updateUser } from "../../models/accounts/users";
 import { inTransaction } from "../../models/database";
 import { Refusal } from "../Refusal";
+import { writeOnce, type WriteKey } from "../writeOnce";
+import { rememberDevice, type Guest } from "./guessLimits";
 import { checkPassword, hashPassword } from "./passwords";
 import { digestOf, issueToken } from "./tokens";
 
@@ -29,22 +31,43 @@ export async function createAccount(
   return createUser(context, { authSubject: username, passwordHash, role });
 }
 
-export async function signUp(context: Context, credentials: Credentials): Promise<SignedIn> {
-  const user = await createAccount(context, credentials, "resident");
+async function openSession(context: Context, user: UserRow, guest: Guest): Promise<SignedIn> {
+  if (guest.deviceId) await rememberDevice(context, user, guest.deviceId);
   return issueToken(context.db, user, context.now());
+}
+
+export async function signUp(
+  context: Context,
+  { username, password }: Credentials,
+  guest: Guest,
+  key?: WriteKey,
+): Promise<SignedIn> {
+  const passwordHash = await hashPassword(password);
+  return writeOnce(context, key, async (inside) => {
+    const user = await createUser(inside, {
+      authSubject: username,
+      passwordHash,
+      role: "resident",
+    });
+    return openSession(inside, user, guest);
+  });
 }
 
 const wrongCredentials = (): Refusal =>
   new Refusal(401, "wrongCredentials", "The username or password is wrong");
 
-export async function signIn(context: Context, credentials: Credentials): Promise<SignedIn> {
-  const checked = await checkPassword(context, credentials);
+export async function signIn(
+  context: Context,
+  credentials: Credentials,
+  guest: Guest,
+): Promise<SignedIn> {
+  const checked = await checkPassword(context, credentials, guest);
   if (!checked) throw wrongCredentials();
   return inTransaction(context.db, async (trx) => {
     // A password that was changed during the check must not earn a token.
     const user = await lockUser(trx, checked.id);
     if (user?.passwordHash !== checked.passwordHash) throw wrongCredentials();
-    return issueToken(trx, user, context.now());
+    return openSession({ ...context, db: trx }, user, guest);
   });
 }
 

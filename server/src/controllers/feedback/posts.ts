@@ -17,7 +17,7 @@ import {
   updatePost,
 } from "../../models/feedback/posts";
 import type { FeedbackRow } from "../../models/feedback/tables";
-import { notFound } from "../Refusal";
+import { notFound, Refusal } from "../Refusal";
 
 function shownTo(reader: User, row: FeedbackRow | undefined): Feedback {
   if (!row) throw notFound("post");
@@ -44,18 +44,23 @@ export async function createPost(
   input: FeedbackInput,
 ): Promise<Feedback> {
   const identity = { id: randomUUID(), userId: author.id, createdAt: toIso(now()) };
-  const post: FeedbackRow = { ...input, ...identity, status: "open", reply: null };
+  const post: FeedbackRow = { ...input, ...identity, status: "open", reply: null, editedAt: null };
   await insertPost(db, post);
   return shownTo(author, post);
 }
 
+/** A changed post is open again, because its status and reply were given to other words. */
 export async function editPost(
-  { db }: Context,
+  { db, now }: Context,
   author: User,
   id: string,
   input: FeedbackInput,
 ): Promise<Feedback> {
-  return shownTo(author, await updatePost(db, { id, userId: author.id }, input));
+  const post = await findPost(db, id);
+  if (post?.userId !== author.id) throw notFound("post");
+  if (post.body === input.body && post.category === input.category) return shownTo(author, post);
+  const edit = { ...input, status: "open" as const, editedAt: toIso(now()) };
+  return shownTo(author, await updatePost(db, { id }, edit));
 }
 
 /** Removes the post if `userId` wrote it; with no `userId`, whoever did. */
@@ -67,7 +72,12 @@ export async function answerPost(
   { db }: Context,
   staff: User,
   id: string,
-  { status, reply }: FeedbackAnswer,
+  { status, reply, bodySeen }: FeedbackAnswer,
 ): Promise<Feedback> {
-  return shownTo(staff, await updatePost(db, { id }, { status, reply: reply || null }));
+  const key = bodySeen === undefined ? { id } : { id, body: bodySeen };
+  const answered = await updatePost(db, key, { status, reply: reply || null });
+  if (!answered && (await findPost(db, id))) {
+    throw new Refusal(409, "postChanged", "The author changed this post during the answer");
+  }
+  return shownTo(staff, answered);
 }

@@ -27,7 +27,8 @@ export interface NotificationRow extends Pick<Notice, "kind" | "refId"> {
 export interface AccountTables {
   users: UserRow;
   tokens: { digest: string; userId: string; expiresAt: string };
-  passwordAttempts: { usernameDigest: string; count: number; expiresAt: string };
+  passwordAttempts: { counter: string; count: number; lastAt: string | null; expiresAt: string };
+  knownDevices: { digest: string; userId: string; seenAt: string };
   follows: FollowRow;
   keywordAlerts: KeywordAlertRow;
   notifications: NotificationRow;

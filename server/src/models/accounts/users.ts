@@ -16,6 +16,11 @@ export function findUserByName(db: Db, username: string): Promise<UserRow | unde
   return db.selectFrom("users").selectAll().where("authSubject", "=", username).executeTakeFirst();
 }
 
+export async function staffIds(db: Db): Promise<string[]> {
+  const staff = await db.selectFrom("users").select("id").where("role", "=", "staff").execute();
+  return staff.map(({ id }) => id);
+}
+
 export async function updateUser(db: Db, id: string, columns: Partial<UserRow>): Promise<void> {
   await db.updateTable("users").set(columns).where("id", "=", id).execute();
 }

@@ -3,8 +3,8 @@ import type { Db } from "../database";
 import { newestFirst } from "../newestFirst";
 import type { FeedbackRow } from "./tables";
 
-/** With `userId`, only that user's post matches. */
-type PostKey = { id: string } | { id: string; userId: string };
+/** A post matches only if every column given does. */
+type PostKey = { id: string } & Partial<Pick<FeedbackRow, "userId" | "body">>;
 
 export async function insertPost(db: Db, post: FeedbackRow): Promise<void> {
   await db.insertInto("feedback").values(post).execute();

@@ -6,6 +6,7 @@ import * as accounts from "./004-accounts";
 import * as market from "./005-market";
 import * as courseDetails from "./006-course-details";
 import * as newsStories from "./007-news-stories";
+import * as receiptsAndDevices from "./008-receipts-and-devices";
 
 /** A released migration never changes: a new format is a new entry at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "005-market": market,
   "006-course-details": courseDetails,
   "007-news-stories": newsStories,
+  "008-receipts-and-devices": receiptsAndDevices,
 };

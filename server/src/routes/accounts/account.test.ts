@@ -90,6 +90,16 @@ test("an undelivered order blocks deletion; afterwards it is kept with no name, 
   }
 });
 
+test("the only staff account stays, also when the last two leave at once", async () => {
+  const server = await serverForTest();
+  const staff = [await shopper(server, "staff"), await shopper(server, "staff")];
+  const replies = await Promise.all(staff.map((each) => each.call("DELETE", "/account")));
+  expect(replies.map(({ body }) => body?.code ?? "deleted").sort()).toEqual([
+    "deleted",
+    "onlyStaff",
+  ]);
+});
+
 test("only the sample city has accounts from the start", async () => {
   const sample = await serverForTest({ city: "sample" });
   expect((await signIn(sample, "operator", "sample-operator")).body.user.role).toBe("staff");

@@ -6,8 +6,9 @@ import {
 import { deleteAccount, savePushToken } from "../../controllers/accounts/account";
 import { changePassword } from "../../controllers/accounts/passwords";
 import { bearerToken } from "../access";
-import type { FeatureRoutes } from "../routeTypes";
 import { NO_CONTENT } from "../noContent";
+import type { FeatureRoutes } from "../routeTypes";
+import { writeKeyHeaders, writeKeyOf } from "../writeKey";
 
 export const ownAccountRoutes: FeatureRoutes = {
   resident(api, context) {
@@ -22,12 +23,14 @@ export const ownAccountRoutes: FeatureRoutes = {
       {
         schema: {
           summary: "Change the password, and sign out everywhere else",
+          headers: writeKeyHeaders,
           body: passwordChangeSchema,
           response: NO_CONTENT,
         },
       },
       async (request, reply) => {
-        await changePassword(context, request.user, bearerToken(request), request.body);
+        const session = { user: request.user, token: bearerToken(request) };
+        await changePassword(context, session, request.body, writeKeyOf(request));
         return reply.code(204).send();
       },
     );

@@ -1,8 +1,22 @@
-import { signedInSchema, signInSchema, signUpSchema } from "@local-courses/core/schemas/user";
+import { normalizeIP } from "@fastify/rate-limit";
+import {
+  deviceSchema,
+  signedInSchema,
+  signInSchema,
+  signUpSchema,
+} from "@local-courses/core/schemas/user";
+import type { Guest } from "../../controllers/accounts/guessLimits";
 import { signIn, signOut, signUp } from "../../controllers/accounts/signIn";
 import { bearerToken } from "../access";
-import type { FeatureRoutes } from "../routeTypes";
+import { LIMIT_BY_BODY } from "../limitWrites";
 import { NO_CONTENT } from "../noContent";
+import type { FeatureRoutes } from "../routeTypes";
+import { writeKeyHeaders, writeKeyOf } from "../writeKey";
+
+const guestOf = ({ ip, body }: { ip: string; body: { deviceId?: string } }): Guest => ({
+  address: normalizeIP(ip),
+  deviceId: body.deviceId,
+});
 
 export const authRoutes: FeatureRoutes = {
   guest(api, context) {
@@ -11,17 +25,28 @@ export const authRoutes: FeatureRoutes = {
       {
         schema: {
           summary: "Create a resident's account and sign in",
-          body: signUpSchema,
+          headers: writeKeyHeaders,
+          body: signUpSchema.extend(deviceSchema.shape),
           response: { 201: signedInSchema },
         },
       },
-      async (request, reply) => reply.code(201).send(await signUp(context, request.body)),
+      async (request, reply) => {
+        const session = await signUp(context, request.body, guestOf(request), writeKeyOf(request));
+        return reply.code(201).send(session);
+      },
     );
 
     api.post(
       "/auth/sign-in",
-      { schema: { summary: "Sign in", body: signInSchema, response: { 200: signedInSchema } } },
-      (request) => signIn(context, request.body),
+      {
+        config: LIMIT_BY_BODY,
+        schema: {
+          summary: "Sign in",
+          body: signInSchema.extend(deviceSchema.shape),
+          response: { 200: signedInSchema },
+        },
+      },
+      (request) => signIn(context, request.body, guestOf(request)),
     );
   },
 

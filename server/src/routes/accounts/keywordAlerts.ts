@@ -9,7 +9,9 @@ import {
   listKeywordAlerts,
   removeKeywordAlert,
 } from "../../controllers/alerts/keywordAlerts";
+import { writeOnce } from "../../controllers/writeOnce";
 import type { FeatureRoutes } from "../routeTypes";
+import { writeKeyHeaders, writeKeyOf } from "../writeKey";
 import { NO_CONTENT } from "../noContent";
 
 export const keywordAlertRoutes: FeatureRoutes = {
@@ -25,12 +27,17 @@ export const keywordAlertRoutes: FeatureRoutes = {
       {
         schema: {
           summary: "Add a keyword alert",
+          headers: writeKeyHeaders,
           body: keywordAlertInputSchema,
           response: { 201: keywordAlertSchema },
         },
       },
-      async ({ user, body }, reply) =>
-        reply.code(201).send(await addKeywordAlert(context, user.id, body)),
+      async (request, reply) => {
+        const alert = await writeOnce(context, writeKeyOf(request), (inside) =>
+          addKeywordAlert(inside, request.user.id, request.body),
+        );
+        return reply.code(201).send(alert);
+      },
     );
 
     api.delete(

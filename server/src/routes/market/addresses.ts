@@ -5,8 +5,10 @@ import {
 } from "@local-courses/core/schemas/address";
 import { idParamsSchema } from "@local-courses/core/schemas/common";
 import { listAddresses, removeAddress, saveAddress } from "../../controllers/market/addresses";
+import { writeOnce } from "../../controllers/writeOnce";
 import { NO_CONTENT } from "../noContent";
 import type { FeatureRoutes } from "../routeTypes";
+import { writeKeyHeaders, writeKeyOf } from "../writeKey";
 
 export const addressRoutes: FeatureRoutes = {
   resident(api, context) {
@@ -21,12 +23,17 @@ export const addressRoutes: FeatureRoutes = {
       {
         schema: {
           summary: "Add an address",
+          headers: writeKeyHeaders,
           body: addressInputSchema,
           response: { 201: addressSchema },
         },
       },
-      async ({ user, body }, reply) =>
-        reply.code(201).send(await saveAddress(context, user.id, body)),
+      async (request, reply) => {
+        const address = await writeOnce(context, writeKeyOf(request), (inside) =>
+          saveAddress(inside, request.user.id, request.body),
+        );
+        return reply.code(201).send(address);
+      },
     );
 
     api.put(

@@ -1,0 +1,9 @@
+export interface ReceiptRow {
+  id: string;
+  sealedResult: string;
+  expiresAt: string;
+}
+
+export interface ReceiptTables {
+  receipts: ReceiptRow;
+}
