@@ -177,7 +177,10 @@ test.each(READER_NAMES)(
       .map((parts) => parts.join(""));
     await fc.assert(
       fc.asyncProperty(pages, async (page) => {
-        const outcome = await readCanned(() => page, { reader }).catch((error) => error);
+        const outcome = await readCanned(() => page, {
+          reader,
+          json: reader === "json-list" ? { id: "id", fields: { title: "name" } } : undefined,
+        }).catch((error) => error);
         if (outcome instanceof Error) expect(outcome).toBeInstanceOf(SourceFailure);
         else
           expect(

@@ -10,11 +10,13 @@ import { courseList } from "./platforms/courseList";
 import { gseek } from "./platforms/gseek";
 import { hdream } from "./platforms/hdream";
 import { hnyouth } from "./platforms/hnyouth";
+import { jsonList } from "./platforms/jsonList";
 import { standardCsv } from "./platforms/standardCsv";
 import { readList, type ListEntry } from "./readList";
 
 const READERS: Record<ReaderName, CourseReader> = {
   "course-list": courseList,
+  "json-list": jsonList,
   gseek,
   hdream,
   hnyouth,

@@ -81,9 +81,14 @@ export function createFetcher(options: FetcherOptions): Fetcher {
     let trusted: Promise<string[]> | undefined;
     let pages = 0;
 
+    function onSite(address: string): URL {
+      const url = webUrl(address);
+      if (!url || siteOf(url) !== siteOf(home)) throw offSite(address);
+      return url;
+    }
+
     return async (request) => {
-      const url = webUrl(request.url);
-      if (!url || siteOf(url) !== siteOf(home)) throw offSite(request.url);
+      const url = onSite(request.url);
       if (++pages > limits.maxPages) {
         throw new SourceFailure("tooLarge", `One read needs more than ${limits.maxPages} pages`);
       }
@@ -94,16 +99,11 @@ export function createFetcher(options: FetcherOptions): Fetcher {
         "if-none-match": request.validators?.etag,
         "if-modified-since": request.validators?.lastModified,
       };
-      const reply = await followRedirects(
-        {
-          url,
-          body: request.form ? formBody(Object.entries(request.form)) : request.body,
-          headers,
-        },
-        (hop) => sendIfAllowed(hop, connection),
-        limits.maxRedirects,
-      );
-      return toPage(reply, request, site);
+      const follow = (first: Outgoing): Promise<Reply> =>
+        followRedirects(first, (hop) => sendIfAllowed(hop, connection), limits.maxRedirects);
+      if (request.entrance) await follow({ url: onSite(request.entrance) });
+      const body = request.form ? formBody(Object.entries(request.form)) : request.body;
+      return toPage(await follow({ url, body, headers }), request, site);
     };
   }
 

@@ -13,6 +13,8 @@ export interface PageRequest {
   /** Makes the request a POST of this body. */
   body?: RequestBody;
   headers?: Record<string, string>;
+  /** A page to open first, for the session that it starts. */
+  entrance?: string;
   /** Makes the request conditional. */
   validators?: Validators;
 }

@@ -1,6 +1,8 @@
 import { expect, test } from "vitest";
 import { MAINTENANCE_PAGE, readCanned } from "../../../testing/cannedSource";
 import { isoAt } from "../../../testing/fixedRecords";
+import { readLive } from "../../../testing/liveSource";
+import { siteForTest } from "../../../testing/siteForTest";
 
 const SOURCE = { reader: "hnyouth", url: "https://youth.example/Centre/" } as const;
 const HEADER = '<tr class="xx"><th>강좌명</th></tr>';
@@ -12,9 +14,9 @@ const row = (hidden = HIDDEN) =>
 const DATES =
   '<input name="Special_Start_Date" value="2027-01-16"><input name="Special_End_Date" value="2027-01-23">';
 const centre =
-  (first, later = "") =>
+  (first, later = HEADER, detail = DATES) =>
   ({ url, form }) =>
-    url.endsWith("pro_view.php") ? DATES : form.page === "1" ? first : later;
+    url.endsWith("pro_view.php") ? detail : form.page === "1" ? first : later;
 
 test("reads a row, its hidden dates and its class dates", async () => {
   const { courses, requests } = await readCanned(centre(HEADER + row()), SOURCE);
@@ -63,9 +65,59 @@ test.each([HEADER, "<p>검색된 강좌가 없습니다.</p>"])("%s is an empty 
 
 test.each([
   ["a blank first page", centre("")],
+  ["a later page of no bytes", centre(row(), "")],
+  ["a bare status on a later page", centre(row(), "<h1>500</h1>")],
+  [
+    "a later page with an error over its heading",
+    centre(row(), `<p>DB 오류</p><table>${HEADER}</table>`),
+  ],
+  [
+    "a later page that refreshes",
+    centre(row(), '<meta http-equiv="refresh" content="0;url=/wait">'),
+  ],
+  ["hidden values out of step", centre(row(["1", ...HIDDEN.slice(0, -1)]))],
   ["an error on a later page", centre(row(), MAINTENANCE_PAGE)],
   ["a script in place of a later page", centre(row(), "<script>location.href='/wait'</script>")],
   ["hidden values that do not match the rows", centre(row(HIDDEN.slice(1)))],
 ])("fails on %s", async (_what, answer) => {
   await expect(readCanned(answer, SOURCE)).rejects.toMatchObject({ kind: "unrecognised" });
+});
+
+async function readCentre(first, later = HEADER, detail = DATES) {
+  const site = await siteForTest(({ url, form, method, headers }, response) => {
+    if (method === "GET") return void response.setHeader("set-cookie", "PHPSESSID=7").end();
+    if (headers.cookie !== "PHPSESSID=7") return "<p>잘못된 접근입니다</p>";
+    return centre(first, later, detail)({ url: url.href, form: Object.fromEntries(form) });
+  });
+  return (await readLive(`${site.url}/Centre/`, { reader: "hnyouth" })).courses;
+}
+
+test.each([
+  ["a heading row of no class", `<table><tr>${"<th>항목</th>".repeat(10)}</tr></table>`],
+  [
+    "a pager",
+    '<div><a href="#"><img src="prev.gif"></a> <a href="#">[1]</a> <b>2</b> <a href="#">다음</a></div>',
+  ],
+  ["a meta tag", '<meta charset="utf-8">'],
+  [
+    "all three and a script",
+    `<meta charset="utf-8"><script>function go() {}</script><table>${HEADER}</table><a>1</a>`,
+  ],
+  ["a line break", "\n"],
+])("the list ends at a page with only %s", async (_what, end) => {
+  expect(await readCentre(row(), end)).toHaveLength(1);
+});
+
+test("an extra empty hidden input moves no date", async () => {
+  const filled = [...HIDDEN.slice(0, 7), "0", "N"];
+  expect(await readCentre(row(["", ...filled]))).toMatchObject([
+    { applyEnd: isoAt("2027-01-09 18:00") },
+  ]);
+});
+
+test("takes the whole title from the link's arguments, and the venue from the course's page", async () => {
+  const detail = `${DATES}<table><tr><th>강습 장소</th><td>2층 체육관</td></tr></table>`;
+  expect(await readCentre(row().replace(">농구 A<", ">농… NEW<"), HEADER, detail)).toMatchObject([
+    { title: "농구 A", venue: "2층 체육관" },
+  ]);
 });
