@@ -22,8 +22,16 @@ export type ScrapeCounts = Pick<ScrapeRun, "found" | "added" | "changed" | "remo
 
 export const scrapeLogQuerySchema = z.object({ status: scrapeRunSchema.shape.status.optional() });
 
+export const heldRemovalSchema = z.object({
+  sourceId: z.string(),
+  sourceName: z.string(),
+  count: z.int().describe("How many of its current courses the source no longer lists"),
+});
+export type HeldRemoval = z.infer<typeof heldRemovalSchema>;
+
 export const scrapeLogSchema = z.object({
   runs: z.array(scrapeRunSchema),
   reading: z.int().describe("How many sources are being read now"),
+  heldRemovals: z.array(heldRemovalSchema),
 });
 export type ScrapeLog = z.infer<typeof scrapeLogSchema>;

@@ -1,9 +1,12 @@
+import { confirmAllRemovals } from "../controllers/courses/heldRemovals";
 import { describeRun } from "../controllers/sources/describeRun";
 import { checkSources, sweep } from "../controllers/sources/sweep";
 import { withContext } from "./withContext";
 
 export function scrape(): Promise<void> {
   return withContext(async (context) => {
+    // A second `scrape` is how an operator at the command line agrees to a mass removal.
+    await confirmAllRemovals(context);
     let done = 0;
     const runs = await sweep(context, {
       force: true,

@@ -17,7 +17,7 @@ test("run now answers before the source does, and the log then gives the reason"
     (await server.call("GET", `/api/admin/scrape-runs${query}`, staff)).body;
 
   expect([(await runNow()).status, (await runNow()).status]).toEqual([202, 202]);
-  await expect.poll(log, { timeout: 20_000 }).toEqual({ runs: [], reading: 1 });
+  await expect.poll(log, { timeout: 20_000 }).toEqual({ runs: [], reading: 1, heldRemovals: [] });
   answer();
   await expect.poll(log, { timeout: 20_000 }).toMatchObject({
     reading: 0,

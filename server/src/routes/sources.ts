@@ -1,12 +1,26 @@
-import { scrapeLogQuerySchema, scrapeLogSchema } from "@local-courses/core/schemas/scrapeLog";
+import {
+  heldRemovalSchema,
+  scrapeLogQuerySchema,
+  scrapeLogSchema,
+} from "@local-courses/core/schemas/scrapeLog";
 import { z } from "zod";
+import type { ReadRequest } from "../context";
+import { confirmRemoval } from "../controllers/courses/heldRemovals";
 import { scrapeLog } from "../controllers/sources/scrapeLog";
 import type { FeatureRoutes } from "./routeTypes";
+
+const STARTED = { 202: z.void().describe("Started") };
 
 export const sourceRoutes: FeatureRoutes = {
   staff(api, context) {
     let running: Promise<unknown> | undefined;
     api.addHook("onClose", async () => running);
+    function startReading(request: ReadRequest): void {
+      running ??= context
+        .readSources(request)
+        .catch((error) => context.log.error(error, "Run now"))
+        .finally(() => (running = undefined));
+    }
 
     api.get(
       "/scrape-runs",
@@ -25,14 +39,27 @@ export const sourceRoutes: FeatureRoutes = {
       {
         schema: {
           summary: "Start reading every source; a second request joins the first",
-          response: { 202: z.void().describe("Started") },
+          response: STARTED,
         },
       },
       async (_request, reply) => {
-        running ??= context
-          .readSources({ force: true })
-          .catch((error) => context.log.error(error, "Run now"))
-          .finally(() => (running = undefined));
+        startReading({ force: true });
+        return reply.code(202).send();
+      },
+    );
+
+    api.post(
+      "/confirmed-removals",
+      {
+        schema: {
+          summary: "Agree to a mass removal that the log holds back, and read its source again",
+          body: heldRemovalSchema.pick({ sourceId: true, count: true }),
+          response: STARTED,
+        },
+      },
+      async ({ body }, reply) => {
+        await confirmRemoval(context, body.sourceId, body.count);
+        startReading({});
         return reply.code(202).send();
       },
     );

@@ -1,6 +1,7 @@
 import { DAY } from "@local-courses/core/rules/koreaTime";
 import type { Context } from "../context";
 import { sourceHealth } from "../controllers/sources/cityStatus";
+import { confirmAllRemovals } from "../controllers/courses/heldRemovals";
 import { sweep } from "../controllers/sources/sweep";
 import { lazyFetcher } from "../scraper/fetching/lazyFetcher";
 import { fetchFromSampleSites } from "./sampleOrigin";
@@ -23,7 +24,10 @@ async function readAsOf(context: Context, instant: number): Promise<void> {
   try {
     const runs = await sweep(earlier, { force: true });
     // After months idle most stored courses are gone, which takes a second read to confirm.
-    if (runs.some(({ status }) => status === "failed")) await sweep(earlier, { force: true });
+    if (runs.some(({ status }) => status === "failed")) {
+      await confirmAllRemovals(earlier);
+      await sweep(earlier, { force: true });
+    }
   } finally {
     finished.abort();
   }

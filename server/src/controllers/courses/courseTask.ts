@@ -8,21 +8,21 @@ import type { CourseReading } from "../../scraper/courses/readCourses";
 import { NO_COUNTS, type RunResult, type RunStart, type SourceTask } from "../sources/sourceRun";
 import { nextReadAt, retryDelay, SWEEP_INTERVAL } from "./readSchedule";
 import { reconcile } from "./reconcile";
-import { holdBackRemoval, RECHECK_DELAY } from "./removalGuard";
+import { holdBackRemoval, RECHECK_DELAY, suspectRemovalOf } from "./removalGuard";
 import type { StoredCourse } from "../../models/courses/tables";
 
 async function storeReading(
   trx: Db,
   stored: StoredCourse[],
   { courses, warnings }: CourseReading,
-  { source, startedAt, force }: RunStart,
+  { source, startedAt }: RunStart,
   now: number,
 ): Promise<RunResult> {
   const { added, changed, removed } = reconcile(source.id, stored, courses, now);
   const currentCount = stored.filter((course) => isCurrent(course, now)).length;
   const heldBack = holdBackRemoval(
-    { ids: removed.map(({ id }) => id), currentCount, now, force },
-    JSON.parse(source.memory ?? "null"),
+    { ids: removed.map(({ id }) => id), currentCount, now },
+    suspectRemovalOf(source),
   );
   if (heldBack) {
     return {

@@ -2,7 +2,9 @@ import { MINUTE } from "@local-courses/core/rules/koreaTime";
 import { expect, test } from "vitest";
 import { listedCourses } from "../../testing/courseSite";
 import { libraryForTest } from "../../testing/libraryForTest";
+import { shopper } from "../../testing/marketRecords";
 import { sweep } from "../sources/sweep";
+import { confirmAllRemovals, heldRemovals } from "./heldRemovals";
 import { SWEEP_INTERVAL } from "./readSchedule";
 import { RECHECK_DELAY } from "./removalGuard";
 
@@ -46,7 +48,33 @@ test("a second read that misses other courses does not agree", async () => {
   expect(await readAfter(RECHECK_DELAY)).toMatchObject({ status: "ok", removed: 6 });
 });
 
-test("an operator's own second read counts at once", async () => {
+test("a forced read a moment later confirms nothing, until the operator has agreed", async () => {
   const { server } = await shrunk(8, 0);
+  expect(await sweep(server.context, { force: true })).toMatchObject([{ removed: 0 }]);
+  await confirmAllRemovals(server.context);
   expect(await sweep(server.context, { force: true })).toMatchObject([{ removed: 8 }]);
+});
+
+test("an operator's agreement does not cover courses that go missing after it", async () => {
+  const { server, site, readAfter } = await shrunk(8, 2);
+  await confirmAllRemovals(server.context);
+  site.courses = [];
+  expect(await readAfter(0)).toMatchObject({ status: "failed", removed: 0 });
+  expect(await heldRemovals(server.context)).toMatchObject([{ count: 8 }]);
+});
+
+test("Admin shows a held removal, and confirms it only by its count", async () => {
+  const { server } = await shrunk(8, 1);
+  const { call } = await shopper(server, "staff");
+  const log = async () => (await call("GET", "/admin/scrape-runs")).body;
+  const [held] = (await log()).heldRemovals;
+  expect(held).toEqual({ sourceId: expect.any(String), sourceName: expect.any(String), count: 7 });
+
+  const confirm = (count) => call("POST", "/admin/confirmed-removals", { ...held, count });
+  expect((await confirm(6)).body.code).toBe("removalChanged");
+  expect((await confirm(7)).status).toBe(202);
+  expect((await log()).heldRemovals).toEqual([]);
+  await expect
+    .poll(async () => (await log()).runs.map(({ removed }) => removed), { timeout: 20_000 })
+    .toContain(7);
 });

@@ -49,6 +49,21 @@ export async function makeDue(db: Db, source: SourceRow, now: number): Promise<v
     .execute();
 }
 
+/** Returns false, and changes nothing, if a read has replaced the memory that `source` holds. */
+export async function leaveMemoryAndMakeDue(
+  db: Db,
+  source: SourceRow,
+  memory: string,
+  now: number,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable("sources")
+    .set({ memory, nextRunAt: toIso(now) })
+    .where((row) => row.and({ topic: source.topic, id: source.id, memory: source.memory }))
+    .executeTakeFirst();
+  return numUpdatedRows > 0n;
+}
+
 /** Takes the source if it is due and nobody holds it; with `force`, from whoever does. */
 export function takeLease(
   db: Db,
