@@ -63,8 +63,9 @@ function newsTask(context: Context, source: NewsSource): SourceTask {
     },
     async check() {
       const { readNews } = await import("../../scraper/news/readNews");
-      const page = await context.fetcher.open(source)({ url });
-      const { stories, warnings } = await readNews(page, source, context.now());
+      const fetchPage = context.fetcher.open(source);
+      const page = await fetchPage({ url });
+      const { stories, warnings } = await readNews(page, source, context.now(), { fetchPage });
       return { found: stories.filter((story) => passesFilters(story, source)).length, warnings };
     },
   };

@@ -1,4 +1,10 @@
+/**
+ * A summary is the publisher's own opening, in whole sentences. Each line is split into sentences,
+ * what is not the article's text is dropped (see `credits.ts`) along with any subtitles on top, and
+ * sentences are then taken until the summary is long enough. A line such as "▲일시: 8일" counts as one.
+ */
 import { foldText } from "@local-courses/core/rules/searchText";
+import { opensWithCredit, withoutCredits } from "./credits";
 import { shorten } from "./storyText";
 
 const TARGET_LENGTH = 200;
@@ -7,79 +13,68 @@ const LONGEST = 260;
 /** Whole sentences this short are not worth losing the text that follows them. */
 const SHORTEST = 30;
 const TEXT_READ = 1200;
+const LONGEST_SUBTITLE = 70;
 
-const REPORTER = "[가-힣]{2,4} ?(?:선임|수습|객원|인턴|시민|전문)?(?:기자|특파원)(?![가-힣])";
-const CREDITS = new RegExp(
-  [
-    // [한빛일보], [한빛=한빛일보], (사진 제공=한빛시), 【한빛일보 ○○○ 기자】, <저작권자 ⓒ 한빛일보>
-    "^[[(【][^\\])】]{1,20}[=|｜][^\\])】]{1,30}[\\])】]",
-    "[[(【<][^[(【<\\])】>]{0,40}(?:(?:기자|특파원|제공) ?|(?:사진 ?(?:제공)? ?[=:]|저작권자|[ⓒ©])[^\\])】>]{0,80})[\\])】>]",
-    "^[[(【][^\\])】]{1,12}(?:일보|신문|뉴스|타임즈|타임스|저널|투데이|방송)[\\])】]",
-    "^[|｜][^|｜]{1,30}기자 ?[|｜]",
-    "(?:저작권자 ?[ⓒ©(]|Copyrights? ?(?:[ⓒ©]|\\(c\\)|\\d{4})|[ⓒ©]).{0,80}?(?:금지\\.?|reserved\\.?|$)",
-    "무단 ?(?:전재|복제).{0,30}?금지\\.?",
-    "[/*]? ?사진 ?(?:제공|설명)? ?[=:] ?(?:[^.]{0,80}\\.?$|\\S+(?: 제공)?)",
-    "(?:(?<=\\.) |/ ?)[가-힣]{2,12} 제공\\.?(?= |$)",
-  ].join("|"),
-  "gi",
-);
-const EMAIL = /[(<[]?(?<![\w.+-])[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+[)>\]]?/g;
-const BYLINE = new RegExp(
-  `^ ?(?:\\S{1,10} )?${REPORTER} ?[=|｜]|(?:^|(?<=[.”"]) ?|/ ?)(?:\\S{1,10} ?[=/] ?|\\S{1,8}(?:일보|신문|뉴스) )?${REPORTER} *$`,
-  "g",
-);
-const NOT_PROSE =
-  /^[▲△▷]|촬영을? ?하고 있다\.?$|^(continue reading|read more|더 ?보기|기사 ?원문|원문 ?보기)/i;
 const BULLET = /^(?:[□■○●◇◆▶❍ㅇ*=-] |[□■○●❍])/;
+const FACT_LINE =
+  /^(?:[▲△▷▶□■○●◇◆❍ㅇ※*·•-] ?)?(?!사진)[가-힣 ]{2,9}[:：]|^[▲△▷▶□■○●❍] ?(?:[가-힣]{2} ?)?(?:일시|기간|시간|장소|지역|구간|대상|내용|문의) /;
 const SENTENCE_GAP =
-  /(?<=[가-힣][.!?]["”’']?)(?![.!?"”’')]|[라고며는]) ?|(?<=[a-z)%]{3}[.!?]["”’']?) /;
+  /(?<=[다요][.!?]["”’']?)(?![.!?"”’')]|[라고며는] |라[고며는]) ?|(?<=[가-힣)][.!?]["”’']?)(?: |(?=[/[(<]))|(?<=[a-z%]{3}[.!?]["”’']?) /;
 export const SENTENCE_END = /(?<!\.)[.!?]["”’')]?$|[가-힣]다$/;
 /** A line that ends in a particle is a sentence wrapped by hand, not a subtitle. */
 const RUNS_ON = /[은는이가을를의에로고며서와과,]$/;
+const TRAILING_NOTE = /^\([^)]*\)$/;
 
-function withoutCredits(line: string): string {
-  const text = line.includes("@") ? line.replace(EMAIL, "") : line;
-  return text.replace(CREDITS, "").replace(BYLINE, "").replace(/ {2,}/g, " ").trim();
-}
-
-/** Many leads open by repeating the headline, which is dropped unless it starts a sentence. */
+/** Drops a repeat of the headline, unless the first sentence goes on from it. */
 function withoutHeadline(line: string, headline: string): string {
   if (line.length < headline.length + 10 && foldText(line) === foldText(headline)) return "";
-  const repeats = headline.length >= 10 && line.startsWith(headline);
-  const rest = line.slice(headline.length);
-  return repeats && /^[ -]/.test(rest) ? rest.replace(/^ ?(- .{5,120}? - ?)*/, "") : line;
+  if (!line.startsWith(`${headline} `)) return line;
+  const rest = line.slice(headline.length + 1);
+  const startsAfresh =
+    rest.startsWith("- ") ||
+    (headline.length >= 10 && rest.startsWith(headline.split(/[ ,]/)[0]!)) ||
+    opensWithCredit(rest);
+  return startsAfresh ? rest.replace(/^(- .{5,120}? - ?)*/, "") : line;
 }
 
-const isSubtitle = (line: string): boolean =>
-  line.length <= 70 &&
-  /[가-힣]/.test(line) &&
-  !/다\.|[가-힣]다$/.test(line) &&
-  !RUNS_ON.test(line) &&
-  !line.endsWith(".");
+const piecesOf = (line: string): string[] =>
+  withoutCredits(line.split(SENTENCE_GAP)).map((piece) =>
+    FACT_LINE.test(piece) ? piece : piece.replace(BULLET, ""),
+  );
 
-function cutAtSentence(text: string): string {
-  if (text.length <= TARGET_LENGTH && SENTENCE_END.test(text)) return text;
-  let kept = "";
-  for (const sentence of text.split(SENTENCE_GAP)) {
-    const longer = `${kept} ${sentence}`.trim();
-    const limit = kept.length < TARGET_LENGTH / 2 ? LONGEST : TARGET_LENGTH;
-    if (!SENTENCE_END.test(sentence) || longer.length > limit) break;
-    kept = longer;
+const isSubtitle = (piece: string): boolean =>
+  piece.length <= LONGEST_SUBTITLE &&
+  /[가-힣]/.test(piece) &&
+  !/\.["”’')]?$|[가-힣]다$/.test(piece) &&
+  !RUNS_ON.test(piece) &&
+  !FACT_LINE.test(piece);
+
+const isInQuotation = (text: string): boolean =>
+  text.lastIndexOf("“") > text.lastIndexOf("”") || text.split('"').length % 2 === 0;
+
+function opening(pieces: string[]): string {
+  let [kept, text] = ["", ""];
+  for (const piece of pieces) {
+    text = `${text} ${piece}`.trim();
+    const isFact = FACT_LINE.test(piece) && !/(…|\.\.)$/.test(piece);
+    if (text.length > (isFact || kept.length < TARGET_LENGTH / 2 ? LONGEST : TARGET_LENGTH)) break;
+    const isWhole = isFact || SENTENCE_END.test(piece) || TRAILING_NOTE.test(piece);
+    if (isWhole && !isInQuotation(text)) kept = text;
   }
   return kept.length >= SHORTEST ? kept : shorten(text, TARGET_LENGTH);
 }
 
 /** The publisher's own opening sentences, or null where the lines hold nothing but the headline. */
 export function summarise(lines: string[], headline: string): string | null {
-  const prose: string[] = [];
+  const pieces: string[] = [];
   let length = 0;
   for (const line of lines) {
     if (length > TEXT_READ) break;
-    const text = withoutHeadline(withoutCredits(line.slice(0, TEXT_READ)), headline);
-    if (!/\p{L}/u.test(text) || NOT_PROSE.test(text)) continue;
-    prose.push(text.replace(BULLET, ""));
-    length += text.length;
+    for (const piece of piecesOf(withoutHeadline(line.slice(0, TEXT_READ), headline))) {
+      pieces.push(piece);
+      length += piece.length;
+    }
   }
-  const lead = prose.findIndex((line) => !isSubtitle(line));
-  return cutAtSentence(prose.slice(Math.max(lead, 0)).join(" ")) || null;
+  const first = pieces.findIndex((piece) => !isSubtitle(piece));
+  return opening(pieces.slice(Math.max(first, 0))) || null;
 }
