@@ -1,6 +1,5 @@
-import { HOUR } from "@local-courses/core/rules/koreaTime";
+import { endOfKoreaDay, HOUR, koreaDay } from "@local-courses/core/rules/koreaTime";
 import { useLayoutEffect, useState } from "react";
-
 import { trueNow } from "../services/clock";
 import { onReturnToApp } from "../services/foreground";
 import { useClockOffset } from "../stores/clockOffset";
@@ -34,3 +33,8 @@ export function useNow(nextChange: (now: number) => number): number {
 
   return now;
 }
+
+const nextMidnight = (now: number): number => endOfKoreaDay(now) + 1;
+
+/** Today in Korea, as `YYYY-MM-DD`. */
+export const useToday = (): string => koreaDay(useNow(nextMidnight));

@@ -5,7 +5,8 @@ import { View } from "react-native";
 import { EmptyState } from "../components/messages/EmptyState";
 import { askToSignIn } from "../services/signInFlow";
 import { useUser } from "../stores/session";
-import type { Access } from "./stackScreen";
+
+export type Access = "resident" | "staff";
 
 /** When a token expires the screen is hidden, not dropped, so a draft survives signing in again. */
 export function AccessGate({

@@ -2,7 +2,7 @@ import CloudOff from "@material-design-icons/svg/filled/cloud_off.svg";
 import { t } from "i18next";
 import { Component, Suspense, type ReactNode } from "react";
 import { EmptyState } from "../components/messages/EmptyState";
-import { Loading } from "../components/messages/Loading";
+import { Loading } from "../components/messages/Loaded";
 
 /** Keeps a screen that is still loading, or that failed, from taking the whole app with it. */
 export class ScreenBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {

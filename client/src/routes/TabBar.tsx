@@ -4,18 +4,18 @@ import School from "@material-design-icons/svg/filled/school.svg";
 import Storefront from "@material-design-icons/svg/filled/storefront.svg";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { AppText } from "../components/text/AppText";
 import { Icon } from "../components/text/Icon";
-import type { TabParams } from "../screenParams";
+import { useNewsDot } from "../screens/news/useNewsDot";
 
 const GLYPHS = { Courses: School, News: Article, Market: Storefront, More: Menu };
 
-/**
- * The stock bar has a fixed height, which clips Korean labels and large text. A `tabBarBadge` shows
- * as a dot, and is read out.
- */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
+/** The stock bar has a fixed height, which clips Korean labels and large text. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const hasUnseenNews = useNewsDot();
   return (
     <View
       role="tablist"
@@ -23,7 +23,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       style={{ paddingBottom: insets.bottom }}
     >
       {state.routes.map(({ key, name }, index) => {
-        const { title, tabBarBadge } = descriptors[key]!.options;
+        const tab = name as keyof typeof GLYPHS;
+        const title = t(`shell.tabs.${tab}`);
+        const dot = tab === "News" && hasUnseenNews;
         const selected = index === state.index;
         const tone = selected ? "accent" : "inkSoft";
         const onPress = (): void => {
@@ -35,15 +37,15 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             key={key}
             role="tab"
             aria-selected={selected}
-            aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
+            aria-label={dot ? `${title}, ${t("news.unseen")}` : title}
             className="min-h-14 flex-1 items-center justify-center py-1.5 active:bg-pressed"
             onPress={onPress}
           >
             <View>
-              <Icon glyph={GLYPHS[name as keyof TabParams]} tone={tone} size={26} />
-              {tabBarBadge ? (
+              <Icon glyph={GLYPHS[tab]} tone={tone} size={26} />
+              {dot && (
                 <View className="absolute -right-1.5 top-0 h-2.5 w-2.5 rounded-full bg-accent" />
-              ) : null}
+              )}
             </View>
             {/* Four labels share the width, so they grow only as far as they fit. */}
             <AppText

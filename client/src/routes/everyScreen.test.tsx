@@ -12,13 +12,14 @@ import { startSession } from "../stores/session";
 import { ID, REPLIES, STAFF } from "../testing/cannedReplies";
 import { loadPhoneStyles } from "../testing/phoneStyles";
 import { PALETTES } from "../theme/palette";
-import { STACK_SCREENS } from "./stackScreens";
+import { RootStack } from "./screens";
 
 jest.mock("expo-linking", () => ({ createURL: () => "localcourses://" }));
 jest.mock("react-native-webview", () => ({ WebView: () => null }));
 // Jest has no import().
-jest.mock("./stackScreen", () => ({ later: (name) => jest.requireActual("./laterScreens")[name] }));
+jest.mock("./later", () => ({ later: (name) => jest.requireActual("./laterScreens")[name] }));
 
+const { Tabs: _tabs, ...STACK_SCREENS } = RootStack.config.screens;
 const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
 const styleOf = (element) => StyleSheet.flatten(element.props.style);
 

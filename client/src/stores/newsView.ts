@@ -1,9 +1,9 @@
 import type { NewsKind } from "@local-courses/core/schemas/news";
 import { create } from "zustand";
 
-export type NewsShelf = "all" | NewsKind | "saved";
+export type NewsChip = "all" | NewsKind | "saved";
 
-const UNFILTERED = { shelf: "all" as NewsShelf, publisherIds: [] as string[], search: "" };
+const UNFILTERED = { chip: "all" as NewsChip, publisherIds: [] as string[], search: "" };
 
 /** Not kept: a forgotten filter would hide news at the next start. */
 export const useNewsFilter = create(() => UNFILTERED);

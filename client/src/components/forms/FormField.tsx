@@ -1,9 +1,25 @@
 import type { ReactNode } from "react";
-import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
+import {
+  useController,
+  type Control,
+  type FieldError,
+  type FieldValues,
+  type Path,
+} from "react-hook-form";
 import { View } from "react-native";
+import { fieldProblemText } from "../../services/problemText";
 import { AppText } from "../text/AppText";
-import { FieldMistake } from "./FieldMistake";
 import { InputBox, type InputBoxProps } from "./InputBox";
+
+export function FieldMistake({ error }: { error: FieldError | undefined }): ReactNode {
+  return (
+    error && (
+      <AppText role="alert" size={14} bold tone="accent">
+        {fieldProblemText(error.message ?? "")}
+      </AppText>
+    )
+  );
+}
 
 interface Props<Input extends FieldValues, Output> extends InputBoxProps {
   control: Control<Input, unknown, Output>;

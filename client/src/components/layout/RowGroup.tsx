@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
-import { SectionTitle } from "../text/SectionTitle";
+import { SectionTitle } from "../text/Titles";
 import { Card } from "./Card";
 
 interface Props extends Pick<ViewProps, "role"> {

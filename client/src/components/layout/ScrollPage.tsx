@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { OfflineNotice } from "../messages/OfflineNotice";
+import { OfflineNotice } from "../messages/Notices";
 import { DoubleTapShield } from "./DoubleTapShield";
 
 interface Props {

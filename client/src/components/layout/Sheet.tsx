@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../controls/Button";
-import { SectionTitle } from "../text/SectionTitle";
+import { SectionTitle } from "../text/Titles";
 import { DoubleTapShield } from "./DoubleTapShield";
 import { Themed } from "./Themed";
 

@@ -2,10 +2,22 @@ import CloudOff from "@material-design-icons/svg/filled/cloud_off.svg";
 import SearchOff from "@material-design-icons/svg/filled/search_off.svg";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+import { usePalette } from "../../hooks/useTheme";
 import { problemOf } from "../../services/api";
 import { problemText } from "../../services/problemText";
+import { AppText } from "../text/AppText";
 import { EmptyState } from "./EmptyState";
-import { Loading } from "./Loading";
+
+export function Loading(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="items-center gap-3 py-10">
+      <ActivityIndicator size="large" color={usePalette().accent} aria-hidden />
+      <AppText tone="inkSoft">{t("common.loading")}</AppText>
+    </View>
+  );
+}
 
 interface Props<Data> {
   query: { data: Data | undefined; error: unknown; refetch(): unknown };

@@ -1,14 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { CourseBoardList } from "../../components/courses/CourseBoardList";
+import { LastUpdated } from "../../components/layout/LastUpdated";
 import { TabPage } from "../../components/layout/TabPage";
 import { Loaded } from "../../components/messages/Loaded";
-import { LastUpdated } from "../../components/refresh/LastUpdated";
-import { RefreshBar } from "../../components/refresh/RefreshBar";
 import { useCity } from "../../hooks/useCity";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { coursesQuery } from "../../services/courses";
+import { SectionedList } from "./SectionedList";
 
 export function Courses(): ReactNode {
   const { t } = useTranslation();
@@ -18,11 +17,11 @@ export function Courses(): ReactNode {
   return (
     <TabPage
       title={city ? t("courses.title", { city }) : t("shell.tabs.Courses")}
+      fetching={query.isFetching}
       actions={<LastUpdated dataUpdatedAt={query.dataUpdatedAt} onRefresh={refresh.onRefresh} />}
     >
-      <RefreshBar active={query.isFetching} />
       <Loaded query={query}>
-        {(catalogue) => <CourseBoardList catalogue={catalogue} {...refresh} />}
+        {(catalogue) => <SectionedList catalogue={catalogue} {...refresh} />}
       </Loaded>
     </TabPage>
   );

@@ -1,17 +1,56 @@
+import { isOnSale } from "@local-courses/core/rules/orderability";
+import type { Product } from "@local-courses/core/schemas/product";
+import Storefront from "@material-design-icons/svg/filled/storefront.svg";
+import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { LastUpdated } from "../../components/layout/LastUpdated";
 import { TabPage } from "../../components/layout/TabPage";
-import { CartButton } from "../../components/market/CartButton";
-import { ProductGrid } from "../../components/market/ProductGrid";
-import { ListNotices } from "../../components/messages/ListNotices";
+import { EmptyState } from "../../components/messages/EmptyState";
 import { Loaded } from "../../components/messages/Loaded";
-import { LastUpdated } from "../../components/refresh/LastUpdated";
-import { RefreshBar } from "../../components/refresh/RefreshBar";
+import { ListNotices } from "../../components/messages/Notices";
 import { AppText } from "../../components/text/AppText";
-import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { usePullToRefresh, type PullToRefresh } from "../../hooks/usePullToRefresh";
 import { productsQuery } from "../../services/market/products";
+import { textScale } from "../../services/textScale";
+import { CartButton } from "./CartButton";
+import { ProductCard } from "./ProductCard";
+import { useSaleClock } from "./useSaleClock";
+
+/** Below this width, counted in normal-sized text, two cards would break words apart. */
+const TWO_COLUMNS_FROM = 260;
+
+interface Props extends PullToRefresh {
+  products: Product[];
+  header: ReactNode;
+}
+
+function ProductGrid({ products, header, ...refresh }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const now = useSaleClock(products.map(({ saleDeadline }) => saleDeadline));
+  return (
+    <FlashList
+      data={products.filter((product) => isOnSale(product, now))}
+      numColumns={width / textScale() < TWO_COLUMNS_FROM ? 1 : 2}
+      keyExtractor={({ id }) => id}
+      contentContainerStyle={{ paddingHorizontal: 10, paddingBottom: 16 }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={<View className="gap-2 px-1.5 pb-1.5">{header}</View>}
+      ListEmptyComponent={
+        <EmptyState icon={Storefront} title={t("market.empty")} body={t("market.emptyBody")} />
+      }
+      renderItem={({ item }) => (
+        <View className="grow p-1.5">
+          <ProductCard product={item} now={now} />
+        </View>
+      )}
+      {...refresh}
+    />
+  );
+}
 
 export function Market(): ReactNode {
   const { t } = useTranslation();
@@ -27,8 +66,11 @@ export function Market(): ReactNode {
     </>
   );
   return (
-    <TabPage title={t("shell.tabs.Market")} actions={<CartButton kind="bare" />}>
-      <RefreshBar active={query.isFetching} />
+    <TabPage
+      title={t("shell.tabs.Market")}
+      fetching={query.isFetching}
+      actions={<CartButton kind="bare" />}
+    >
       <Loaded query={query}>
         {(products) => <ProductGrid products={products} header={header} {...refresh} />}
       </Loaded>

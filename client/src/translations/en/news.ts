@@ -3,7 +3,7 @@ export const news = {
   unseen: "new stories",
   search: "Search news",
   show: "Show",
-  shelves: { all: "All", cityPress: "Press releases", localPaper: "Papers", saved: "Saved" },
+  chips: { all: "All", cityPress: "Press releases", localPaper: "Papers", saved: "Saved" },
   kinds: { cityPress: "Press release", localPaper: "Newspaper" },
   publisher: "Publisher",
   read: "Read",

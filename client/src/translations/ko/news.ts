@@ -3,7 +3,7 @@ export const news = {
   unseen: "새 소식 있음",
   search: "소식 검색",
   show: "보기",
-  shelves: { all: "전체", cityPress: "보도자료", localPaper: "지역 신문", saved: "저장함" },
+  chips: { all: "전체", cityPress: "보도자료", localPaper: "지역 신문", saved: "저장함" },
   kinds: { cityPress: "보도자료", localPaper: "신문" },
   publisher: "발행처",
   read: "읽음",

@@ -1,6 +1,0 @@
-import type { ReactNode } from "react";
-import { AppText, type AppTextProps } from "./AppText";
-
-export function SectionTitle(props: AppTextProps): ReactNode {
-  return <AppText role="heading" aria-level={2} size={20} bold {...props} />;
-}

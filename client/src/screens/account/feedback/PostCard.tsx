@@ -1,0 +1,40 @@
+import type { Feedback } from "@local-courses/core/schemas/feedback";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card } from "../../../components/layout/Card";
+import { AppText } from "../../../components/text/AppText";
+import { Badge } from "../../../components/text/Badge";
+import { useToday } from "../../../hooks/useNow";
+import { joinFacts, recentTime } from "../../../translations/formats";
+
+const STATUS_BADGES = { open: "plain", planned: "soon", done: "open" } as const;
+
+export function PostCard({ post, children }: { post: Feedback; children?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const time = recentTime(t, Date.parse(post.createdAt), useToday());
+  return (
+    <Card className="gap-2 p-3">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Badge kind={STATUS_BADGES[post.status]} label={t(`feedback.statuses.${post.status}`)} />
+        <AppText size={14} tone="inkSoft">
+          {joinFacts(
+            t(`feedback.categories.${post.category}`),
+            time,
+            post.mine && t("feedback.mine"),
+          )}
+        </AppText>
+      </View>
+      <AppText>{post.body}</AppText>
+      {post.reply && (
+        <View className="rounded-sm bg-canvas p-3">
+          <AppText size={14} bold>
+            {t("feedback.reply")}
+          </AppText>
+          <AppText>{post.reply}</AppText>
+        </View>
+      )}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,100 @@
+import { isOnSale } from "@local-courses/core/rules/orderability";
+import { FREE_SHIPPING_FROM, SHIPPING_FEE } from "@local-courses/core/rules/orderPrice";
+import type { Product } from "@local-courses/core/schemas/product";
+import Ended from "@material-design-icons/svg/filled/event_busy.svg";
+import ShareIcon from "@material-design-icons/svg/filled/share.svg";
+import { type StaticScreenProps } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "../../components/controls/Button";
+import { FactRow } from "../../components/layout/FactRow";
+import { RowGroup } from "../../components/layout/RowGroup";
+import { ScrollPage } from "../../components/layout/ScrollPage";
+import { Loaded } from "../../components/messages/Loaded";
+import { Notice } from "../../components/messages/Notice";
+import { SampleNotice } from "../../components/messages/Notices";
+import { AppText } from "../../components/text/AppText";
+import { linkTo } from "../../services/deepLinks";
+import { marketInfoQuery, productQuery, productsQuery } from "../../services/market/products";
+import { shareText } from "../../services/share";
+import { dateTime, joinFacts, shortDate, won } from "../../translations/formats";
+import { AddToCart } from "./AddToCart";
+import { CartButton } from "./CartButton";
+import { ProductGallery } from "./ProductGallery";
+import { SaleBadge } from "./SaleBadge";
+import { useSaleClock } from "./useSaleClock";
+
+export function ProductPage({
+  product,
+  onStale,
+}: {
+  product: Product;
+  onStale(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const now = useSaleClock([product.saleDeadline]);
+  const market = useQuery(marketInfoQuery).data;
+  const onSale = isOnSale(product, now);
+  const price = won(t, product.price);
+  const pickup = product.pickupAllowed && market?.pickup !== null;
+  const share = (): Promise<void> =>
+    shareText(`${joinFacts(product.name, price)}\n${linkTo(`products/${product.id}`)}`);
+
+  const footer =
+    onSale && product.stock > 0 ? (
+      <AddToCart product={product} onRefused={onStale} />
+    ) : (
+      <Notice icon={Ended} text={t(onSale ? "market.soldOutNotice" : "market.endedNotice")} />
+    );
+  return (
+    <ScrollPage footer={footer}>
+      <ProductGallery product={product} />
+      <View className="gap-1">
+        <SaleBadge product={product} now={now} />
+        <AppText role="heading" aria-level={2} size={24} bold>
+          {product.name}
+        </AppText>
+        <AppText size={20} bold>
+          {price}
+        </AppText>
+      </View>
+      {product.description !== "" && <AppText>{product.description}</AppText>}
+      <RowGroup>
+        <FactRow label={t("market.region")} value={product.region} />
+        <FactRow label={t("market.deadline")} value={dateTime(t, product.saleDeadline)} />
+        <FactRow label={t("market.deliveryDate")} value={shortDate(t, product.deliveryDate)} />
+        {onSale && (
+          <FactRow label={t("market.stock")} value={t("market.left", { stock: product.stock })} />
+        )}
+        <FactRow
+          label={t("cart.method")}
+          value={t(pickup ? "market.deliveryOrPickup" : "market.deliveryOnly")}
+          note={t("cart.feeRule", { fee: won(t, SHIPPING_FEE), from: won(t, FREE_SHIPPING_FROM) })}
+        />
+      </RowGroup>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          kind="outlined"
+          icon={ShareIcon}
+          label={t("common.share")}
+          className="grow"
+          onPress={share}
+        />
+        <CartButton kind="outlined" className="grow" />
+      </View>
+      <SampleNotice />
+    </ScrollPage>
+  );
+}
+
+export function ProductDetail({ route: { params } }: StaticScreenProps<{ id: string }>): ReactNode {
+  const { data, error, refetch } = useQuery(productQuery(params.id));
+  const listed = useQuery(productsQuery).data?.find(({ id }) => id === params.id);
+  return (
+    <Loaded query={{ data: data ?? listed, error, refetch }}>
+      {(product) => <ProductPage key={product.id} product={product} onStale={refetch} />}
+    </Loaded>
+  );
+}
