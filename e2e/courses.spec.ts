@@ -4,17 +4,10 @@ import { isoAt } from "../server/src/testing/fixedRecords";
 import { courseCard, expectTitles, heading } from "./support/courses";
 import { expect, test } from "./support/fixtures";
 import { clippedText, setTextScale } from "./support/layout";
+import { refreshUntil, restingTopOf, topOf } from "./support/lists";
 
 const numbered = (count, name, course = {}) =>
   Array.from({ length: count }, (_, index) => ({ title: `${name} ${index + 10}`, ...course }));
-
-async function refresh(page, untilHeading) {
-  // The server may take a moment to notice a change.
-  await expect(async () => {
-    await page.getByRole("button", { name: /^Refresh/ }).click();
-    await expect(page.getByText(untilHeading).first()).toBeAttached({ timeout: 1000 });
-  }).toPass();
-}
 
 test("a refresh leaves the reader's place alone", async ({ page, server }) => {
   const courses = await server.addCourses(...numbered(60, "강좌"));
@@ -22,14 +15,13 @@ test("a refresh leaves the reader's place alone", async ({ page, server }) => {
   await courseCard(page, "강좌 10").hover();
   await page.mouse.wheel(0, 3000);
   await expect(courseCard(page, "강좌 23")).toBeInViewport();
-  const top = async () => Math.round((await courseCard(page, "강좌 23").boundingBox()).y);
-  await page.waitForTimeout(300);
-  const before = await top();
+  const top = () => topOf(courseCard(page, "강좌 23"));
+  const before = await restingTopOf(courseCard(page, "강좌 23"));
 
   await server.addCourses(...numbered(9, "새 마감", { applyEnd: isoAt("2027-01-08 12:00") }), {
     title: "가",
   });
-  await refresh(page, "Open now 61");
+  await refreshUntil(page, page.getByText("Open now 61"));
   await expect.poll(top).toBe(before);
 
   // As many leave below as arrive above, so the list's length does not change.
@@ -38,7 +30,7 @@ test("a refresh leaves the reader's place alone", async ({ page, server }) => {
     courses.slice(-20).map((course) => ({ ...course, applyEnd: isoAt("2027-01-08 12:00") })),
   );
   await server.addCourses();
-  await refresh(page, "Open now 41");
+  await refreshUntil(page, page.getByText("Open now 41"));
   await expect.poll(top).toBe(before);
 });
 

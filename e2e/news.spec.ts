@@ -6,14 +6,8 @@ import { chooseFilter, expectSaved, heading } from "./support/courses";
 import { expect, test } from "./support/fixtures";
 import { clippedText, setTextScale } from "./support/layout";
 import { expectFact } from "./support/market";
-import {
-  expectHeadlines,
-  mute,
-  numberedNews,
-  refreshUntil,
-  scrollTo,
-  storyCard,
-} from "./support/news";
+import { refreshUntil, scrollTo } from "./support/lists";
+import { expectHeadlines, mute, numberedNews, storyCard } from "./support/news";
 
 const storyId = "11111111-1111-4111-8111-111111111111";
 const MIXED = [

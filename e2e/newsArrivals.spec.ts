@@ -3,15 +3,8 @@ import { isoAt } from "../server/src/testing/fixedRecords";
 import { addNews } from "../server/src/testing/newsRecords";
 import { expectSaved } from "./support/courses";
 import { expect, test } from "./support/fixtures";
-import {
-  expectHeadlines,
-  mute,
-  numberedNews,
-  refreshUntil,
-  scrollTo,
-  storyCard,
-  topOf,
-} from "./support/news";
+import { refreshUntil, restingTopOf, scrollTo, topOf } from "./support/lists";
+import { expectHeadlines, mute, numberedNews, storyCard } from "./support/news";
 
 const pill = (page, count) => page.getByRole("button", { name: `${count} new`, exact: true });
 const newsTab = (page) => page.getByRole("tab", { name: /^News/ });
@@ -31,8 +24,7 @@ test("new stories wait behind a pill that counts only what the reader would see"
   await mute(page, "부고");
   const card = storyCard(page, "소식 12");
   await scrollTo(page, card);
-  await page.waitForTimeout(300);
-  const before = await topOf(card);
+  const before = await restingTopOf(card);
 
   const [first] = await addNews(server, { headline: "속보" }, { headline: "부고" });
   await addNews(

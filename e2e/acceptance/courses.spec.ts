@@ -1,6 +1,7 @@
 import { isoAt } from "../../server/src/testing/fixedRecords";
 import { chooseFilter, expectSaved, expectTitles, heading } from "../support/courses";
 import { expect, test } from "../support/fixtures";
+import { savedText } from "../support/lists";
 
 test("check 1: a course that closes this Friday is pinned above all others", async ({
   page,
@@ -63,9 +64,10 @@ test('check 10: offline, cached courses show with "Last updated" and "Notify me"
   await context.setOffline(false);
   await context.route("**/api/**", (route) => route.abort());
   for (let start = 0; start < 2; start++) {
+    const saved = await savedText(page);
     await page.reload();
     await expectOfflineList();
-    // Long enough for the cache to be saved again after the failed refetch.
-    await page.waitForTimeout(1500);
+    // The next start opens what is saved after this one's failed refetch.
+    await expect.poll(() => savedText(page)).not.toBe(saved);
   }
 });

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from "@playwright/test";
+import { savedText } from "./lists";
 
 /** The mounted titles from top to bottom. The list recycles rows, so DOM order says nothing. */
 export function shownTitles(page: Page, testId = "course-title"): Promise<string[]> {
@@ -27,4 +28,4 @@ export async function chooseFilter(page: Page, group: string, choice: string): P
 
 /** Waits until the device holds `text` among its saved lists. */
 export const expectSaved = (page: Page, text: string): Promise<void> =>
-  expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(text);
+  expect.poll(() => savedText(page)).toContain(text);

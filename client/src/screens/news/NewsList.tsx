@@ -2,7 +2,7 @@ import { courseStatus } from "@local-courses/core/rules/courseStatus";
 import { courseFinder, type CourseFinder } from "@local-courses/core/rules/newsCourseLinks";
 import { isFiltered } from "@local-courses/core/rules/newsStories";
 import type { BottomTabNavigationProp } from "@react-navigation/bottom-tabs";
-import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { useNavigation, useScrollToTop, type ParamListBase } from "@react-navigation/native";
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from "react";

@@ -5,7 +5,7 @@ import { at, isoAt, storedCourse, TEST_NOW } from "../../../../server/src/testin
 import { useConfirmation } from "../../stores/confirmation";
 import { useFollows } from "../../stores/follows";
 import { endSession, useSession } from "../../stores/session";
-import { enter, forgetFollows, signOut } from "../account";
+import { authenticate, forgetFollows, signOut } from "../account";
 import { api } from "../api";
 import { coursesQuery } from "../courses";
 import { navigationRef } from "../navigation";
@@ -45,7 +45,7 @@ function answer({ method, url, data }) {
 
 async function signIn() {
   server.expired = false;
-  await enter("sign-in", {});
+  await authenticate("sign-in", {});
   resumeInterrupted();
   await settle();
 }
