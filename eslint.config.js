@@ -6,33 +6,34 @@ import typescript from "typescript-eslint";
 const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**", "faults/**"];
 const folders = (...names) => names.map((name) => `**/${name}/**`);
 const DEVICE = [
-  "axios",
-  "@react-native-async-storage/*",
-  "@react-native-community/netinfo",
-  ...["calendar", "image-picker", "linking", "notifications", "secure-store"].map(
-    (name) => `expo-${name}`,
-  ),
-  "expo-sharing",
-  "expo-web-browser",
-];
+  { group: ["axios", "@react-native-async-storage/*", "@react-native-community/netinfo"] },
+  { group: ["expo-*", "!expo-image", "!expo-status-bar"] },
+  { group: ["react-native"], importNames: ["AppState", "Linking", "PixelRatio", "Share"] },
+].map((pattern) => ({ ...pattern, message: "Only services touch the network or the device." }));
 
 /** Holds one layer to the import direction described in docs/architecture.md. */
-const layer = (files, forbidden) => ({
+const layer = (files, forbidden, others = []) => ({
   files: [files],
   ignores: TESTS,
   rules: {
     "no-restricted-imports": [
       "error",
-      { patterns: [{ group: forbidden, message: "This import runs against the layers." }] },
+      {
+        patterns: [
+          { group: forbidden, message: "This import runs against the layers." },
+          ...others,
+        ],
+      },
     ],
   },
 });
 const serverLayer = (folder, forbidden) =>
   layer(`server/src/${folder}/**`, [...folders("client"), ...forbidden]);
-const clientLayer = (folder, forbidden) =>
-  layer(`client/src/${folder}/**`, [...folders("server"), ...forbidden]);
+const clientLayer = (folder, above, others = DEVICE) =>
+  layer(`client/src/${folder}/**`, folders("server", ...above), others);
 const QUERIES = ["kysely", "libsql", "pg"];
 const ENTRY_LAYERS = folders("routes", "jobs", "cli");
+const UI_LAYERS = ["routes", "screens", "components", "hooks"];
 
 export default defineConfig(
   { ignores: ["**/dist/", "**/.expo/", "data/", "test-results/"] },
@@ -65,11 +66,12 @@ export default defineConfig(
   ...["scraper", "gateways"].map((name) =>
     serverLayer(name, [...QUERIES, ...ENTRY_LAYERS, ...folders("controllers", "models")]),
   ),
-  clientLayer("routes", DEVICE),
-  clientLayer("screens", [...DEVICE, ...folders("routes")]),
-  ...["components", "hooks"].map((name) =>
-    clientLayer(name, [...DEVICE, ...folders("routes", "screens")]),
+  clientLayer("routes", []),
+  clientLayer("screens", ["routes"]),
+  ...["components", "hooks"].map((name) => clientLayer(name, ["routes", "screens"])),
+  clientLayer("stores", UI_LAYERS),
+  clientLayer("services", UI_LAYERS, []),
+  ...["theme", "translations"].map((name) =>
+    clientLayer(name, [...UI_LAYERS, "services", "stores"]),
   ),
-  clientLayer("stores", [...DEVICE, ...folders("routes", "screens", "components", "hooks")]),
-  clientLayer("services", folders("routes", "screens", "components", "hooks")),
 );

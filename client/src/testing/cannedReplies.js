@@ -1,13 +1,48 @@
-import { isoAt, listedCourse } from "@local-courses/core/testing/courses";
+import { addressListSchema } from "@local-courses/core/schemas/address";
+import {
+  followListSchema,
+  keywordAlertListSchema,
+  keywordMatchesSchema,
+} from "@local-courses/core/schemas/alert";
+import { cartSchema } from "@local-courses/core/schemas/cart";
+import { cityStatusSchema } from "@local-courses/core/schemas/city";
+import { courseDetailSchema, courseListSchema } from "@local-courses/core/schemas/course";
+import { feedbackPageSchema, feedbackSchema } from "@local-courses/core/schemas/feedback";
+import { marketInfoSchema } from "@local-courses/core/schemas/market";
+import { newsPageSchema, staffNewsPageSchema } from "@local-courses/core/schemas/news";
+import { inboxSchema } from "@local-courses/core/schemas/notification";
+import {
+  orderPageSchema,
+  orderSchema,
+  packingDaysSchema,
+  packingListSchema,
+  paymentPageSchema,
+  staffOrderPageSchema,
+} from "@local-courses/core/schemas/order";
+import {
+  productListSchema,
+  productPageSchema,
+  productSchema,
+} from "@local-courses/core/schemas/product";
+import { scrapeLogSchema } from "@local-courses/core/schemas/scrapeLog";
+import { userSchema } from "@local-courses/core/schemas/user";
+import { detailedCourse, isoAt } from "@local-courses/core/testing/courses";
 import { newsItem } from "@local-courses/core/testing/news";
 
 // One record of each kind, all with this id, and with an empty text wherever the API allows one.
-export const ID = "7";
+// Each reply passes its route's schema, so that no screen is tested on what the server never sends.
+export const ID = "00000000-0000-4000-8000-000000000007";
 
+const SITE = "http://127.0.0.1:9/";
 const createdAt = isoAt("2027-01-06 14:40");
-const course = listedCourse({ id: ID, applyEnd: isoAt("2027-01-08 18:00"), venue: "" });
-const source = { id: "central", name: "중앙도서관", lastFetchedAt: createdAt, stale: true };
-const story = newsItem(0, { summary: "", headline: `${course.title} 모집` });
+const course = detailedCourse({ id: ID, applyEnd: isoAt("2027-01-08 18:00"), venue: "" });
+const source = {
+  id: "central",
+  name: "중앙도서관",
+  lastFetchedAt: createdAt,
+  lastStatus: "failed",
+};
+const story = newsItem(0, { id: ID, storyId: ID, summary: "", headline: `${course.title} 모집` });
 const contact = { recipient: "받는이", phone: "01012345678" };
 const place = { postcode: "12345", line1: "호수로 12", line2: "" };
 const product = {
@@ -22,10 +57,12 @@ const product = {
   deliveryDate: "2027-01-09",
   pickupAllowed: true,
   active: true,
+  createdAt,
 };
 const items = [{ productId: ID, name: product.name, price: product.price, qty: 1 }];
 const order = {
   id: ID,
+  userId: ID,
   ...contact,
   items,
   method: "delivery",
@@ -39,7 +76,9 @@ const order = {
   status: "pending",
   failure: null,
   timeline: [{ status: "pending", at: createdAt }],
-  payment: null,
+  paymentRef: null,
+  payment: "none",
+  refundFailures: 0,
   test: true,
   createdAt,
 };
@@ -50,47 +89,90 @@ const post = {
   status: "open",
   reply: "",
   createdAt,
+  editedAt: null,
+  mine: true,
 };
 const counts = { found: 0, added: 0, changed: 0, removed: 0 };
-const run = { id: ID, sourceName: source.name, finishedAt: createdAt, reason: "", ...counts };
+const run = {
+  id: ID,
+  topic: "courses",
+  sourceId: source.id,
+  sourceName: source.name,
+  startedAt: createdAt,
+  finishedAt: createdAt,
+  status: "failed",
+  reason: "",
+  warnings: ["날짜"],
+  ...counts,
+};
 const page = (list) => ({ ...list, nextCursor: null });
 
-export const STAFF = { id: ID, authSubject: "operator", role: "staff", pushToken: null };
+export const STAFF = userSchema.parse({
+  id: ID,
+  authSubject: "operator",
+  displayName: null,
+  role: "staff",
+  pushToken: null,
+  createdAt,
+});
 
 export const REPLIES = {
-  "/city": {
+  "/city": cityStatusSchema.parse({
     name: "한빛",
     sample: true,
     now: createdAt,
-    sources: ["courses", "news"].map((topic) => ({ ...source, topic })),
-  },
-  "/courses": { courses: [course], institutions: [source] },
-  "/news": page({ items: [story] }),
-  "/market": { pickup: { place: "광장", time: "" }, postcodeSearchUrl: "", payments: "test" },
-  "/products": { products: [product] },
-  [`/products/${ID}`]: product,
-  "/cart": { lines: [{ product, qty: 1, addedPrice: 12_000 }] },
-  "/addresses": { addresses: [{ id: ID, ...contact, ...place, isDefault: true }] },
-  "/orders": page({ orders: [order] }),
-  [`/orders/${ID}`]: order,
-  [`/orders/${ID}/pay`]: { url: "http://127.0.0.1:9/card", returnUrl: "http://127.0.0.1:9/return" },
-  [`/orders/${ID}/abandon`]: { ...order, status: "failed" },
-  "/follows": { follows: [{ courseId: ID, course }] },
-  "/keyword-alerts": { alerts: [{ id: ID, keyword: "코딩", audience: null, institutionId: null }] },
-  "/notifications": {
+    sources: ["courses", "news"].map((topic) => ({ ...source, topic, url: SITE, stale: true })),
+  }),
+  "/courses": courseListSchema.parse({
+    courses: [course],
+    institutions: [{ ...source, kind: "library", sourceUrl: SITE }],
+  }),
+  [`/courses/${ID}`]: courseDetailSchema.parse(course),
+  "/news": newsPageSchema.parse(page({ items: [story] })),
+  "/market": marketInfoSchema.parse({
+    pickup: { place: "광장", time: "" },
+    postcodeSearchUrl: "",
+    payments: "test",
+  }),
+  "/products": productListSchema.parse({ products: [product] }),
+  [`/products/${ID}`]: productSchema.parse(product),
+  "/cart": cartSchema.parse({ lines: [{ product, qty: 1, addedPrice: 12_000 }] }),
+  "/addresses": addressListSchema.parse({
+    addresses: [{ id: ID, ...contact, ...place, isDefault: true }],
+  }),
+  "/orders": orderPageSchema.parse(page({ orders: [order] })),
+  [`/orders/${ID}`]: orderSchema.parse(order),
+  [`/orders/${ID}/pay`]: paymentPageSchema.parse({
+    url: `${SITE}card`,
+    returnUrl: `${SITE}return`,
+  }),
+  [`/orders/${ID}/abandon`]: orderSchema.parse({ ...order, status: "failed" }),
+  "/follows": followListSchema.parse({
+    follows: [{ courseId: ID, createdAt, notifiedOpen: true, notifiedClose: false, course }],
+  }),
+  "/keyword-alerts": keywordAlertListSchema.parse({
+    alerts: [{ id: ID, keyword: "코딩", audience: null, institutionId: null, createdAt }],
+  }),
+  "/notifications": inboxSchema.parse({
     notifications: [
       { id: ID, kind: "order", refId: ID, status: "paid", sentAt: createdAt, delivered: true },
     ],
-  },
-  [`/notifications/${ID}/courses`]: { keyword: "코딩", courses: [course] },
-  "/feedback": page({ posts: [{ ...post, mine: true }] }),
-  [`/feedback/${ID}`]: post,
-  "/account/push-token": {},
-  "/admin/scrape-runs": { runs: [{ ...run, status: "failed", warnings: ["날짜"] }], reading: 0 },
-  "/admin/news": page({ items: [{ ...story, hidden: true }] }),
-  "/admin/products": page({ products: [product] }),
-  "/admin/orders": page({ orders: [order], refundsDue: 1 }),
-  [`/admin/orders/${ID}`]: { ...order, status: "paid" },
-  "/admin/packing": { days: [{ date: order.deliveryDate, orders: 1 }] },
-  [`/admin/packing/${order.deliveryDate}`]: page({ orders: [order], totals: items }),
+  }),
+  [`/notifications/${ID}/courses`]: keywordMatchesSchema.parse({
+    keyword: "코딩",
+    courses: [course],
+  }),
+  "/feedback": feedbackPageSchema.parse(page({ posts: [post] })),
+  [`/feedback/${ID}`]: feedbackSchema.parse(post),
+  "/admin/scrape-runs": scrapeLogSchema.parse({ runs: [run], reading: 0, heldRemovals: [] }),
+  "/admin/news": staffNewsPageSchema.parse(
+    page({ items: [{ ...story, reprints: [], hidden: true }] }),
+  ),
+  "/admin/products": productPageSchema.parse(page({ products: [product] })),
+  "/admin/orders": staffOrderPageSchema.parse(page({ orders: [order], refundsDue: 1 })),
+  [`/admin/orders/${ID}`]: orderSchema.parse({ ...order, status: "paid" }),
+  "/admin/packing": packingDaysSchema.parse({ days: [{ date: order.deliveryDate, orders: 1 }] }),
+  [`/admin/packing/${order.deliveryDate}`]: packingListSchema.parse(
+    page({ orders: [order], totals: [{ ...items[0], testQty: 1 }] }),
+  ),
 };
