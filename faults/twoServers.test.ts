@@ -39,7 +39,7 @@ test("two servers read each source once and send each alert once", async () => {
   for (const follower of followers) expect(await inboxOf(inside, follower)).toHaveLength(1);
 });
 
-test("thirty buyers on two servers get the ten in stock, and the rest their money", async () => {
+test("thirty buyers on two servers get the ten in stock, and the rest are not charged", async () => {
   const { inside, db, product, order, start } = await realCity({ stock: 10 });
   const servers = await times(2, start);
   const pages = await times(30, async (at) => {
@@ -54,7 +54,7 @@ test("thirty buyers on two servers get the ten in stock, and the rest their mone
 
   const orders = await db.selectFrom("orders").select(["status", "payment"]).execute();
   expect(orders.map(({ status, payment }) => `${status} ${payment}`).sort()).toEqual([
-    ...Array(20).fill("failed refunded"),
+    ...Array(20).fill("failed declined"),
     ...Array(10).fill("paid charged"),
   ]);
   expect(await stockOf(inside, product)).toBe(0);

@@ -3,8 +3,9 @@ export const MAX_CART_LINES = 30;
 export const MAX_ADDRESSES = 10;
 export const MAX_PRODUCTS_ON_SALE = 100;
 export const MAX_PRODUCT_IMAGES = 5;
-export const MAX_IMAGE_MEGABYTES = 10;
-export const MAX_IMAGE_MEGAPIXELS = 25;
+/** Room for the full-size photo of a 48, 50 or 64-megapixel phone camera. */
+export const MAX_IMAGE_MEGABYTES = 30;
+export const MAX_IMAGE_MEGAPIXELS = 65;
 
 /** Card issuers take no charge under 100 won. */
 export const PRICE = { min: 100, max: 10_000_000 };

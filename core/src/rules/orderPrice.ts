@@ -1,4 +1,4 @@
-import type { OrderMethod } from "../schemas/order";
+import type { OrderMethod } from "./orderSteps";
 
 export const SHIPPING_FEE = 3000;
 export const FREE_SHIPPING_FROM = 30_000;

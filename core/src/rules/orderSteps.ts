@@ -1,4 +1,5 @@
-import type { Order, OrderMethod } from "../schemas/order";
+export const ORDER_METHODS = ["delivery", "pickup"] as const;
+export type OrderMethod = (typeof ORDER_METHODS)[number];
 
 export const ORDER_STATUSES = [
   "pending",
@@ -12,19 +13,25 @@ export const ORDER_STATUSES = [
 ] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
-/** Paid for, and not yet in the buyer's hands. */
-export const UNDER_WAY: readonly OrderStatus[] = ["paid", "preparing", "shipped"];
+/** Paid for, and still with the operator. */
+export const UNSENT: readonly OrderStatus[] = ["paid", "preparing"];
 
-const COURSE: Record<OrderMethod, readonly OrderStatus[]> = {
+/** Paid for, and not yet in the buyer's hands. */
+export const UNDER_WAY: readonly OrderStatus[] = [...UNSENT, "shipped"];
+
+const STEPS: Record<OrderMethod, readonly OrderStatus[]> = {
   delivery: ["paid", "preparing", "shipped", "delivered"],
   pickup: ["paid", "preparing", "pickedUp"],
 };
 
-type Progress = Pick<Order, "status" | "method">;
+interface Progress {
+  status: OrderStatus;
+  method: OrderMethod;
+}
 
 /** The steps that still lie ahead of an order under way, in order. */
 export function stepsAhead({ status, method }: Progress): OrderStatus[] {
-  return UNDER_WAY.includes(status) ? COURSE[method].slice(COURSE[method].indexOf(status) + 1) : [];
+  return UNDER_WAY.includes(status) ? STEPS[method].slice(STEPS[method].indexOf(status) + 1) : [];
 }
 
 /** The statuses to which staff may move the order. */
@@ -34,6 +41,6 @@ export function nextSteps(order: Progress): OrderStatus[] {
 }
 
 export const buyerMayCancel = (
-  order: Pick<Order, "status" | "cancelUntil">,
+  order: { status: OrderStatus; cancelUntil: string },
   now: number,
 ): boolean => order.status === "paid" && now < Date.parse(order.cancelUntil);

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { ORDER_STATUSES } from "../rules/orderSteps";
-import { instantSchema } from "./common";
+import { daySchema, instantSchema } from "./common";
 
 const courseMoment = z.object({
   kind: z.enum(["courseOpen", "courseClose"]),
@@ -22,6 +22,9 @@ const orderStep = z.object({
   kind: z.literal("order"),
   refId: z.uuid().describe("The order"),
   status: z.enum(ORDER_STATUSES).describe("The order's new status"),
+  title: z.string().optional().describe("The name of its first product"),
+  count: z.int().optional().describe("How many products it has"),
+  movedTo: daySchema.optional().describe("Its new delivery date, when that is what changed"),
 });
 
 /** What a notification says. It holds facts, not sentences: the app words them in its language. */

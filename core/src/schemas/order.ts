@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { MAX_CART_LINES } from "../rules/marketLimits";
-import { ORDER_STATUSES } from "../rules/orderSteps";
+import { ORDER_METHODS, ORDER_STATUSES } from "../rules/orderSteps";
 import { contactSchema, placeSchema } from "./address";
 import { qtySchema } from "./cart";
 import { daySchema, instantSchema } from "./common";
@@ -8,7 +8,7 @@ import { pickupPointSchema } from "./market";
 import { pageQuerySchema } from "./page";
 import { typedText } from "./typedText";
 
-const methodSchema = z.enum(["delivery", "pickup"]);
+const methodSchema = z.enum(ORDER_METHODS);
 export type OrderMethod = z.infer<typeof methodSchema>;
 
 const statusSchema = z.enum(ORDER_STATUSES);
@@ -41,13 +41,31 @@ export const orderSchema = z.object({
     .nullable(),
   timeline: z.array(z.object({ status: statusSchema, at: instantSchema })),
   paymentRef: z.string().nullable(),
-  payment: z.enum(["none", "open", "declined", "charged", "refundDue", "refunded"]),
+  payment: z
+    .enum(["none", "open", "capturing", "declined", "charged", "refundDue", "refunded"])
+    .describe("`capturing`: the goods are set aside and the card is being charged"),
   refundFailures: z.int(),
   test: z.boolean().describe("Its payment went through the test page, so no money moved"),
   createdAt: instantSchema,
 });
 export type Order = z.infer<typeof orderSchema>;
 export type OrderFailure = NonNullable<Order["failure"]>;
+
+export const settledOrderSchema = orderSchema.extend({
+  resultUnknown: z.boolean().describe("The card service has not said whether it is paid"),
+});
+export type SettledOrder = z.infer<typeof settledOrderSchema>;
+
+/** All that Checkout shows of an order, apart from what the buyer types. */
+export const shownTermsSchema = orderSchema.pick({
+  items: true,
+  shippingFee: true,
+  deliveryDate: true,
+  cancelUntil: true,
+  pickup: true,
+  addressSnapshot: true,
+});
+export type ShownTerms = z.infer<typeof shownTermsSchema>;
 
 export const orderInputSchema = contactSchema
   .extend({
@@ -61,6 +79,8 @@ export const orderInputSchema = contactSchema
     method: methodSchema,
     addressId: z.uuid().nullish(),
     expectedTotal: z.int().optional().describe("The total shown; any other total is refused"),
+    expectedTerms: shownTermsSchema.optional().describe("The terms shown; any others are refused"),
+    fromCart: z.boolean().optional().describe("Refuses items that the cart no longer holds"),
     idempotencyKey: typedText({ max: 100 }).optional().describe("A repeat returns the same order"),
   })
   .refine(({ method, addressId }) => method === "pickup" || Boolean(addressId), {
@@ -99,6 +119,8 @@ export type PackingDay = z.infer<typeof packingDaysSchema>["days"][number];
 export const packingListSchema = orderPageSchema.extend({
   totals: z
     .array(z.object({ productId: z.uuid(), name: z.string(), qty: z.int(), testQty: z.int() }))
-    .describe("Over all of the day's orders; `testQty` is the part of `qty` in test orders"),
+    .describe(
+      "Over the day's orders that are not yet shipped; `testQty` is the part of `qty` in test orders",
+    ),
 });
 export type PackingList = z.infer<typeof packingListSchema>;

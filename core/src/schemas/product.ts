@@ -63,6 +63,10 @@ export type ProductInput = z.infer<typeof productInputSchema>;
 
 export const productEditSchema = productInputSchema.safeExtend({
   stockSeen: z.int().describe("The stock that the editor was shown, so that no sale is undone"),
+  seen: productSchema
+    .omit({ id: true, createdAt: true, stock: true })
+    .optional()
+    .describe("The other fields as the editor was shown them. Only what differs is saved"),
 });
 export type ProductEdit = z.infer<typeof productEditSchema>;
 

@@ -5,20 +5,32 @@ export interface Payment {
   amount: number;
 }
 
-/** `declined` is final: a payment that could still be charged is `open`. */
-export type PaymentOutcome = "open" | "paid" | "declined";
+/** The query with which a browser reached the return address: a payment key, say, but no proof. */
+export type ReturnQuery = Record<string, string>;
 
-/** A card payment service. Any call may be repeated, also by two servers at once. */
+/**
+ * `authorised`: the buyer has approved exactly the amount, and nothing is charged yet.
+ * `declined` is final: a payment that could still be charged is `open`.
+ */
+export type PaymentOutcome = "open" | "authorised" | "paid" | "declined";
+
+/**
+ * A card payment service. Any call may be repeated, also by two servers at once. A call that
+ * throws or runs out of time may or may not have taken effect, and is made again later.
+ */
 export interface PaymentGateway {
   /** True when no money moves. */
   test: boolean;
-  /** Returns the address of the page that takes the card, which must end at `returnUrl`. */
+  /** How long to wait for each answer, where the default does not suit. */
+  timeoutMs?: number;
+  /** Returns the address of the page that authorises the card, which must end at `returnUrl`. */
   start(payment: Payment, returnUrl: string): Promise<string>;
-  /**
-   * Asks the service whether it has charged exactly `amount`. `returned` is the query with which
-   * a browser reached the return address: a hint such as a payment key, never proof.
-   */
-  confirm(payment: Payment, returned?: Record<string, string>): Promise<PaymentOutcome>;
+  /** Asks the service where the payment stands. Moves no money. */
+  confirm(payment: Payment, returned?: ReturnQuery): Promise<PaymentOutcome>;
+  /** Charges an authorised payment. Answers `paid` also if it already was. */
+  capture(payment: Payment, returned?: ReturnQuery): Promise<"paid" | "declined">;
+  /** Gives up an authorised payment that will never be captured. */
+  release(payment: Payment, returned?: ReturnQuery): Promise<void>;
   /** Resolves once the whole amount is back with the buyer, however often it is called. */
   refund(payment: Payment): Promise<void>;
 }

@@ -1,8 +1,6 @@
-import { randomUUID } from "node:crypto";
-import type { Order, OrderInput } from "@local-courses/core/schemas/order";
+import type { Order, OrderInput, SettledOrder } from "@local-courses/core/schemas/order";
 import type { Product, ProductInput } from "@local-courses/core/schemas/product";
 import { createProduct, getProduct } from "../controllers/market/products";
-import type { PaymentGateway, PaymentOutcome } from "../gateways/paymentGateway";
 import { signedIn, type TestAccount } from "./accounts";
 import { isoAt } from "./fixedRecords";
 import type { TestServer } from "./testServer";
@@ -35,6 +33,16 @@ export const stockOf = async (server: TestServer, { id }: Product): Promise<numb
   (await getProduct(server.context, id)).stock;
 
 type Reply = ReturnType<TestServer["call"]>;
+
+/** Saves a form that was opened on `seen`, and in which `change` was made. */
+export const editAs = (staff: Shopper, seen: Product, change: Partial<ProductInput>): Reply =>
+  staff.call("PUT", `/admin/products/${seen.id}`, {
+    ...seen,
+    ...change,
+    seen,
+    stockSeen: seen.stock,
+  });
+
 type Line = [product: Product, qty: number];
 
 export interface Shopper extends TestAccount {
@@ -46,7 +54,7 @@ export interface Shopper extends TestAccount {
   checkOut(lines: Line[], extra?: Partial<OrderInput>): Promise<{ order: Order; url: string }>;
   /** Places an order and pays it on the test page. */
   buy(lines: Line[], extra?: Partial<OrderInput>): Promise<Order>;
-  read(order: { id: string }): Promise<Order>;
+  read(order: { id: string }): Promise<SettledOrder>;
 }
 
 /** Presses a button of the test payment page, and returns the status of the answer. */
@@ -80,37 +88,3 @@ export function shopperOn(server: TestServer, account: TestAccount): Shopper {
 
 export const shopper = async (server: TestServer, role?: "staff"): Promise<Shopper> =>
   shopperOn(server, await signedIn(server, { role }));
-
-export interface ScriptedGateway extends PaymentGateway {
-  /** What the service reports for a payment's reference; open until a test sets it. */
-  outcomes: Map<string, PaymentOutcome>;
-  /** Every refund that went through, repeats included. */
-  refunds: { ref: string; amount: number }[];
-  down: boolean;
-}
-
-/** A card service that a test steers, and that never tells the server anything unasked. */
-export function scriptedGateway(): ScriptedGateway {
-  function reach(): void {
-    if (gateway.down) throw new Error("The card service is down, as this test intends");
-  }
-  const gateway: ScriptedGateway = {
-    test: false,
-    outcomes: new Map(),
-    refunds: [],
-    down: false,
-    async start() {
-      reach();
-      return `http://127.0.0.1:9/${randomUUID()}`;
-    },
-    async confirm({ ref }) {
-      reach();
-      return gateway.outcomes.get(ref) ?? "open";
-    },
-    async refund(payment) {
-      reach();
-      gateway.refunds.push(payment);
-    },
-  };
-  return gateway;
-}

@@ -1,12 +1,11 @@
 import { buyerMayCancel } from "@local-courses/core/rules/orderSteps";
-import type { Order, OrderPage } from "@local-courses/core/schemas/order";
+import type { Order, OrderPage, SettledOrder } from "@local-courses/core/schemas/order";
 import type { Context } from "../../context";
 import { orderPage } from "../../models/market/orderLists";
 import { findOrder } from "../../models/market/orders";
 import { notFound, Refusal } from "../Refusal";
 import { cancelOrder } from "./cancelOrder";
-import { changeOrder, failIfPending } from "./orderChanges";
-import { settleOrder } from "./settleOrder";
+import { closeIfUnpaid, settleOrder } from "./settleOrder";
 
 type OwnKey = { id: string; userId: string };
 
@@ -17,16 +16,15 @@ export const listOwnOrders = (
 ): Promise<OrderPage> => orderPage(db, { userId }, cursor);
 
 /** Asks the gateway about an open payment first, so that the answer is never behind the card. */
-export async function getOwnOrder(context: Context, key: OwnKey): Promise<Order> {
+export async function getOwnOrder(context: Context, key: OwnKey): Promise<SettledOrder> {
   const order = await findOrder(context.db, key);
   if (!order) throw notFound("order");
   return settleOrder(context, order);
 }
 
-/** The buyer left the payment page. An order that turns out to be paid stays paid. */
-export async function abandonOwnOrder(context: Context, key: OwnKey): Promise<Order> {
-  const order = await getOwnOrder(context, key);
-  return changeOrder(context, order, (current) => failIfPending(current, "abandoned"));
+/** The buyer left the payment page. An order that is paid, or may be, stays as it is. */
+export async function abandonOwnOrder(context: Context, key: OwnKey): Promise<SettledOrder> {
+  return closeIfUnpaid(context, await getOwnOrder(context, key), "abandoned");
 }
 
 export async function cancelOwnOrder(context: Context, key: OwnKey): Promise<Order> {

@@ -6,7 +6,7 @@ import type { Context } from "../../context";
 import { cartLinesOf, deleteCartLines, upsertCartLine } from "../../models/market/cartLines";
 import { Refusal } from "../Refusal";
 import { asBuyer } from "./asBuyer";
-import { lineRefusal } from "./checkLines";
+import { lineRefusal } from "./orderChecks";
 import { getProduct } from "./products";
 
 export async function getCart({ db }: Context, userId: string): Promise<Cart> {
@@ -40,6 +40,6 @@ export async function removeCartLine(
   userId: string,
   productId: string,
 ): Promise<Cart> {
-  await deleteCartLines(context.db, userId, [productId]);
+  await deleteCartLines(context.db, userId, productId);
   return getCart(context, userId);
 }

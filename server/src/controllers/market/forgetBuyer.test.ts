@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { deleteUser } from "../../models/accounts/users";
 import { inTransaction } from "../../models/database";
+import { OUTAGES, troubleCards } from "../../testing/cardTroubles";
 import { ADDRESS, press, shopper, stockOf } from "../../testing/marketRecords";
 import { openMarket } from "../../testing/openMarket";
 import { forgetBuyer } from "./forgetBuyer";
@@ -41,14 +42,21 @@ test("refuses while an order is under way, then keeps it with nothing personal",
   ]);
 });
 
-test("a payment that lands after its buyer has left is refunded", async () => {
+test("a payment that lands after its buyer has left is never charged", async () => {
   const { server, buyer, staff, product } = await openMarket();
   const { order, url } = await buyer.checkOut([[product, 1]]);
   await leave(server, buyer);
   await press(server, url, "success");
   const { body } = await staff.call("GET", `/admin/orders/${order.id}`);
-  expect(body).toMatchObject({ status: "failed", payment: "refunded", userId: null });
+  expect(body).toMatchObject({ status: "failed", payment: "declined", userId: null });
   expect(await stockOf(server, product)).toBe(10);
+});
+
+test("refuses while the card is being charged", async () => {
+  const { server, buyer, product } = await openMarket();
+  troubleCards(server.context).troubles.capture = OUTAGES.fails;
+  await buyer.buy([[product, 1]]);
+  await expect(leave(server, buyer)).rejects.toMatchObject({ code: "ordersUnderWay" });
 });
 
 test("leaving while the payment lands never leaves a paid order without a buyer", async () => {
@@ -63,6 +71,6 @@ test("leaving while the payment lands never leaves a paid order without a buyer"
         .catch(({ code }) => expect(code).toBe("ordersUnderWay")),
     ]);
     const { body } = await staff.call("GET", `/admin/orders/${order.id}`);
-    expect([answer, body.payment]).toEqual([302, body.userId ? "charged" : "refunded"]);
+    expect([answer, body.payment]).toEqual([302, body.userId ? "charged" : "declined"]);
   }
 });

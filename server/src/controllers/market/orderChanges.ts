@@ -1,42 +1,61 @@
+/**
+ * Every change to an order goes through here, with its timeline entry, its next follow-up and the
+ * buyer's notice. Rows are always locked in the order buyer, products, order, so that no two
+ * transactions on PostgreSQL can wait for each other.
+ */
 import { MINUTE, toIso } from "@local-courses/core/rules/koreaTime";
-import type { OrderStatus } from "@local-courses/core/rules/orderSteps";
 import type { Order, OrderFailure } from "@local-courses/core/schemas/order";
 import type { Context } from "../../context";
-import { notify } from "../../models/accounts/notifications";
+import { notifyAll, type AddressedNotice } from "../../models/accounts/notifications";
 import { lockUser } from "../../models/accounts/users";
 import { inTransaction, type Db } from "../../models/database";
-import { lockOrder, updateOrder } from "../../models/market/orders";
+import { lockOrder, redateOrdersOf, updateOrder } from "../../models/market/orders";
+import { lockProducts } from "../../models/market/products";
 import type { StoredOrder } from "../../models/market/tables";
+import { productIdsOf } from "./orderChecks";
 
-export const PENDING_LIFETIME = 30 * MINUTE;
-export const FOLLOW_UP_GAP = MINUTE;
+const PENDING_LIFETIME = 30 * MINUTE;
+const FOLLOW_UP_GAP = MINUTE;
 
 export const expiryOf = (order: Pick<Order, "createdAt">): number =>
   Date.parse(order.createdAt) + PENDING_LIFETIME;
 
+export const awaitsGateway = ({ payment }: Order): boolean =>
+  payment === "open" || payment === "capturing";
+
 export type OrderChange = Partial<
-  Pick<StoredOrder, "status" | "failure" | "payment" | "paymentRef" | "refundFailures" | "test">
+  Pick<
+    StoredOrder,
+    "status" | "failure" | "payment" | "paymentRef" | "paymentReturn" | "refundFailures" | "test"
+  >
 >;
 
-/** Fails an order that is still pending, and leaves any other as it is. */
-export const failIfPending = (order: Order, failure: OrderFailure): OrderChange | undefined =>
-  order.status === "pending" ? { status: "failed", failure } : undefined;
+/** Fails a pending order, unless its card is being charged: then only the gateway can end it. */
+export const failIfUnpaid = (order: Order, failure: OrderFailure): OrderChange | undefined =>
+  order.status === "pending" && order.payment !== "capturing"
+    ? { status: "failed", failure }
+    : undefined;
 
 /** Derived on every write, so that no order with money in the air can drop out of sight. */
 function nextFollowUp(order: Order, now: number): string | null {
-  if (order.payment === "open" || order.payment === "refundDue") return toIso(now + FOLLOW_UP_GAP);
+  if (awaitsGateway(order) || order.payment === "refundDue") return toIso(now + FOLLOW_UP_GAP);
   return order.status === "pending" ? toIso(expiryOf(order)) : null;
 }
 
-/** The status to tell the buyer. A failure is news only when it means that money comes back. */
-function newsOf(before: Order, after: Order): OrderStatus | undefined {
-  const refundBegins = after.payment === "refundDue" && before.payment !== "refundDue";
-  const steps = after.status !== before.status && after.status !== "failed";
-  return refundBegins || steps ? after.status : undefined;
+/** A failure is worth a notice only to a buyer who may believe that they have paid. */
+function isWorthANotice(before: Order, after: Order): boolean {
+  if (after.payment === "refundDue" && before.payment !== "refundDue") return true;
+  if (after.status === before.status) return false;
+  return after.status !== "failed" || before.payment === "capturing";
 }
 
-/** Writes a change to a locked order, with its timeline entry and the buyer's notification. */
-async function applyChange(
+function noticesFor({ id, userId, status, items }: Order, movedTo?: string): AddressedNotice[] {
+  const named = { title: items[0]!.name, count: items.length };
+  return userId ? [{ kind: "order", userId, refId: id, status, ...named, movedTo }] : [];
+}
+
+/** Writes a change to an order whose buyer this transaction has locked. */
+export async function applyChange(
   trx: Db,
   before: StoredOrder,
   change: OrderChange,
@@ -46,31 +65,41 @@ async function applyChange(
   if (order.status !== before.status) {
     order.timeline = [...before.timeline, { status: order.status, at: toIso(now) }];
   }
+  if (!awaitsGateway(order)) order.paymentReturn = null;
   order.followUpAt = nextFollowUp(order, now);
   await updateOrder(trx, order);
-  const status = newsOf(before, order);
-  if (status && order.userId) {
-    await notify(trx, { kind: "order", userId: order.userId, refId: order.id, status }, now);
-  }
+  if (isWorthANotice(before, order)) await notifyAll(trx, noticesFor(order), now);
   return order;
 }
 
-/**
- * Lets `decide` change the order as it is now, in one transaction. Rows are always locked in the
- * order buyer, order, products, so that no two transactions on PostgreSQL can wait for each other.
- */
+type Decision = OrderChange | undefined;
+type Decide = (order: StoredOrder, trx: Db) => Promise<Decision> | Decision;
+
+/** Lets `decide` change the order as it is now, in one transaction. */
 export function changeOrder(
   { db, now }: Context,
   { id, userId }: Order,
-  decide: (
-    order: StoredOrder,
-    trx: Db,
-  ) => Promise<OrderChange | undefined> | OrderChange | undefined,
+  decide: Decide,
+  productsToLock: string[] = [],
 ): Promise<StoredOrder> {
   return inTransaction(db, async (trx) => {
     if (userId) await lockUser(trx, userId);
+    await lockProducts(trx, productsToLock);
     const order = await lockOrder(trx, id);
     const change = await decide(order, trx);
     return change ? applyChange(trx, order, change, now()) : order;
   });
+}
+
+export const changeOrderAndStock = (
+  context: Context,
+  order: Order,
+  decide: Decide,
+): Promise<StoredOrder> => changeOrder(context, order, decide, productIdsOf(order.items));
+
+/** Carries a locked product's new delivery date into its unsent orders, and tells their buyers. */
+export async function moveDeliveries(trx: Db, productId: string, now: number): Promise<void> {
+  const moved = await redateOrdersOf(trx, productId);
+  const notices = moved.flatMap((order) => noticesFor(order, order.deliveryDate));
+  await notifyAll(trx, notices, now);
 }

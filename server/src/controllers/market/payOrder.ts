@@ -1,13 +1,23 @@
 import { randomBytes } from "node:crypto";
-import type { Order, PaymentPage } from "@local-courses/core/schemas/order";
+import type { PaymentPage } from "@local-courses/core/schemas/order";
 import type { Context } from "../../context";
+import type { ReturnQuery } from "../../gateways/paymentGateway";
 import { findOrder } from "../../models/market/orders";
 import { findProducts } from "../../models/market/products";
+import type { StoredOrder } from "../../models/market/tables";
 import { notFound, Refusal } from "../Refusal";
 import { getOwnOrder } from "./buyerOrders";
-import { lineRefusal, productIdsOf, repricedLine, unorderableLine } from "./checkLines";
-import { gatewayOf, paymentOf, standInOf } from "./gateways";
-import { changeOrder, failIfPending } from "./orderChanges";
+import { askGateway, NO_ANSWER, standInOf } from "./gateways";
+import { changeOrder, failIfUnpaid } from "./orderChanges";
+import {
+  brokenTerms,
+  lineRefusal,
+  productIdsOf,
+  repricedLine,
+  termsRefusal,
+  unknownResultRefusal,
+  unorderableLine,
+} from "./orderChecks";
 import { settleOrder } from "./settleOrder";
 
 export const returnPath = (ref: string): string => `/api/payments/${ref}/return`;
@@ -25,27 +35,28 @@ export async function startPayment(
   const products = await findProducts(context.db, productIdsOf(known.items));
   const badLine =
     unorderableLine(known.items, products, context.now()) ?? repricedLine(known.items, products);
+  const obstacle = badLine?.problem ?? brokenTerms(known, products);
   const order = await changeOrder(context, known, (current) => {
     if (current.status !== "pending") {
       throw new Refusal(409, "orderNotPending", `The order is already ${current.status}`);
     }
-    if (badLine) return failIfPending(current, badLine.problem);
+    if (current.payment === "capturing") throw unknownResultRefusal(current);
+    if (obstacle) return failIfUnpaid(current, obstacle);
     if (current.paymentRef) return undefined;
     return { paymentRef: randomBytes(24).toString("hex"), payment: "open", test: payments.test };
   });
   if (badLine) throw lineRefusal(badLine);
+  if (obstacle) throw termsRefusal();
 
-  const payment = paymentOf(order);
-  const returnUrl = origin + returnPath(payment.ref);
-  try {
-    return { url: await gatewayOf(context, order).start(payment, returnUrl), returnUrl };
-  } catch (error) {
-    context.log.error(error, `Starting the payment of order ${order.id}`);
-    throw new Refusal(503, "paymentUnavailable", "The payment service did not answer. Try again.");
-  }
+  const returnUrl = origin + returnPath(order.paymentRef!);
+  const url = await askGateway(context, order, (gateway, payment) =>
+    gateway.start(payment, returnUrl),
+  );
+  if (url !== NO_ANSWER) return { url, returnUrl };
+  throw new Refusal(503, "paymentUnavailable", "The payment service did not answer. Try again.");
 }
 
-async function orderOfPayment({ db }: Context, paymentRef: string): Promise<Order> {
+async function orderOfPayment({ db }: Context, paymentRef: string): Promise<StoredOrder> {
   const order = await findOrder(db, { paymentRef });
   if (!order) throw notFound("payment");
   return order;
@@ -54,13 +65,19 @@ async function orderOfPayment({ db }: Context, paymentRef: string): Promise<Orde
 export async function endPayment(
   context: Context,
   ref: string,
-  returned: Record<string, string>,
+  paymentReturn: ReturnQuery,
 ): Promise<void> {
-  await settleOrder(context, await orderOfPayment(context, ref), returned);
+  let order = await orderOfPayment(context, ref);
+  if (Object.keys(paymentReturn).length > 0) {
+    order = await changeOrder(context, order, ({ payment }) =>
+      payment === "open" ? { paymentReturn } : undefined,
+    );
+  }
+  await settleOrder(context, order);
 }
 
 /** The order behind a test page, which exists only while test payments are on. */
-export async function testPaymentOrder(context: Context, ref: string): Promise<Order> {
+export async function testPaymentOrder(context: Context, ref: string): Promise<StoredOrder> {
   const order = await orderOfPayment(context, ref);
   if (!order.test || !context.payments?.test) throw notFound("payment");
   return order;

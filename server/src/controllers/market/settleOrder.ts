@@ -1,82 +1,128 @@
-import type { Order } from "@local-courses/core/schemas/order";
+/**
+ * Brings an order in step with its card payment. The card page only authorises. Then:
+ *
+ *   1. One transaction checks the order again, takes its stock and marks it `capturing`. If it
+ *      cannot, the order fails and the authorisation is released, so nothing is charged.
+ *   2. The gateway captures.
+ *   3. One transaction marks the order paid, or gives the stock back.
+ *
+ * The stored order and the gateway's answer alone decide the next step, so any server can take
+ * over after a kill. Without an answer nothing is concluded: the money may have moved.
+ */
+import type { Order, OrderFailure, SettledOrder } from "@local-courses/core/schemas/order";
+import pLimit from "p-limit";
 import type { Context } from "../../context";
+import type { PaymentOutcome } from "../../gateways/paymentGateway";
 import type { Db } from "../../models/database";
-import { deleteCartLines } from "../../models/market/cartLines";
+import { takeFromCart } from "../../models/market/cartLines";
 import { ordersToFollowUp } from "../../models/market/orders";
-import { addStock, lockProducts } from "../../models/market/products";
-import { productIdsOf, unorderableLine } from "./checkLines";
-import { gatewayOf, paymentOf } from "./gateways";
-import { changeOrder, expiryOf, failIfPending, type OrderChange } from "./orderChanges";
+import { findProducts, restoreStock, takeStock } from "../../models/market/products";
+import type { StoredOrder } from "../../models/market/tables";
+import { askGateway, NO_ANSWER } from "./gateways";
+import {
+  awaitsGateway,
+  changeOrder,
+  changeOrderAndStock,
+  expiryOf,
+  failIfUnpaid,
+  type OrderChange,
+} from "./orderChanges";
+import { brokenTerms, productIdsOf, unorderableLine } from "./orderChecks";
 
-/** The money is in: take the stock, or owe the money back. */
-async function acceptCharge(trx: Db, order: Order, now: number): Promise<OrderChange> {
-  if (order.status !== "pending" || !order.userId) {
-    return { ...failIfPending(order, "abandoned"), payment: "refundDue" };
+/** So that a few calls that hang do not hold up every other order. */
+const FOLLOW_UPS_AT_ONCE = 8;
+
+/** Takes the order's stock, or says why it cannot have it. */
+async function secureGoods(trx: Db, order: Order, now: number): Promise<OrderFailure | undefined> {
+  if (order.status !== "pending" || !order.userId) return "abandoned";
+  const products = await findProducts(trx, productIdsOf(order.items));
+  const obstacle =
+    unorderableLine(order.items, products, now)?.problem ?? brokenTerms(order, products);
+  if (!obstacle) await takeStock(trx, order.items);
+  return obstacle;
+}
+
+async function changeAfter(
+  outcome: Exclude<PaymentOutcome, "open">,
+  trx: Db,
+  order: Order,
+  now: number,
+): Promise<OrderChange | undefined> {
+  if (!awaitsGateway(order)) return undefined;
+  const secured = order.payment === "capturing";
+  if (outcome === "declined") {
+    if (!secured) return { ...failIfUnpaid(order, "declined"), payment: "declined" };
+    await restoreStock(trx, order.items);
+    return { status: "failed", failure: "declined", payment: "declined" };
   }
-  const productIds = productIdsOf(order.items);
-  const badLine = unorderableLine(order.items, await lockProducts(trx, productIds), now);
-  if (badLine) return { status: "failed", failure: badLine.problem, payment: "refundDue" };
 
-  for (const { productId, qty } of order.items) await addStock(trx, productId, -qty);
-  await deleteCartLines(trx, order.userId, productIds);
+  const obstacle = secured ? undefined : await secureGoods(trx, order, now);
+  if (outcome === "authorised") {
+    return obstacle ? failIfUnpaid(order, obstacle) : { payment: "capturing" };
+  }
+  // A service whose page charges at once can report money for goods that are gone.
+  if (obstacle) return { ...failIfUnpaid(order, obstacle), payment: "refundDue" };
+  await takeFromCart(trx, order.userId!, order.items);
   return { status: "paid", payment: "charged" };
 }
 
-async function confirmPayment(
-  context: Context,
-  order: Order,
-  returned?: Record<string, string>,
-): Promise<Order> {
-  let outcome;
-  try {
-    outcome = await gatewayOf(context, order).confirm(paymentOf(order), returned);
-  } catch (error) {
-    context.log.error(error, `Confirming the payment of order ${order.id}`);
-    return order;
+async function advancePayment(context: Context, known: StoredOrder): Promise<SettledOrder> {
+  let order = known;
+  const returned = known.paymentReturn ?? undefined;
+  const record = (outcome: Exclude<PaymentOutcome, "open">): Promise<StoredOrder> =>
+    changeOrderAndStock(context, order, (current, trx) =>
+      changeAfter(outcome, trx, current, context.now()),
+    );
+
+  let outcome = await askGateway(context, order, (gateway, payment) =>
+    gateway.confirm(payment, returned),
+  );
+  if (outcome === "authorised") {
+    order = await record(outcome);
+    if (!awaitsGateway(order)) return { ...order, resultUnknown: false };
+    outcome = await askGateway(context, order, async (gateway, payment) => {
+      if (order.payment === "capturing") return gateway.capture(payment, returned);
+      await gateway.release(payment, returned);
+      return "declined";
+    });
   }
-  if (outcome === "open") return order;
-  return changeOrder(context, order, (current, trx) => {
-    if (current.payment !== "open") return undefined;
-    if (outcome === "paid") return acceptCharge(trx, current, context.now());
-    return { ...failIfPending(current, "declined"), payment: "declined" };
-  });
+  if (outcome !== NO_ANSWER && outcome !== "open") order = await record(outcome);
+  const unanswered = outcome === NO_ANSWER && order.status === "pending";
+  return { ...order, resultUnknown: unanswered || order.payment === "capturing" };
 }
 
 /** Tries the refund that the order is owed. If it fails, it stays due and is counted. */
 export async function refundOrder(context: Context, order: Order): Promise<Order> {
-  let refunded = true;
-  try {
-    await gatewayOf(context, order).refund(paymentOf(order));
-  } catch (error) {
-    context.log.error(error, `Refunding order ${order.id}`);
-    refunded = false;
-  }
+  const answer = await askGateway(context, order, (gateway, payment) => gateway.refund(payment));
   return changeOrder(context, order, ({ payment, refundFailures }) => {
     if (payment !== "refundDue") return undefined;
-    return refunded ? { payment: "refunded" } : { refundFailures: refundFailures + 1 };
+    return answer === NO_ANSWER ? { refundFailures: refundFailures + 1 } : { payment: "refunded" };
   });
 }
 
-/** Brings the order in step with its gateway and the clock. Safe to repeat, on any server. */
-export async function settleOrder(
+/** Fails the order unless the gateway or a capture under way may yet say that it is paid. */
+export async function closeIfUnpaid(
   context: Context,
-  known: Order,
-  returned?: Record<string, string>,
-): Promise<Order> {
-  let order = known;
-  if (order.payment === "open") {
-    order = await confirmPayment(context, order, returned);
-    if (order.payment === "refundDue") order = await refundOrder(context, order);
+  known: SettledOrder,
+  failure: OrderFailure,
+): Promise<SettledOrder> {
+  if (known.resultUnknown || known.status !== "pending") return known;
+  const order = await changeOrder(context, known, (current) => failIfUnpaid(current, failure));
+  return { ...order, resultUnknown: order.payment === "capturing" };
+}
+
+export async function settleOrder(context: Context, known: StoredOrder): Promise<SettledOrder> {
+  let order: SettledOrder = { ...known, resultUnknown: false };
+  if (awaitsGateway(known)) {
+    order = await advancePayment(context, known);
+    if (order.payment === "refundDue") order = { ...order, ...(await refundOrder(context, order)) };
   }
-  if (order.status === "pending" && context.now() >= expiryOf(order)) {
-    order = await changeOrder(context, order, (current) => failIfPending(current, "expired"));
-  }
-  return order;
+  return context.now() >= expiryOf(order) ? closeIfUnpaid(context, order, "expired") : order;
 }
 
 /** Finishes what a closed app, a crash or a failing gateway left undone. */
 export async function followUpOrders(context: Context): Promise<void> {
-  for (const due of await ordersToFollowUp(context.db, context.now())) {
+  async function followUp(due: StoredOrder): Promise<void> {
     if (context.stopping.aborted) return;
     let claimed = false;
     // Any write moves the follow-up on, so of two servers only the first finds it unchanged.
@@ -86,4 +132,12 @@ export async function followUpOrders(context: Context): Promise<void> {
     });
     if (claimed) await (order.payment === "refundDue" ? refundOrder : settleOrder)(context, order);
   }
+
+  const limit = pLimit(FOLLOW_UPS_AT_ONCE);
+  const orders = await ordersToFollowUp(context.db, context.now());
+  await Promise.all(
+    orders.map((due) =>
+      limit(followUp, due).catch((error) => context.log.error(error, `Following up ${due.id}`)),
+    ),
+  );
 }

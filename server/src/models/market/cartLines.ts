@@ -1,4 +1,5 @@
 import type { CartLine } from "@local-courses/core/schemas/cart";
+import type { OrderItem } from "@local-courses/core/schemas/order";
 import type { Db } from "../database";
 import { productFromRow } from "./products";
 import type { MarketTables } from "./tables";
@@ -30,12 +31,20 @@ export async function upsertCartLine(db: Db, line: MarketTables["cartLines"]): P
     .execute();
 }
 
-/** Deletes the lines of the given products, or the whole cart. */
-export async function deleteCartLines(
-  db: Db,
-  userId: string,
-  productIds?: string[],
-): Promise<void> {
+/** Deletes one product's line, or the whole cart. */
+export async function deleteCartLines(db: Db, userId: string, productId?: string): Promise<void> {
   const all = db.deleteFrom("cartLines").where("userId", "=", userId);
-  await (productIds ? all.where("productId", "in", productIds) : all).execute();
+  await (productId ? all.where("productId", "=", productId) : all).execute();
+}
+
+/** Takes out what was bought, and leaves whatever was added since. */
+export async function takeFromCart(trx: Db, userId: string, items: OrderItem[]): Promise<void> {
+  for (const { productId, qty } of items) {
+    await trx
+      .updateTable("cartLines")
+      .set((row) => ({ qty: row("qty", "-", qty) }))
+      .where((row) => row.and({ userId, productId }))
+      .execute();
+  }
+  await trx.deleteFrom("cartLines").where("userId", "=", userId).where("qty", "<=", 0).execute();
 }

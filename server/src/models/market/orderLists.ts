@@ -1,4 +1,4 @@
-import { UNDER_WAY } from "@local-courses/core/rules/orderSteps";
+import { UNDER_WAY, UNSENT } from "@local-courses/core/rules/orderSteps";
 import type { OrderPage, PackingDay, PackingList } from "@local-courses/core/schemas/order";
 import type { SelectQueryBuilder } from "kysely";
 import type { Db, Tables } from "../database";
@@ -44,6 +44,7 @@ export function packingDays(db: Db): Promise<PackingDay[]> {
 export async function packingList(db: Db, date: string, cursor?: string): Promise<PackingList> {
   const due = underWay(db).where("deliveryDate", "=", date);
   const totals = await due
+    .where("status", "in", UNSENT)
     .innerJoin("orderItems", "orderItems.orderId", "orders.id")
     .select((row) => [
       "productId",

@@ -1,6 +1,7 @@
 import { toIso } from "@local-courses/core/rules/koreaTime";
-import type { OrderStatus } from "@local-courses/core/rules/orderSteps";
-import type { Db } from "../database";
+import { UNDER_WAY, UNSENT } from "@local-courses/core/rules/orderSteps";
+import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from "kysely";
+import { batches, type Db, type Tables } from "../database";
 import type { OrderRow, StoredOrder } from "./tables";
 
 function toRow({ items: _items, ...order }: StoredOrder): OrderRow {
@@ -9,6 +10,7 @@ function toRow({ items: _items, ...order }: StoredOrder): OrderRow {
     addressSnapshot: order.addressSnapshot && JSON.stringify(order.addressSnapshot),
     pickup: order.pickup && JSON.stringify(order.pickup),
     timeline: JSON.stringify(order.timeline),
+    paymentReturn: order.paymentReturn && JSON.stringify(order.paymentReturn),
     test: Number(order.test),
   };
 }
@@ -30,6 +32,7 @@ export async function ordersFromRows(db: Db, rows: OrderRow[]): Promise<StoredOr
     addressSnapshot: row.addressSnapshot && JSON.parse(row.addressSnapshot),
     pickup: row.pickup && JSON.parse(row.pickup),
     timeline: JSON.parse(row.timeline),
+    paymentReturn: row.paymentReturn && JSON.parse(row.paymentReturn),
     test: row.test === 1,
   }));
 }
@@ -70,18 +73,46 @@ export async function updateOrder(trx: Db, order: StoredOrder): Promise<void> {
   await trx.updateTable("orders").set(columns).where("id", "=", id).execute();
 }
 
-export async function hasOrderIn(
-  db: Db,
-  userId: string,
-  statuses: readonly OrderStatus[],
-): Promise<boolean> {
+/** The buyer's orders that are pending or under way. */
+export async function unfinishedOrdersOf(db: Db, userId: string): Promise<StoredOrder[]> {
   // Filtered here: given both conditions, SQLite may walk every order of that status instead.
-  const rows = await db
-    .selectFrom("orders")
-    .select("status")
-    .where("userId", "=", userId)
+  const rows = await db.selectFrom("orders").selectAll().where("userId", "=", userId).execute();
+  const unfinished = rows.filter(
+    ({ status }) => status === "pending" || UNDER_WAY.includes(status),
+  );
+  return ordersFromRows(db, unfinished);
+}
+
+type Orders = ExpressionBuilder<Tables, "orders">;
+type OnOrders<Value> = ExpressionWrapper<Tables, "orders", Value>;
+
+/** Gives each unsent order of the product the latest date of its products. Returns those that moved. */
+export async function redateOrdersOf(trx: Db, productId: string): Promise<StoredOrder[]> {
+  const items = (row: Orders) => row.selectFrom("orderItems").whereRef("orderId", "=", "orders.id");
+  const awaitsProduct = (row: Orders): OnOrders<SqlBool> =>
+    row.and([
+      row.or([row("status", "in", UNSENT), row("payment", "=", "capturing")]),
+      row.exists(items(row).select("orderId").where("productId", "=", productId)),
+    ]);
+  const latestDate = (row: Orders): OnOrders<string> =>
+    row.parens(
+      items(row)
+        .innerJoin("products", "products.id", "productId")
+        .select((item) => item.fn.max("products.deliveryDate").as("date"))
+        .$asScalar(),
+    );
+
+  const orders = trx.updateTable("orders").where(awaitsProduct);
+  // Locked first, so that the dates are read after any edit of an order's other products.
+  await orders.set((row) => ({ test: row.ref("test") })).execute();
+  const rows = await orders
+    .set((row) => ({ deliveryDate: latestDate(row) }))
+    .where("deliveryDate", "!=", latestDate)
+    .returningAll()
     .execute();
-  return rows.some(({ status }) => statuses.includes(status));
+  const moved: StoredOrder[] = [];
+  for (const batch of batches(rows)) moved.push(...(await ordersFromRows(trx, batch)));
+  return moved;
 }
 
 export async function ordersToFollowUp(db: Db, now: number): Promise<StoredOrder[]> {
@@ -105,6 +136,7 @@ export async function anonymiseOrders(trx: Db, userId: string): Promise<void> {
       addressSnapshot: null,
       idempotencyKey: null,
       requestDigest: null,
+      paymentReturn: null,
     })
     .where("userId", "=", userId)
     .execute();

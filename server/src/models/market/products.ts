@@ -1,4 +1,5 @@
 import { toIso } from "@local-courses/core/rules/koreaTime";
+import type { OrderItem } from "@local-courses/core/schemas/order";
 import type { Product, ProductPage } from "@local-courses/core/schemas/product";
 import type { Db } from "../database";
 import { newestFirst } from "../newestFirst";
@@ -27,18 +28,25 @@ export async function findProducts(db: Db, ids: string[]): Promise<Product[]> {
   return rows.map(productFromRow);
 }
 
-/** Holds the rows until the transaction ends. Always in id order, so two orders cannot deadlock. */
-export async function lockProducts(trx: Db, ids: string[]): Promise<Product[]> {
-  for (const id of ids.toSorted()) await addStock(trx, id, 0);
-  return findProducts(trx, ids);
-}
-
-export async function addStock(trx: Db, id: string, change: number): Promise<void> {
+async function addStock(trx: Db, id: string, change: number): Promise<void> {
   await trx
     .updateTable("products")
     .set((row) => ({ stock: row("stock", "+", change) }))
     .where("id", "=", id)
     .execute();
+}
+
+/** Holds the rows until the transaction ends. Always in id order, so two orders cannot deadlock. */
+export async function lockProducts(trx: Db, ids: string[]): Promise<void> {
+  for (const id of ids.toSorted()) await addStock(trx, id, 0);
+}
+
+export async function takeStock(trx: Db, items: OrderItem[]): Promise<void> {
+  for (const { productId, qty } of items) await addStock(trx, productId, -qty);
+}
+
+export async function restoreStock(trx: Db, items: OrderItem[]): Promise<void> {
+  for (const { productId, qty } of items) await addStock(trx, productId, qty);
 }
 
 export async function productsOnSale(db: Db, now: number): Promise<Product[]> {

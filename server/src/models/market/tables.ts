@@ -14,22 +14,25 @@ export interface StoredOrder extends Order {
   requestDigest: string | null;
   /** When the order's expiry, open payment or refund next needs attention; null when none does. */
   followUpAt: string | null;
+  /** The return address's query, kept until the payment ends because a capture may need it. */
+  paymentReturn: Record<string, string> | null;
 }
 
 export interface OrderRow extends Omit<
   StoredOrder,
-  "items" | "addressSnapshot" | "pickup" | "timeline" | "test"
+  "items" | "addressSnapshot" | "pickup" | "timeline" | "test" | "paymentReturn"
 > {
   addressSnapshot: string | null;
   pickup: string | null;
   timeline: string;
+  paymentReturn: string | null;
   test: number;
 }
 
 export interface TestPaymentRow {
   ref: string;
   amount: number;
-  state: "open" | "paid" | "declined" | "refunded";
+  state: "open" | "authorised" | "paid" | "declined" | "refunded";
   expiresAt: string;
 }
 

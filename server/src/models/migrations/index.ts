@@ -7,6 +7,7 @@ import * as market from "./005-market";
 import * as courseDetails from "./006-course-details";
 import * as newsStories from "./007-news-stories";
 import * as receiptsAndDevices from "./008-receipts-and-devices";
+import * as paymentReturn from "./009-payment-return";
 
 /** A released migration never changes: a new format is a new entry at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "006-course-details": courseDetails,
   "007-news-stories": newsStories,
   "008-receipts-and-devices": receiptsAndDevices,
+  "009-payment-return": paymentReturn,
 };

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { PAGE_SIZE } from "../../models/newestFirst";
 import { at, isoAt } from "../../testing/fixedRecords";
-import { addProduct, ADDRESS, shopper, stockOf } from "../../testing/marketRecords";
+import { addProduct, ADDRESS, editAs, shopper, stockOf } from "../../testing/marketRecords";
 import { openMarket } from "../../testing/openMarket";
 
 describe("placing an order", () => {
@@ -66,6 +66,25 @@ describe("placing an order", () => {
     );
     expect(reply).toMatchObject({ status: 409, body: { code } });
     expect((await buyer.call("GET", "/orders")).body.orders).toEqual([]);
+  });
+
+  test.each([
+    [[], { description: "오늘 아침에 땄습니다." }],
+    [["deliveryDate"], { deliveryDate: "2027-01-20" }],
+    [["cancelUntil"], { saleDeadline: isoAt("2027-01-07 18:00") }],
+    [["items", "shippingFee"], { price: 15_000 }],
+    [["addressSnapshot"], {}, { line2: "202호" }],
+  ])("names the terms that differ from those shown: %j", async (changed, edit, move) => {
+    const { server, buyer, staff } = await openMarket();
+    const product = await addProduct(server, { price: 13_500 });
+    const addressId = (await buyer.call("POST", "/addresses", ADDRESS)).body.id;
+    const delivery = { method: "delivery", addressId, expectedTotal: 30_000 };
+    const expectedTerms = (await buyer.order([[product, 2]], delivery)).body;
+    await editAs(staff, product, edit);
+    await buyer.call("PUT", `/addresses/${addressId}`, { ...ADDRESS, ...move });
+
+    const { status, body } = await buyer.order([[product, 2]], { ...delivery, expectedTerms });
+    expect([status, Object.keys(body.fields ?? {})]).toEqual([changed.length ? 409 : 201, changed]);
   });
 
   test("offers no pickup in a city without a pickup point", async () => {

@@ -4,6 +4,7 @@ import {
   orderPageSchema,
   orderSchema,
   paymentPageSchema,
+  settledOrderSchema,
 } from "@local-courses/core/schemas/order";
 import { pageQuerySchema } from "@local-courses/core/schemas/page";
 import {
@@ -13,10 +14,11 @@ import {
   listOwnOrders,
 } from "../../controllers/market/buyerOrders";
 import { startPayment } from "../../controllers/market/payOrder";
-import { placeOrder } from "../../controllers/market/placeOrder";
+import { placeOrder, settleOpenOrders } from "../../controllers/market/placeOrder";
 import type { FeatureRoutes } from "../routeTypes";
 
 export const ONE_ORDER = { params: idParamsSchema, response: { 200: orderSchema } };
+const ONE_SETTLED_ORDER = { params: idParamsSchema, response: { 200: settledOrderSchema } };
 
 export const orderRoutes: FeatureRoutes = {
   resident(api, context) {
@@ -36,18 +38,20 @@ export const orderRoutes: FeatureRoutes = {
       "/orders",
       {
         schema: {
-          summary: "Place an order, priced by the server",
+          summary: "Place an order, priced by the server, and close my unpaid ones",
           body: orderInputSchema,
           response: { 201: orderSchema },
         },
       },
-      async ({ user, body }, reply) =>
-        reply.code(201).send(await placeOrder(context, user.id, body)),
+      async ({ user, body }, reply) => {
+        const settled = await settleOpenOrders(context, user.id);
+        return reply.code(201).send(await placeOrder(context, user.id, body, settled));
+      },
     );
 
     api.get(
       "/orders/:id",
-      { schema: { summary: "One of my orders", ...ONE_ORDER } },
+      { schema: { summary: "One of my orders", ...ONE_SETTLED_ORDER } },
       ({ user, params }) => getOwnOrder(context, { ...params, userId: user.id }),
     );
 
@@ -55,7 +59,7 @@ export const orderRoutes: FeatureRoutes = {
       "/orders/:id/pay",
       {
         schema: {
-          summary: "Check stock, price and deadline again, and open the payment page",
+          summary: "Check stock, price and dates again, and open the payment page",
           params: idParamsSchema,
           response: { 200: paymentPageSchema },
         },
@@ -68,7 +72,7 @@ export const orderRoutes: FeatureRoutes = {
 
     api.post(
       "/orders/:id/abandon",
-      { schema: { summary: "Give up paying for a pending order", ...ONE_ORDER } },
+      { schema: { summary: "Give up paying for a pending order", ...ONE_SETTLED_ORDER } },
       ({ user, params }) => abandonOwnOrder(context, { ...params, userId: user.id }),
     );
 

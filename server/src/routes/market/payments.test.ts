@@ -1,8 +1,10 @@
 import { MINUTE } from "@local-courses/core/rules/koreaTime";
 import { describe, expect, test } from "vitest";
+import { standInOf } from "../../controllers/market/gateways";
 import { followUpOrders } from "../../controllers/market/settleOrder";
+import { troubleCards } from "../../testing/cardTroubles";
 import { at } from "../../testing/fixedRecords";
-import { addProduct, press, shopper, stockOf } from "../../testing/marketRecords";
+import { addProduct, editAs, press, shopper, stockOf } from "../../testing/marketRecords";
 import { openMarket } from "../../testing/openMarket";
 
 const cartOf = async (buyer) =>
@@ -58,8 +60,54 @@ test("success takes the stock, clears the bought lines and notifies, once", asyn
   expect(await stockOf(server, product)).toBe(8);
   expect(await cartOf(buyer)).toEqual([[other.id, 2]]);
   expect((await buyer.call("GET", "/notifications")).body.notifications).toMatchObject([
-    { kind: "order", refId: order.id, status: "paid" },
+    { kind: "order", refId: order.id, status: "paid", title: "아침 딸기", count: 1 },
   ]);
+});
+
+test("paying leaves in the cart what was added since", async () => {
+  const { server, buyer, product } = await openMarket();
+  await buyer.call("PUT", `/cart/${product.id}`, { qty: 2 });
+  const { url } = await buyer.checkOut([[product, 2]]);
+  await buyer.call("PUT", `/cart/${product.id}`, { qty: 5 });
+  await press(server, url, "success");
+  expect(await cartOf(buyer)).toEqual([[product.id, 3]]);
+});
+
+describe("a second checkout of one cart", () => {
+  async function firstCheckout() {
+    const market = await openMarket();
+    const { buyer, product } = market;
+    await buyer.call("PUT", `/cart/${product.id}`, { qty: 2 });
+    const again = () => buyer.order([[product, 2]], { fromCart: true });
+    return { ...market, ...(await buyer.checkOut([[product, 2]], { fromCart: true })), again };
+  }
+
+  test("closes the first, which can no longer be paid", async () => {
+    const { buyer, order, again } = await firstCheckout();
+    await Promise.all([again(), again()]);
+    expect((await buyer.call("POST", `/orders/${order.id}/pay`)).body.code).toBe("orderNotPending");
+    const { orders } = (await buyer.call("GET", "/orders")).body;
+    expect(orders.map(({ status }) => status).sort()).toEqual(["failed", "failed", "pending"]);
+  });
+
+  test("leaves the first open when it is itself refused", async () => {
+    const { buyer, product, order } = await firstCheckout();
+    expect((await buyer.order([[product, 11]])).body.code).toBe("outOfStock");
+    expect((await buyer.read(order)).status).toBe("pending");
+  });
+
+  test("points to the first when that was approved unheard", async () => {
+    const { server, buyer, order, again } = await firstCheckout();
+    await standInOf(server.context).answer(order.paymentRef, "success");
+    expect((await again()).body.fields).toEqual({ [order.id]: "alreadyPaid" });
+    expect((await buyer.call("GET", "/orders")).body.orders).toMatchObject([{ status: "paid" }]);
+  });
+
+  test("is refused when the first was paid while Checkout stood open", async () => {
+    const { server, url, again } = await firstCheckout();
+    await press(server, url, "success");
+    expect((await again()).body.code).toBe("cartChanged");
+  });
 });
 
 test("cancel fails the order for good and keeps the cart", async () => {
@@ -106,6 +154,9 @@ test.each([
 test.each([
   ["outOfStock", async ({ server, product }) => (await shopper(server)).buy([[product, 10]])],
   ["saleEnded", ({ server }) => (server.clock.now = at("2027-01-08 18:00"))],
+  ["saleEnded", ({ staff, product }) => editAs(staff, product, { deliveryDate: "2027-01-20" })],
+  ["saleEnded", ({ staff, product }) => editAs(staff, product, { pickupAllowed: false })],
+  ["abandoned", ({ buyer, product }) => buyer.order([[product, 1]])],
   ["abandoned", ({ buyer }, { id }) => buyer.call("POST", `/orders/${id}/abandon`)],
   [
     "expired",
@@ -114,15 +165,25 @@ test.each([
       return followUpOrders(server.context);
     },
   ],
-])("a success that comes too late (%s) is refunded", async (failure, meanwhile) => {
+])("a success that comes too late (%s) is never charged", async (failure, meanwhile) => {
   const market = await openMarket({ now: at("2027-01-08 17:20") });
   const { server, buyer, product } = market;
+  const cards = troubleCards(server.context);
   const { order, url } = await buyer.checkOut([[product, 1]]);
   await meanwhile(market, order);
   const stock = await stockOf(server, product);
   await press(server, url, "success");
-  expect(await buyer.read(order)).toMatchObject({ status: "failed", failure, payment: "refunded" });
+  expect(await buyer.read(order)).toMatchObject({ status: "failed", failure, payment: "declined" });
+  expect(await cards.stateOf(order)).toBe("declined");
   expect(await stockOf(server, product)).toBe(stock);
+});
+
+test("pay refuses an order whose delivery date has moved", async () => {
+  const { buyer, staff, product } = await openMarket();
+  const { id } = (await buyer.order([[product, 2]])).body;
+  await editAs(staff, product, { deliveryDate: "2027-01-20" });
+  expect((await buyer.call("POST", `/orders/${id}/pay`)).body.code).toBe("termsChanged");
+  expect((await buyer.read({ id })).status).toBe("failed");
 });
 
 test("an order that never reached the payment page expires", async () => {

@@ -1,7 +1,7 @@
 import { MAX_PRODUCTS_ON_SALE } from "@local-courses/core/rules/marketLimits";
 import { expect, test } from "vitest";
 import { isoAt } from "../../testing/fixedRecords";
-import { addProduct, productInput } from "../../testing/marketRecords";
+import { addProduct, editAs, productInput } from "../../testing/marketRecords";
 import { openMarket } from "../../testing/openMarket";
 
 test("lists what is on sale by deadline, and still answers a link to an ended product", async () => {
@@ -51,6 +51,39 @@ test("an edit never overwrites a sale made meanwhile, nor an order's price", asy
   expect((await edit({ stock: 20, stockSeen: 7 })).body.stock).toBe(20);
   expect(await buyer.read(order)).toEqual(order);
 });
+
+test("a form left open saves only what was changed in it", async () => {
+  const { staff, product } = await openMarket();
+  await editAs(staff, product, { price: 9000, active: false });
+  const { body } = await editAs(staff, product, { name: "저녁 딸기" });
+  expect(body).toEqual({ ...product, price: 9000, active: false, name: "저녁 딸기" });
+});
+
+test.each([
+  ["price", { price: 9000 }, { price: 9500, name: "저녁 딸기" }],
+  ["deliveryDate", { deliveryDate: "2027-01-08" }, { saleDeadline: isoAt("2027-01-09 18:00") }],
+])("two edits that clash stop at %s, and a repeated one does not", async (field, first, second) => {
+  const { staff, product } = await openMarket();
+  await editAs(staff, product, first);
+  expect(await editAs(staff, product, second)).toMatchObject({
+    status: 409,
+    body: { code: "productChanged", fields: { [field]: "productChanged" } },
+  });
+  expect((await editAs(staff, product, first)).body).toEqual({ ...product, ...first });
+});
+
+test.each([
+  [false, {}, { active: false }],
+  [true, {}, {}],
+  [true, { testPayments: true }, { active: false }],
+])(
+  "the market's inUse is %s with the settings %j and a product %j",
+  async (inUse, market, edit) => {
+    const { server, staff, product } = await openMarket({ city: { market } });
+    await editAs(staff, product, edit);
+    expect((await server.call("GET", "/api/market")).body.inUse).toBe(inUse);
+  },
+);
 
 test("refuses one product more than the list holds", async () => {
   const { server, staff } = await openMarket();

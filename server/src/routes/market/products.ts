@@ -24,7 +24,8 @@ export const productRoutes: FeatureRoutes = {
       "/market",
       {
         schema: {
-          summary: "The pickup point, the postcode search and whether cards are taken",
+          summary:
+            "Whether the market is in use and takes cards, its pickup point and postcode search",
           response: { 200: marketInfoSchema },
         },
       },

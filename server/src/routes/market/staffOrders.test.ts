@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { isoAt } from "../../testing/fixedRecords";
-import { addProduct, ADDRESS, stockOf } from "../../testing/marketRecords";
+import { addProduct, ADDRESS, editAs, press, shopper, stockOf } from "../../testing/marketRecords";
 import { openMarket } from "../../testing/openMarket";
 
 const step = (staff, { id }, status) => staff.call("PATCH", `/admin/orders/${id}`, { status });
@@ -74,4 +74,60 @@ test("the packing list totals each product over the day's orders under way", asy
     { productId: eggs.id, name: "유정란", qty: 1, testQty: 1 },
   ]);
   expect(orders).toHaveLength(2);
+});
+
+async function shippedOrder({ buyer, staff, product }) {
+  const addressId = (await buyer.call("POST", "/addresses", ADDRESS)).body.id;
+  const order = await buyer.buy([[product, 1]], { method: "delivery", addressId });
+  for (const status of ["preparing", "shipped"]) await step(staff, order, status);
+  return order;
+}
+
+test("a shipped order stays on the packing list, and leaves its totals", async () => {
+  const market = await openMarket();
+  await shippedOrder(market);
+  await market.buyer.buy([[market.product, 3]]);
+  const { body } = await market.staff.call("GET", "/admin/packing/2027-01-10");
+  expect(body).toMatchObject({ totals: [{ qty: 3 }], orders: [{}, {}] });
+});
+
+test("a new delivery date reaches the product's unsent orders, and their buyers once", async () => {
+  const market = await openMarket();
+  const { server, buyer, staff, product } = market;
+  const muchLater = await addProduct(server, { deliveryDate: "2027-01-30" });
+  const orders = [
+    await buyer.buy([[product, 1]]),
+    await buyer.buy([
+      [product, 1],
+      [muchLater, 1],
+    ]),
+    await shippedOrder(market),
+    await buyer.buy([[await addProduct(server), 1]]),
+  ];
+  const dates = () =>
+    Promise.all(orders.map(async (each) => (await buyer.read(each)).deliveryDate));
+
+  for (let saves = 0; saves < 2; saves++)
+    await editAs(staff, product, { deliveryDate: "2027-01-20" });
+  expect(await dates()).toEqual(["2027-01-20", "2027-01-30", "2027-01-10", "2027-01-10"]);
+  const { notifications } = (await buyer.call("GET", "/notifications")).body;
+  expect(notifications.filter(({ movedTo }) => movedTo)).toMatchObject([
+    { refId: orders[0].id, title: "아침 딸기", movedTo: "2027-01-20" },
+  ]);
+
+  await editAs(staff, muchLater, { deliveryDate: "2027-01-12" });
+  expect((await dates())[1]).toBe("2027-01-20");
+});
+
+test("no order that is paid during a postponement keeps the old date", async () => {
+  const { server, staff, product } = await openMarket();
+  const buyers = await Promise.all(Array.from({ length: 8 }, () => shopper(server)));
+  const pages = await Promise.all(buyers.map((buyer) => buyer.checkOut([[product, 1]])));
+  const [first, ...others] = pages.map(({ url }) => press(server, url, "success"));
+  await first;
+  expect((await editAs(staff, product, { deliveryDate: "2027-01-20" })).status).toBe(200);
+  expect(new Set(await Promise.all(others))).toEqual(new Set([302]));
+  expect((await staff.call("GET", "/admin/packing")).body.days).toMatchObject([
+    { date: "2027-01-20" },
+  ]);
 });

@@ -1,5 +1,5 @@
-import { lineProblem, type LineProblem } from "@local-courses/core/rules/orderability";
-import type { OrderItem } from "@local-courses/core/schemas/order";
+import { lineProblem, orderTerms, type LineProblem } from "@local-courses/core/rules/orderability";
+import type { Order, OrderItem } from "@local-courses/core/schemas/order";
 import type { Product } from "@local-courses/core/schemas/product";
 import { Refusal } from "../Refusal";
 
@@ -35,6 +35,22 @@ export function repricedLine(items: OrderItem[], products: Product[]): BadLine |
   const item = items.find((each) => each.price !== productOf(each, products).price);
   return item && { ...item, problem: "priceChanged" };
 }
+
+/** Whether the products have stopped offering the date or the pickup that the order promises. */
+export function brokenTerms(order: Order, products: Product[]): "saleEnded" | undefined {
+  const { deliveryDate, pickupAllowed } = orderTerms(products);
+  const hold = deliveryDate === order.deliveryDate && (pickupAllowed || order.method !== "pickup");
+  return hold ? undefined : "saleEnded";
+}
+
+export const termsRefusal = (fields?: Record<string, string>): Refusal =>
+  new Refusal(409, "termsChanged", "The order's terms are no longer those shown", fields);
+
+/** Refuses to take a payment while this order's own may have gone through. */
+export const unknownResultRefusal = ({ id }: Order): Refusal =>
+  new Refusal(409, "resultUnknown", `It is not yet known whether order ${id} is paid`, {
+    [id]: "resultUnknown",
+  });
 
 const productOf = (item: OrderItem, products: Product[]): Product =>
   products.find((product) => product.id === item.productId)!;
