@@ -1,3 +1,8 @@
+/**
+ * Groups articles into stories. Each article is compared with the few earlier ones that share most of
+ * its keys (see `newsReprints.ts` for the comparison). Matches then join stories, the surest first,
+ * as long as no two members contradict each other or come from one publisher.
+ */
 import { DAY } from "./koreaTime";
 import { contradict, fingerprintOf, reprintScore, type Fingerprint } from "./newsReprints";
 import type { NewsText } from "./newsSearch";
@@ -6,9 +11,9 @@ import type { NewsText } from "./newsSearch";
 export const REPRINT_WINDOW = 4 * DAY;
 
 // These bound the work for each item, however many others share its days.
-const LATEST_PER_PAIR = 48;
+const LATEST_PER_KEY = 48;
 const CLOSEST_COMPARED = 12;
-const LEAST_SHARED_PAIRS = 4;
+const LEAST_SHARED_KEYS = 0.22;
 
 export interface Foldable extends NewsText {
   publisherId: string;
@@ -20,7 +25,7 @@ interface Entry<Item> {
   item: Item;
   print: Fingerprint;
   story: Entry<Item>[];
-  /** Letter pairs in common with the item that is being added. */
+  /** Keys in common with the item that is being added. */
   shared: number;
 }
 
@@ -37,14 +42,14 @@ const mayShareStory = (a: Foldable, b: Foldable): boolean =>
 /** Groups reprints. The result follows from the items alone, not from which source was read first. */
 export function storyFolder<Item extends Foldable>(): StoryFolder<Item> {
   const entries: Entry<Item>[] = [];
-  const byLetterPair = new Map<number, Entry<Item>[]>();
+  const byKey = new Map<number, Entry<Item>[]>();
   const matches: { score: number; a: Entry<Item>; b: Entry<Item> }[] = [];
 
   function closestEarlier({ item, print }: Entry<Item>): Entry<Item>[] {
     const met: Entry<Item>[] = [];
-    for (const pair of print.letterPairs) {
-      const holders = byLetterPair.get(pair) ?? [];
-      const oldest = Math.max(holders.length - LATEST_PER_PAIR, 0);
+    for (const key of print.keys) {
+      const holders = byKey.get(key) ?? [];
+      const oldest = Math.max(holders.length - LATEST_PER_KEY, 0);
       for (let at = holders.length - 1; at >= oldest; at--) {
         const other = holders[at]!;
         if (item.position - other.item.position > REPRINT_WINDOW) break;
@@ -52,7 +57,11 @@ export function storyFolder<Item extends Foldable>(): StoryFolder<Item> {
       }
     }
     const closest = met
-      .filter((other) => other.shared >= LEAST_SHARED_PAIRS && mayShareStory(item, other.item))
+      .filter(
+        (other) =>
+          other.shared >= LEAST_SHARED_KEYS * Math.min(print.keys.size, other.print.keys.size) &&
+          mayShareStory(item, other.item),
+      )
       .sort((a, b) => b.shared - a.shared)
       .slice(0, CLOSEST_COMPARED);
     for (const other of met) other.shared = 0;
@@ -71,10 +80,10 @@ export function storyFolder<Item extends Foldable>(): StoryFolder<Item> {
         const score = reprintScore(entry.print, other.print);
         if (score > 0) matches.push({ score, a: other, b: entry });
       }
-      for (const pair of entry.print.letterPairs) {
-        const holders = byLetterPair.get(pair);
+      for (const key of entry.print.keys) {
+        const holders = byKey.get(key);
         if (holders) holders.push(entry);
-        else byLetterPair.set(pair, [entry]);
+        else byKey.set(key, [entry]);
       }
       entries.push(entry);
     },

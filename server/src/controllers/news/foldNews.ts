@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { REPRINT_WINDOW, storyFolder } from "@local-courses/core/rules/newsFolding";
 import { positionOfKey } from "@local-courses/core/rules/newsOrder";
 import type { Context } from "../../context";
@@ -21,7 +21,7 @@ async function storiesAround(db: Db, { from, until }: Span): Promise<FoldingRow[
   const folder = storyFolder<FoldingRow & { position: number }>();
   for await (const rows of newsWithin(db, { from: from - REACH, until: until + REACH })) {
     for (const row of rows) folder.add({ ...row, position: positionOfKey(row.sortKey) });
-    await nextTurn();
+    await yieldToRequests();
   }
   return folder.stories();
 }

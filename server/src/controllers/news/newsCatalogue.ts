@@ -3,7 +3,7 @@
  * a few megabytes, and this way every list and search is one rule for both databases. Loading and
  * indexing go in small steps, so that other requests are answered in between.
  */
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { toIso } from "@local-courses/core/rules/koreaTime";
 import { saysMore } from "@local-courses/core/rules/newsReprints";
 import { searchableText } from "@local-courses/core/rules/newsSearch";
@@ -34,7 +34,7 @@ async function indexArticles(articles: NewsItem[]): Promise<TextIndex> {
   const index = textIndex(articles.length);
   for (const batch of batches(articles)) {
     for (const article of batch) index.add(searchableText(article));
-    await nextTurn();
+    await yieldToRequests();
   }
   return index;
 }
@@ -71,7 +71,7 @@ async function loadCatalogue(context: Context): Promise<NewsCatalogue> {
       const { name, source } = publisher;
       articles.push({ ...item, source, publisher: name, url: context.publicLink(item.url) });
     }
-    await nextTurn();
+    await yieldToRequests();
   }
 
   const assembled = new Map<string, NewsStory>();

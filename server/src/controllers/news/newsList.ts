@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { searchWords } from "@local-courses/core/rules/newsSearch";
 import type {
   NewsPage,
@@ -26,7 +26,7 @@ interface Selection extends NewsCatalogue {
 
 async function select(context: Context, query: NewsQuery): Promise<Selection> {
   const words = searchWords(query.q ?? "");
-  if (words.length > 0) await oneSearchAtATime(() => nextTurn());
+  if (words.length > 0) await oneSearchAtATime(() => yieldToRequests());
   const catalogue = await newsCatalogue(context);
   const holdsWords = words.length > 0 ? (await catalogue.index()).holding(words) : () => true;
   const chosen = query.publisher ? query.publisher.split(",").map((id) => id.trim()) : undefined;

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { detectFeed, parseFeed, type AnyFeed, type AtomFeed } from "feedsmith";
 import type { Page } from "../fetching/page";
 import { resolveLink } from "../html/links";
@@ -107,7 +107,7 @@ export async function readFeed(page: Page, now: number): Promise<StoryList> {
   }
   const stories: Story[] = [];
   for (const [index, entry] of entries.entries()) {
-    if (index % ITEMS_PER_TURN === 0) await nextTurn();
+    if (index % ITEMS_PER_TURN === 0) await yieldToRequests();
     const story = toStory(entry, page.url, now);
     if (story) stories.push(story);
   }
