@@ -1,7 +1,9 @@
 import { Readable } from "node:stream";
 import { gzipSync } from "node:zlib";
 import { expect, onTestFinished, test, vi } from "vitest";
+import { tableOf } from "../../testing/cannedSource";
 import { fetcherForTest, fetchOnce } from "../../testing/fetcherForTest";
+import { readLive } from "../../testing/liveSource";
 import { siteForTest } from "../../testing/siteForTest";
 
 const MEGABYTE = Buffer.alloc(1024 * 1024, "a");
@@ -31,6 +33,15 @@ test("a reply of 100 MB is dropped at the limit, and not asked for again", async
   await expect(fetchOnce(site)).rejects.toThrow("is larger than 8 MB");
   expect(sent).toBeLessThan(50);
   expect(site.requests).toHaveLength(1);
+});
+
+test.each([
+  ["a picture in its markup", `<img src="data:image/png;base64,${"QUJD".repeat(2_000_000)}">`],
+  ["very many elements", `<p>${"<i></i>".repeat(150_000)}</p>`],
+])("a page under the limit is read, with %s", { timeout: 60_000 }, async (_what, bulk) => {
+  const list = tableOf(["강좌명", "접수기간"], ["도예", "2027-01-04 ~ 2027-01-08"]);
+  const site = await siteForTest(() => list + bulk);
+  expect((await readLive(site.url)).courses).toMatchObject([{ title: "도예" }]);
 });
 
 test("the size limit counts the bytes after decompression", async () => {

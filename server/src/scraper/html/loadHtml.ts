@@ -2,8 +2,8 @@ import { load, type CheerioAPI } from "cheerio";
 import { adapter } from "parse5-htmlparser2-tree-adapter";
 import { SourceFailure } from "../SourceFailure";
 
-const MAX_LENGTH = 5_000_000;
-const MAX_ELEMENTS = 100_000;
+/** The fetcher limits a page's bytes. This is a largest page with a tag in every 16 of them. */
+const MAX_ELEMENTS = 500_000;
 const MAX_DEPTH = 256;
 
 function refuse(what: string): never {
@@ -28,7 +28,6 @@ function boundedTree(): typeof adapter {
 
 /** Parses a page, or a fragment of one, as a browser would. */
 export function loadHtml(text: string): CheerioAPI {
-  if (text.length > MAX_LENGTH) refuse(`is longer than ${MAX_LENGTH} characters`);
   // A browser drops the tags of rows that stand outside a table.
   const startsWithRows = /<(table|tr)[\s>]/i.exec(text)?.[1]?.toLowerCase() === "tr";
   return load(startsWithRows ? `<table>${text}</table>` : text, { treeAdapter: boundedTree() });

@@ -2,8 +2,11 @@ import type { Cheerio, CheerioAPI } from "cheerio";
 import type { Element } from "domhandler";
 import type { Page, PageRequest } from "../fetching/page";
 import { encodeFields, formBody, type FormFields } from "../fetching/requestBody";
+import { ancestorsOf } from "./ancestors";
 import { PAGE_PARAMETER, resolveLink, scriptOf, withQuery, type ScriptCall } from "./links";
 import { readPageScript } from "./pageFunction";
+
+const MAX_FORMS = 8;
 
 /** The page that a pager stands on. */
 export type PagerSite = Pick<Page, "url" | "encoding">;
@@ -27,8 +30,13 @@ interface Submission {
 }
 
 /** A form written between a table's rows is parsed as empty, with its fields beside it. */
-const controlsOf = ($: CheerioAPI, form: Element): Cheerio<Element> =>
-  (form.children.length > 0 ? $(form) : $(form).parent()).find("input, select, textarea");
+function controlsOf($: CheerioAPI, form: Element): Cheerio<Element> {
+  const scope = form.children.length > 0 ? form : form.parent;
+  // Not `find`, whose time grows with the square of the scope's children.
+  return $("input, select, textarea").filter((_, control) =>
+    ancestorsOf(control).some((one) => one === scope),
+  );
+}
 
 function submit(
   $: CheerioAPI,
@@ -99,10 +107,14 @@ export function requestOfPress($: CheerioAPI, press: Press, site: PagerSite): Pa
     new URL(resolveLink(action, site.url) ?? site.url).pathname === new URL(site.url).pathname;
 
   const forms = $("form").toArray();
-  const named = forms.filter(({ attribs: { name = "", id = "" } }) =>
-    [name, id].some((word) => script.words.has(word)),
-  );
-  const paged = forms.filter(pageFieldOf);
+  const named = forms
+    .filter(({ attribs: { name = "", id = "" } }) =>
+      [name, id].some((word) => script.words.has(word)),
+    )
+    .slice(0, MAX_FORMS);
+  // Where each row has a form of its own, the pager's stands before or after them all.
+  const outer = forms.filter((_, index) => index < MAX_FORMS || index >= forms.length - MAX_FORMS);
+  const paged = outer.filter(pageFieldOf);
   const form = named.find(pageFieldOf) ?? named[0] ?? paged.find(leadsToList) ?? paged[0];
   if (!form) return null;
 

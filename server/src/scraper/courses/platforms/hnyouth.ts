@@ -106,17 +106,20 @@ function hiddenValues($: CheerioAPI, rowCount: number, page: Page): string[][] {
 
 /** Past the end the reply has at most a heading and a pager; an error page has words of its own. */
 function isEmptyList($: CheerioAPI, { text }: Page, pageNumber: number): boolean {
-  const headings = $("tr").filter(
-    (_, row) => $(row).is(".xx") || ($(row).children().length === CELLS && !/\d/.test(textOf(row))),
+  const headings = new Set(
+    $("tr").filter(
+      (_, row) =>
+        $(row).is(".xx") || ($(row).children().length === CELLS && !/\d/.test(textOf(row))),
+    ),
   );
   const hasPager = $("a, button, [class*=pagin], [class*=pager]").is(
     (_, part) => !textOf(part).replace(PAGER_WORD, ""),
   );
-  const said = textOf($("body"), (element) => headings.is(element));
+  const said = textOf($("body"), (element) => headings.has(element));
   const words = hasPager ? said.replace(PAGER_WORD, "") : said;
   if (words) return /^[^.]{0,30}(강좌|프로그램|자료|데이터|결과)[^.]{0,5}없습니다\.?$/.test(words);
   if ($("meta[http-equiv=refresh i], frame, iframe").length > 0) return false;
-  if (headings.length > 0 || (hasPager && pageNumber > 1)) return true;
+  if (headings.size > 0 || (hasPager && pageNumber > 1)) return true;
   // No bytes at all is how this server's scripts fail.
   return (
     text !== "" && $("title, script, img").length === 0 && (pageNumber > 1 || $("table").length > 0)
