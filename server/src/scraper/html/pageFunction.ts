@@ -36,25 +36,38 @@ function bodyFrom(source: string): string {
   return source;
 }
 
-/** The body of the function that `call` names, if the page itself defines it, and its arguments by name. */
-function definitionOf($: CheerioAPI, call: ScriptCall): [string, Map<string, string>] | null {
-  const name = call.name.split(".").at(-1)!.replaceAll("$", "\\$");
-  const scripts = $("script").text();
+function definitionOf(
+  scripts: string,
+  called: string,
+): { body: string; parameters: string[] } | null {
+  const name = called.split(".").at(-1)!.replaceAll("$", "\\$");
   const head = new RegExp(
     String.raw`(?:function ${name}|\b${name} ?[=:] ?function) ?\(([^()]{0,200})\)\s{0,40}\{`,
   ).exec(scripts);
   if (!head) return null;
   const start = head.index + head[0].length;
-  const names = head[1]!.split(",").map((parameter) => parameter.trim());
-  return [
-    bodyFrom(scripts.slice(start, start + MAX_LENGTH).replace(COMMENT, "$1")),
-    new Map(call.args.map((value, index) => [names[index] ?? "", value])),
-  ];
+  return {
+    body: bodyFrom(scripts.slice(start, start + MAX_LENGTH).replace(COMMENT, "$1")),
+    parameters: head[1]!.split(",").map((parameter) => parameter.trim()),
+  };
+}
+
+/** The statements behind `call`, if the page itself defines it, and its arguments by name. */
+function statementsOf($: CheerioAPI, call: ScriptCall): [string, Map<string, string>] | null {
+  const scripts = $("script").text();
+  const own = definitionOf(scripts, call.name);
+  if (!own) return null;
+  // It may leave the submitting to the search form's function.
+  const last = /(?<![\w$.])([\w$]+)\(\);?$/.exec(own.body.trim())?.[1];
+  const rest = (last && definitionOf(scripts, last)?.body) ?? "";
+  const args = call.args.map((value, index) => [own.parameters[index] ?? "", value] as const);
+  // That function may start again from page 1, so the caller's values come last.
+  return [`${rest};${own.body}`, new Map(args)];
 }
 
 /** Reads the function behind `call`, or else `inline`, the link's own script. */
 export function readPageScript($: CheerioAPI, call: ScriptCall | null, inline: string): PageScript {
-  const [body, args] = (call && definitionOf($, call)) ?? [inline, new Map<string, string>()];
+  const [body, args] = (call && statementsOf($, call)) ?? [inline, new Map<string, string>()];
   function valueOf(sum = ""): string | undefined {
     const terms = (sum.match(new RegExp(TERM, "g")) ?? []).map((term) =>
       /^["']/.test(term) ? term.slice(1, -1) : /^\d+$/.test(term) ? term : args.get(term),

@@ -145,7 +145,9 @@ const isScripted = ({ link, url }: PagerLink): boolean =>
 
 /** With no form to submit, a stray field or the script still names the parameter. */
 function formParameter($: CheerioAPI): string | undefined {
-  const fields = $("input[name]").map((_, input) => input.attribs.name);
+  const fields = $("input[name]")
+    .toArray()
+    .map(({ attribs }) => attribs.name!);
   const scriptWords = $("script")
     .text()
     .match(/\b\w+(?=(?:["']\]?\))?(?:\.value\s*=|\.val\(|=["']))/g);

@@ -1,4 +1,4 @@
-import type { Cheerio, CheerioAPI } from "cheerio";
+import type { CheerioAPI } from "cheerio";
 import type { Element } from "domhandler";
 import type { Page, PageRequest } from "../fetching/page";
 import { encodeFields, formBody, type FormFields } from "../fetching/requestBody";
@@ -30,12 +30,12 @@ interface Submission {
 }
 
 /** A form written between a table's rows is parsed as empty, with its fields beside it. */
-function controlsOf($: CheerioAPI, form: Element): Cheerio<Element> {
+function controlsOf($: CheerioAPI, form: Element): Element[] {
   const scope = form.children.length > 0 ? form : form.parent;
   // Not `find`, whose time grows with the square of the scope's children.
-  return $("input, select, textarea").filter((_, control) =>
-    ancestorsOf(control).some((one) => one === scope),
-  );
+  return $("input, select, textarea")
+    .toArray()
+    .filter((control) => ancestorsOf(control).some((one) => one === scope));
 }
 
 function submit(
@@ -46,10 +46,10 @@ function submit(
 ): PageRequest {
   const controls = controlsOf($, form);
   const nameOf = (key: string): string =>
-    controls.toArray().find(({ attribs }) => attribs.id === key)?.attribs.name ?? key;
+    controls.find(({ attribs }) => attribs.id === key)?.attribs.name ?? key;
   const changed = new Map([...changes].map(([key, value]) => [nameOf(key), value]));
   const fields: FormFields = controls
-    .serializeArray()
+    .flatMap((control) => $(control).serializeArray())
     .flatMap(({ name, value }): FormFields => (changed.has(name) ? [] : [[name, value]]))
     .concat([...changed]);
   const encoding = /utf-?8/i.test(form.attribs["accept-charset"] ?? "") ? "utf-8" : site.encoding;
@@ -99,9 +99,8 @@ export function requestOfPress($: CheerioAPI, press: Press, site: PagerSite): Pa
   const isPageField = (key = ""): boolean =>
     parameter ? key === parameter : fromArguments.includes(key) || PAGE_PARAMETER.test(key);
   const pageFieldOf = (form: Element): string | undefined =>
-    controlsOf($, form)
-      .toArray()
-      .find(({ attribs }) => isPageField(attribs.name) || isPageField(attribs.id))?.attribs.name;
+    controlsOf($, form).find(({ attribs }) => isPageField(attribs.name) || isPageField(attribs.id))
+      ?.attribs.name;
   const leadsToList = ({ attribs: { action = "" } }: Element): boolean =>
     /list/i.test(action) ||
     new URL(resolveLink(action, site.url) ?? site.url).pathname === new URL(site.url).pathname;
@@ -119,11 +118,12 @@ export function requestOfPress($: CheerioAPI, press: Press, site: PagerSite): Pa
   if (!form) return null;
 
   const changes = new Map(script.fields);
-  if (parameter || fromArguments.length === 0) {
-    const field = parameter ?? pageFieldOf(form);
-    if (field) changes.set(field, String(page));
-    else if (!script.action) return null;
-  }
+  const setsField = controlsOf($, form).some(({ attribs: { name = "", id = "" } }) =>
+    [name, id].some((key) => fromArguments.includes(key)),
+  );
+  const field = parameter ?? (setsField ? undefined : pageFieldOf(form));
+  if (field) changes.set(field, String(page));
+  else if (fromArguments.length === 0 && !script.action) return null;
   // A form that also opens a record has its action set by a script, which may be in another file.
   const action = script.action ?? (script.fields.size > 0 || leadsToList(form) ? undefined : "");
   return submit($, { form, changes, action, method: script.method }, page, site);
