@@ -1,3 +1,5 @@
+import { SetupError } from "./config/SetupError";
+
 export interface Log {
   info(message: string): void;
   error(error: unknown, during?: string): void;
@@ -7,7 +9,8 @@ export const consoleLog: Log = {
   info: (message) => console.log(message),
   // Only the stack: a database error's other properties quote the row, with its personal data.
   error(error, during = "Error") {
-    const trace = error instanceof Error ? error.stack : String(error);
+    const isBug = error instanceof Error && !(error instanceof SetupError);
+    const trace = isBug ? error.stack : String((error as Error)?.message ?? error);
     console.error(`${new Date().toISOString()} ${during}: ${trace}`);
   },
 };

@@ -1,5 +1,5 @@
-import { loadCity, type City } from "./config/city";
-import { sqlitePathOf } from "./config/dataFolder";
+import type { City } from "./config/city";
+import { automaticBackupPath, cityOf, sqlitePathOf } from "./config/dataFolder";
 import type { Settings } from "./config/settings";
 import type { Context } from "./context";
 import { claimForCity } from "./controllers/claimForCity";
@@ -7,16 +7,15 @@ import { standInOf } from "./controllers/market/gateways";
 import { sourceTasks } from "./controllers/sources/sourceTasks";
 import { sweepAndLog } from "./controllers/sources/sweep";
 import type { PaymentGateway } from "./gateways/paymentGateway";
-import { consoleLog, type Log } from "./log";
-import { openDatabase, type DatabaseLocation } from "./models/openDatabase";
+import { consoleLog } from "./log";
+import { openDatabase, type DatabaseLocation, type OpenOptions } from "./models/openDatabase";
 import { registerSources } from "./models/sources/sources";
 import { lazyFetcher } from "./scraper/fetching/lazyFetcher";
 
-export interface ContextOptions {
+export interface ContextOptions extends OpenOptions {
   city: City;
   database: DatabaseLocation;
   now?: () => number;
-  log?: Log;
   recheckMs?: number;
   /** A real card payment service. It takes the place of the city's test payments. */
   payments?: PaymentGateway;
@@ -30,22 +29,27 @@ export interface OpenContext extends Context {
 }
 
 export function contextOptions(settings: Settings): ContextOptions {
-  const city = loadCity(settings.city);
+  const city = cityOf(settings);
   const sqlitePath = sqlitePathOf(settings, city);
   const { databaseUrl } = settings;
-  return { city, database: databaseUrl ? { postgresUrl: databaseUrl } : { sqlitePath } };
+  return {
+    city,
+    database: databaseUrl ? { postgresUrl: databaseUrl } : { sqlitePath },
+    saveOlderAs: automaticBackupPath(settings, "before-upgrade"),
+  };
 }
 
 export async function openContext({
   city,
   database,
+  saveOlderAs,
   now = Date.now,
   log = consoleLog,
   recheckMs = 250,
   payments,
   publicUrl,
 }: ContextOptions): Promise<OpenContext> {
-  const db = await openDatabase(database);
+  const db = await openDatabase(database, { saveOlderAs, log });
   await claimForCity(db, city).catch(async (error) => {
     await db.destroy();
     throw error;

@@ -1,9 +1,14 @@
-import { join } from "node:path";
-import { sqlitePathOf } from "../config/dataFolder";
-import { readSettings } from "../config/settings";
+import {
+  automaticBackupPath,
+  cityOf,
+  noteCity,
+  refuseAbandonedSqlite,
+  sqlitePathOf,
+} from "../config/dataFolder";
+import { readSettings, type Settings } from "../config/settings";
 import { SetupError } from "../config/SetupError";
 import { backUp } from "../controllers/backup/backUp";
-import { restore } from "../controllers/backup/restore";
+import { refuseWhileInUse, restore } from "../controllers/backup/restore";
 import { contextOptions, openContext } from "../openContext";
 
 interface ReplaceFlag {
@@ -11,27 +16,36 @@ interface ReplaceFlag {
 }
 
 export async function writeBackup(file: string): Promise<void> {
-  const rows = await backUp(contextOptions(readSettings(process.env)).database, file);
-  console.log(`Backed up ${rows} rows to ${file}`);
+  const settings = readSettings(process.env);
+  const { city, database } = contextOptions(settings);
+  refuseAbandonedSqlite(settings, city);
+  const rows = await backUp(database, file);
+  console.log(
+    `Backed up ${rows} rows of ${city.sample ? "the sample city" : city.name} to ${file}`,
+  );
 }
 
-export async function restoreBackup(file: string, { replace }: ReplaceFlag): Promise<void> {
-  const settings = readSettings(process.env);
+async function fillFrom(file: string, settings: Settings, { replace }: ReplaceFlag): Promise<void> {
   const options = contextOptions(settings);
-  const moment = new Date().toISOString().replaceAll(":", "-");
-  const saveReplacedAs = replace ? join(settings.dataDir, `replaced-${moment}.sqlite`) : undefined;
+  const saveReplacedAs = replace ? automaticBackupPath(settings, "replaced") : undefined;
   const { rows, replaced } = await restore({ ...options, file, saveReplacedAs });
   // Opening registers the sources added since the backup, which a running server would never read.
   await (await openContext(options)).close();
+  noteCity(settings, options.city, { replace: true });
   if (replaced) console.log(`Saved what the database held as ${saveReplacedAs}`);
   console.log(`Restored ${rows} rows from ${file}`);
 }
+
+export const restoreBackup = (file: string, flags: ReplaceFlag): Promise<void> =>
+  fillFrom(file, readSettings(process.env), flags);
 
 export async function moveToPostgres(flags: ReplaceFlag): Promise<void> {
   const settings = readSettings(process.env);
   if (!settings.databaseUrl) {
     throw new SetupError("Set DATABASE_URL to the PostgreSQL database to move into.");
   }
-  await restoreBackup(sqlitePathOf(settings, contextOptions(settings).city), flags);
+  const file = sqlitePathOf(settings, cityOf(settings));
+  refuseWhileInUse(file);
+  await fillFrom(file, settings, flags);
   console.log("Start the server with the same DATABASE_URL. The SQLite file is left as it was.");
 }

@@ -13,6 +13,8 @@ export async function readForServer(): Promise<void> {
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {});
   if (!process.connected) return;
   const hungUp = once(process, "disconnect");
+  // With the server gone, nobody else would end a read that ignores the stop.
+  void hungUp.then(() => setTimeout(() => process.exit(1), TICK));
   const [message] = await Promise.race([once(process, "message"), hungUp]);
   if (!message) return;
   const { request, ...place } = message as Assignment;

@@ -1,3 +1,4 @@
+import { noteCity, refuseAbandonedSqlite } from "../config/dataFolder";
 import { readSettings } from "../config/settings";
 import type { Context } from "../context";
 import { contextOptions, openContext, type ContextOptions, type OpenContext } from "../openContext";
@@ -12,7 +13,12 @@ export async function withContext(
   command: (context: Context) => Promise<void>,
   overrides: Partial<ContextOptions> = {},
 ): Promise<void> {
-  const context = await openCity({ ...contextOptions(readSettings(process.env)), ...overrides });
+  const settings = readSettings(process.env);
+  const options = { ...contextOptions(settings), ...overrides };
+  const usesOwnDatabase = !overrides.database;
+  if (usesOwnDatabase) refuseAbandonedSqlite(settings, options.city);
+  const context = await openCity(options);
+  if (usesOwnDatabase) noteCity(settings, options.city);
   try {
     await command(context);
   } finally {

@@ -38,9 +38,15 @@ function readJson(path: string): unknown {
   }
 }
 
+const shippedPath = (name: string): string => join(CITIES_DIR, `${name}.json`);
+
+/** A value of CITY that means the same city from any working directory. */
+export const cityReference = (nameOrPath: string): string =>
+  existsSync(shippedPath(nameOrPath)) ? nameOrPath : resolve(nameOrPath);
+
 /** Loads a shipped city by its name, or any other by the path of its file. */
 export function loadCity(nameOrPath: string): City {
-  const shipped = join(CITIES_DIR, `${nameOrPath}.json`);
+  const shipped = shippedPath(nameOrPath);
   const path = existsSync(shipped) ? shipped : resolve(nameOrPath);
   if (!existsSync(path)) {
     throw new SetupError(`CITY is "${nameOrPath}", which is neither a shipped city nor a file.`);
@@ -49,7 +55,7 @@ export function loadCity(nameOrPath: string): City {
   if (error) throw new SetupError(`${path} has a mistake:\n${z.prettifyError(error)}`);
   return {
     ...data,
-    sample: path === join(CITIES_DIR, `${SAMPLE_CITY}.json`),
+    sample: path === shippedPath(SAMPLE_CITY),
     folder: dirname(path),
   };
 }

@@ -12,7 +12,7 @@ const environmentSchema = z.object({
   WRITES_PER_MINUTE: z.coerce.number().int().min(0).default(300),
   DATA_DIR: z.string().default("data"),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  CITY: z.string().default(SAMPLE_CITY),
+  CITY: z.string().optional(),
   ...phoneAppVariables,
 });
 
@@ -27,7 +27,8 @@ export interface Settings {
   writesPerMinute?: number;
   dataDir: string;
   databaseUrl?: string;
-  city: string;
+  /** Absent when the data folder is to decide; see `cityOf`. */
+  city?: string;
   phoneApp?: PhoneApp;
 }
 

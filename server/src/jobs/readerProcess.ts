@@ -20,7 +20,7 @@ const TIME_TO_STOP = 5 * SECOND;
 const PAUSE_AFTER_FAILURE = { first: 30 * SECOND, longest: 10 * MINUTE };
 
 /** The server's own city, since its file may have been edited since the server started. */
-export interface Assignment extends Pick<ContextOptions, "city" | "database"> {
+export interface Assignment extends Pick<ContextOptions, "city" | "database" | "saveOlderAs"> {
   request: ReadRequest;
 }
 

@@ -1,38 +1,48 @@
-import { mkdirSync } from "node:fs";
-import { dirname } from "node:path";
-import { Kysely, Migrator } from "kysely";
-import { SetupError } from "../config/SetupError";
-import type { Db, Tables } from "./database";
-import { MIGRATIONS } from "./migrations";
-import { sqliteDialect } from "./sqliteDialect";
+import { rmSync } from "node:fs";
+import type { Log } from "../log";
+import { writeBackupFile } from "./backup/backupFile";
+import { lockTables } from "./backup/copyTables";
+import { connect, withConnection, type DatabaseLocation } from "./connect";
+import type { Db } from "./database";
+import { formatOf, LATEST_FORMAT, migrate } from "./migrate";
 
-export type DatabaseLocation = { sqlitePath: string } | { postgresUrl: string };
+export type { DatabaseLocation };
 
-async function migrate(db: Db): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
-  if (!error) return;
-  if (/previously executed migration .* is missing/.test(String(error))) {
-    throw new SetupError(
-      "This database was written by a newer release. Upgrade before opening it.",
-    );
+export interface OpenOptions {
+  /** Where a database of an older format is saved before it is upgraded. */
+  saveOlderAs?: string;
+  log?: Log;
+}
+
+async function upgrade(db: Db, { saveOlderAs, log }: OpenOptions): Promise<void> {
+  let saved: string | undefined;
+  async function save(trx: Db): Promise<void> {
+    if (!saveOlderAs || !(await formatOf(trx))) return;
+    await lockTables(trx);
+    await writeBackupFile(trx, saveOlderAs);
+    saved = saveOlderAs;
   }
-  throw new SetupError(`Cannot open the database: ${String(error)}`);
+  try {
+    await migrate(db, { beforeFirst: save });
+  } catch (error) {
+    // Nothing changed, and a service that restarts would fill the disk with copies.
+    if (saved) rmSync(saved);
+    throw error;
+  }
+  if (saved) log?.info(`Upgraded the database. Its former state is saved as ${saved}`);
 }
 
 /** Opens the database and brings it up to this release's format. */
-export async function openDatabase(location: DatabaseLocation): Promise<Db> {
-  if ("sqlitePath" in location) {
-    mkdirSync(dirname(location.sqlitePath), { recursive: true, mode: 0o700 });
-  }
-  const db = new Kysely<Tables>({
-    dialect:
-      "sqlitePath" in location
-        ? sqliteDialect(location.sqlitePath)
-        : (await import("./postgresDialect")).postgresDialect(location.postgresUrl),
-  });
+export async function openDatabase(
+  location: DatabaseLocation,
+  options: OpenOptions = {},
+): Promise<Db> {
+  const db = await connect(location);
   try {
-    await migrate(db);
+    if ((await formatOf(db)) === LATEST_FORMAT) return db;
+    // A second connection would not see a SQLite database that is in memory.
+    if ("sqlitePath" in location) await upgrade(db, options);
+    else await withConnection(location, (unhurried) => upgrade(unhurried, options));
     return db;
   } catch (error) {
     await db.destroy();

@@ -1,21 +1,60 @@
 import {
-  CompiledQuery,
   SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type CompiledQuery,
   type DatabaseConnection,
   type Dialect,
-  type SqliteDatabase,
-  type SqliteStatement,
+  type Driver,
+  type QueryResult,
 } from "kysely";
-import Database from "libsql";
-import { LRUCache } from "lru-cache";
+import { sqliteConnection, type SqliteConnection, type Turn } from "./sqliteConnection";
 
-/** Takes the write lock up front: a lock upgraded later fails at once if another process writes. */
-class WriteLockingDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+const needsNoLock = ({ query, sql }: CompiledQuery): boolean =>
+  query.kind === "SelectQueryNode" || /^\s*(select|pragma)\b/i.test(sql);
+
+/** What Kysely borrows for one statement or one transaction. */
+class Borrowed implements DatabaseConnection {
+  transaction?: Turn;
+
+  constructor(private readonly connection: SqliteConnection) {}
+
+  async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+    if (this.transaction) return this.transaction.run(query);
+    const turn = await this.connection.takeTurn(needsNoLock(query) ? "read" : "write");
+    try {
+      const result = turn.run<Row>(query);
+      turn.end("commit");
+      return result;
+    } finally {
+      turn.end("rollback");
+    }
   }
+
+  async *streamQuery<Row>(query: CompiledQuery): AsyncGenerator<QueryResult<Row>> {
+    yield await this.executeQuery<Row>(query);
+  }
+
+  async endTransaction(outcome: "commit" | "rollback"): Promise<void> {
+    const { transaction } = this;
+    this.transaction = undefined;
+    transaction?.end(outcome);
+  }
+}
+
+function driver(connection: SqliteConnection): Driver {
+  return {
+    init: async () => {},
+    acquireConnection: async () => new Borrowed(connection),
+    async beginTransaction(borrowed: Borrowed, { accessMode }) {
+      const purpose = accessMode === "read only" ? "snapshot" : "write";
+      borrowed.transaction = await connection.takeTurn(purpose);
+    },
+    commitTransaction: (borrowed: Borrowed) => borrowed.endTransaction("commit"),
+    rollbackTransaction: (borrowed: Borrowed) => borrowed.endTransaction("rollback"),
+    releaseConnection: async () => {},
+    destroy: () => connection.close(),
+  };
 }
 
 /** Runs migrations in a transaction, so that a crash or a second process never sees half of one. */
@@ -25,26 +64,11 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-function open(path: string): SqliteDatabase {
-  const connection = new Database(path);
-  connection.exec(
-    "pragma busy_timeout = 10000; pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on; pragma secure_delete = on; pragma cache_size = -16000",
-  );
-  // Statements hold native memory that the garbage collector cannot see, so they are reused.
-  const statements = new LRUCache<string, SqliteStatement>({
-    max: 300,
-    memoMethod: (sql) => connection.prepare(sql) as SqliteStatement,
-  });
-  return { prepare: (sql) => statements.memo(sql), close: () => connection.close() };
-}
-
 export function sqliteDialect(path: string): Dialect {
-  const config = { database: async () => open(path) };
-  const standard = new SqliteDialect(config);
   return {
-    createDriver: () => new WriteLockingDriver(config),
+    createDriver: () => driver(sqliteConnection(path)),
     createAdapter: () => new AtomicMigrationAdapter(),
-    createQueryCompiler: () => standard.createQueryCompiler(),
-    createIntrospector: (db) => standard.createIntrospector(db),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
   };
 }

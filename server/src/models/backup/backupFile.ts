@@ -4,10 +4,11 @@ import { dirname, join } from "node:path";
 import { sql } from "kysely";
 import Database from "libsql";
 import { SetupError } from "../../config/SetupError";
+import { withConnection } from "../connect";
 import { inTransaction, type Db } from "../database";
-import { openDatabase } from "../openDatabase";
+import { formatOf, migrate } from "../migrate";
+import { isLocked } from "../sqliteConnection";
 import { copyTables } from "./copyTables";
-import type { Table } from "./tableLayout";
 
 /** Lends the path of a file in a folder that only this user can read. */
 async function withDraft<Result>(
@@ -27,16 +28,13 @@ async function withDraft<Result>(
 }
 
 /** Writes `source` as one SQLite file, which appears only once it is whole. Returns the row count. */
-export function writeBackupFile(source: Db, file: string, tables: Table[]): Promise<number> {
+export function writeBackupFile(source: Db, file: string): Promise<number> {
   return withDraft(dirname(file), async (sqlitePath) => {
-    const draft = await openDatabase({ sqlitePath });
-    let rows;
-    try {
+    const rows = await withConnection({ sqlitePath }, async (draft) => {
+      await migrate(draft, { to: await formatOf(source) });
       await sql`pragma journal_mode = delete`.execute(draft);
-      rows = await inTransaction(draft, (trx) => copyTables(source, trx, tables));
-    } finally {
-      await draft.destroy();
-    }
+      return inTransaction(draft, (trx) => copyTables(source, trx));
+    });
     if (existsSync(file)) throw new SetupError(`${file} already exists. Choose another name.`);
     chmodSync(sqlitePath, 0o600);
     renameSync(sqlitePath, file);
@@ -71,7 +69,23 @@ export async function readBackupFile<Result>(
   if (!existsSync(file)) throw new SetupError(`There is no file at ${file}.`);
   return withDraft(tmpdir(), async (sqlitePath) => {
     copyIfSound(file, sqlitePath);
-    const backup = await openDatabase({ sqlitePath });
-    return read(backup).finally(() => backup.destroy());
+    return withConnection({ sqlitePath }, async (backup) => {
+      await migrate(backup);
+      return read(backup);
+    });
   });
+}
+
+/** Whether a server or a command has the SQLite file open: then it cannot be locked outright. */
+export function isInUse(file: string): boolean {
+  if (!existsSync(file)) return false;
+  const probe = new Database(file);
+  try {
+    probe.exec("pragma locking_mode = exclusive; begin exclusive; rollback");
+    return false;
+  } catch (error) {
+    return isLocked(error);
+  } finally {
+    probe.close();
+  }
 }

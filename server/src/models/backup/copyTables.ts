@@ -1,6 +1,6 @@
 import { PostgresAdapter, sql, type Kysely } from "kysely";
-import { inTransaction, type Db } from "../database";
-import type { Table } from "./tableLayout";
+import type { Db } from "../database";
+import { tablesOf, type Table } from "./tableLayout";
 
 type Row = Record<string, unknown>;
 type AnyDb = Kysely<Record<string, Row>>;
@@ -30,10 +30,10 @@ async function* pagesOf(db: AnyDb, { name, primaryKey }: Table): AsyncGenerator<
   }
 }
 
-/** Adds every row of `from` to `to`, and returns how many. */
-export async function copyTables(from: Db, to: Db, tables: Table[]): Promise<number> {
+/** Adds every row of `from` to `to`, which has the same format, and returns how many. */
+export async function copyTables(from: Db, to: Db): Promise<number> {
   let copied = 0;
-  for (const table of tables) {
+  for (const table of await tablesOf(from)) {
     for await (const rows of pagesOf(from as unknown as AnyDb, table)) {
       await (to as unknown as AnyDb).insertInto(table.name).values(rows).execute();
       copied += rows.length;
@@ -42,38 +42,29 @@ export async function copyTables(from: Db, to: Db, tables: Table[]): Promise<num
   return copied;
 }
 
-export async function holdsRows(db: Db, tables: Table[]): Promise<boolean> {
-  for (const { name } of tables) {
+export async function holdsRows(db: Db): Promise<boolean> {
+  for (const { name } of await tablesOf(db)) {
     if (await db.selectFrom(name).selectAll().limit(1).executeTakeFirst()) return true;
   }
   return false;
 }
 
-export async function emptyTables(trx: Db, tables: Table[]): Promise<void> {
-  for (const { name } of tables.toReversed()) await trx.deleteFrom(name).execute();
+export async function emptyTables(trx: Db): Promise<void> {
+  for (const { name } of (await tablesOf(trx)).toReversed()) await trx.deleteFrom(name).execute();
 }
 
 /** Reads the database as it stood at one moment, without holding up its writers. */
 export function inSnapshot<Result>(db: Db, read: (view: Db) => Promise<Result>): Promise<Result> {
-  if (isPostgres(db)) return db.transaction().setIsolationLevel("repeatable read").execute(read);
-  // Not `transaction()`, which on SQLite takes the write lock.
-  return db.connection().execute(async (view) => {
-    await sql`begin deferred`.execute(view);
-    return read(view).finally(() => sql`rollback`.execute(view));
-  });
+  return db
+    .transaction()
+    .setAccessMode("read only")
+    .setIsolationLevel("repeatable read")
+    .execute(read);
 }
 
-/** A transaction during which other processes can read but not write. */
-export function asOnlyWriter<Result>(
-  db: Db,
-  tables: Table[],
-  work: (trx: Db) => Promise<Result>,
-): Promise<Result> {
-  return inTransaction(db, async (trx) => {
-    if (isPostgres(db)) {
-      const all = sql.join(tables.map(({ name }) => sql.table(name)));
-      await sql`lock table ${all} in exclusive mode`.execute(trx);
-    }
-    return work(trx);
-  });
+/** Until `trx` ends, other processes can read but not write. On SQLite that is so already. */
+export async function lockTables(trx: Db): Promise<void> {
+  if (!isPostgres(trx)) return;
+  const all = sql.join((await tablesOf(trx)).map(({ name }) => sql.table(name)));
+  await sql`lock table ${all} in exclusive mode`.execute(trx);
 }

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
+import { withConnection } from "../connect";
 import type { Db, Tables } from "../database";
-import { openDatabase } from "../openDatabase";
+import { formatOf, migrate } from "../migrate";
 
 export interface Table {
   name: keyof Tables;
@@ -11,12 +12,7 @@ async function names<Name = string>(db: Db, query: ReturnType<typeof sql>): Prom
   return (await query.$castTo<{ name: Name }>().execute(db)).rows.map((row) => row.name);
 }
 
-/**
- * Every table of this release's format, each after those that it refers to. It is read from what
- * the migrations build, so there is no list to keep in step.
- */
-export async function tableLayout(): Promise<Table[]> {
-  const db = await openDatabase({ sqlitePath: ":memory:" });
+async function orderedTables(db: Db): Promise<Table[]> {
   const ordered: Table[] = [];
   const seen = new Set<string>();
   async function visit(name: keyof Tables): Promise<void> {
@@ -28,6 +24,18 @@ export async function tableLayout(): Promise<Table[]> {
     ordered.push({ name, primaryKey: await names(db, key) });
   }
   for (const { name } of await db.introspection.getTables()) await visit(name as keyof Tables);
-  await db.destroy();
   return ordered;
+}
+
+/**
+ * Every table of the database's format, each after those that it refers to. It is read from what
+ * the migrations build, so there is no list to keep in step.
+ */
+export async function tablesOf(db: Db): Promise<Table[]> {
+  const format = await formatOf(db);
+  if (!format) return [];
+  return withConnection({ sqlitePath: ":memory:" }, async (blank) => {
+    await migrate(blank, { to: format });
+    return orderedTables(blank);
+  });
 }
