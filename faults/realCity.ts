@@ -70,8 +70,11 @@ export async function realCity({
   };
   const printed: string[] = [];
 
-  async function start(): Promise<ServerProcess> {
-    const child = spawn(process.execPath, [BUNDLE, "start"], { env, detached: true });
+  async function startWith(settings: NodeJS.ProcessEnv): Promise<ServerProcess> {
+    const child = spawn(process.execPath, [BUNDLE, "start"], {
+      env: { ...env, ...settings },
+      detached: true,
+    });
     const exit = once(child, "close");
     onTestFinished(async () => void (child.kill("SIGKILL"), await exit));
     for (const stream of [child.stdout, child.stderr]) {
@@ -91,5 +94,16 @@ export async function realCity({
   }
 
   const order = { ...CONTACT, method: "pickup", items: [{ productId: product.id, qty: 1 }] };
-  return { env, inside, database, db: inside.context.db, site, product, order, printed, start };
+  return {
+    env,
+    inside,
+    database,
+    db: inside.context.db,
+    site,
+    product,
+    order,
+    printed,
+    start: () => startWith({}),
+    startWith,
+  };
 }

@@ -8,7 +8,9 @@ export const sourceHealthSchema = z.object({
   url: z.string(),
   lastFetchedAt: instantSchema.nullable().describe("The last read that succeeded"),
   lastStatus: z.enum(["ok", "failed"]),
-  stale: z.boolean().describe("The last read failed, or two runs were missed"),
+  stale: z
+    .boolean()
+    .describe("The last read failed, two runs were missed, or the database is down"),
 });
 export type SourceHealth = z.infer<typeof sourceHealthSchema>;
 export type SourceTopic = SourceHealth["topic"];

@@ -1,7 +1,8 @@
 import { cityStatusSchema } from "@local-courses/core/schemas/city";
 import { z } from "zod";
 import { revisionOf } from "../controllers/changes";
-import { cityStatus } from "../controllers/sources/cityStatus";
+import { cityStatus, sourceHealth } from "../controllers/sources/cityStatus";
+import { lastKnown } from "./lastKnown";
 import type { FeatureRoutes } from "./routeTypes";
 
 export const cityRoutes: FeatureRoutes = {
@@ -20,6 +21,7 @@ export const cityRoutes: FeatureRoutes = {
       },
     );
 
+    const knownSources = lastKnown(context, "sources", () => sourceHealth(context));
     api.get(
       "/city",
       {
@@ -31,7 +33,11 @@ export const cityRoutes: FeatureRoutes = {
           response: { 200: cityStatusSchema },
         },
       },
-      () => cityStatus(context),
+      async () => {
+        const { value, isCurrent } = await knownSources();
+        const sources = isCurrent ? value : value.map((source) => ({ ...source, stale: true }));
+        return cityStatus(context, sources);
+      },
     );
   },
 };

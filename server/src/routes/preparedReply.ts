@@ -1,3 +1,8 @@
+/**
+ * A public list is serialised and compressed once per change, and then sent from memory. Every
+ * `recheckMs` one request asks the database whether the list's mark has changed. While the database
+ * is down, the list in memory goes on being sent, and /api/city says that it may be out of date.
+ */
 import { createHash } from "node:crypto";
 import type { OutgoingHttpHeaders } from "node:http";
 import { promisify } from "node:util";
@@ -6,6 +11,7 @@ import { negotiate } from "@fastify/accept-negotiator";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import type { Context } from "../context";
 import { revisionOf } from "../controllers/changes";
+import { lastKnown } from "./lastKnown";
 
 export type PreparedHandler = (
   request: FastifyRequest,
@@ -83,10 +89,7 @@ function send(prepared: Prepared, request: FastifyRequest, reply: FastifyReply):
   response.writeHead(200, headers).end(body);
 }
 
-/**
- * A handler for a public list that is serialised and compressed once per change of `subject`
- * (see `markChanged`), not once per request.
- */
+/** A handler for the list that `prepare` makes and that `markChanged(subject)` outdates. */
 export function preparedReply(
   context: Context,
   subject: string,
@@ -94,25 +97,33 @@ export function preparedReply(
 ): PreparedHandler {
   let current: Prepared | undefined;
   let checkedAt = -Infinity;
-  let refreshing: Promise<Prepared> | undefined;
+  let preparedAt = -Infinity;
+  let checking = false;
 
-  async function refresh(): Promise<Prepared> {
+  // A clock that was set back also outdates what was worked out from it.
+  const holdsAt = (now: number): boolean => now >= preparedAt && now < current!.validUntil;
+
+  const refresh = lastKnown(context, subject, async () => {
     const startedAt = performance.now();
-    const revision = await revisionOf(context, subject);
-    if (!current || current.revision !== revision || context.now() >= current.validUntil) {
-      current = await encode(await prepare(), revision);
+    checking = true;
+    try {
+      const revision = await revisionOf(context, subject);
+      const now = context.now();
+      if (!current || current.revision !== revision || !holdsAt(now)) {
+        current = await encode(await prepare(), revision);
+        preparedAt = now;
+      }
+      return current;
+    } finally {
+      checkedAt = startedAt;
+      checking = false;
     }
-    checkedAt = startedAt;
-    return current;
-  }
+  });
 
   return (request, reply) => {
     const trusted =
-      performance.now() - checkedAt < context.recheckMs * (refreshing ? REBUILD_GRACE : 1);
-    if (current && trusted && context.now() < current.validUntil) {
-      return send(current, request, reply);
-    }
-    refreshing ??= refresh().finally(() => (refreshing = undefined));
-    return refreshing.then((prepared) => send(prepared, request, reply));
+      performance.now() - checkedAt < context.recheckMs * (checking ? REBUILD_GRACE : 1);
+    if (current && trusted && holdsAt(context.now())) return send(current, request, reply);
+    return refresh().then(({ value }) => send(value, request, reply));
   };
 }

@@ -20,8 +20,7 @@ export async function sourceHealth(context: Context): Promise<SourceHealth[]> {
   });
 }
 
-export async function cityStatus(context: Context): Promise<CityStatus> {
-  const sources = await sourceHealth(context);
+export function cityStatus(context: Context, sources: SourceHealth[]): CityStatus {
   const { name, sample } = context.city;
   return { name, sample, now: toIso(context.now()), sources };
 }
