@@ -81,8 +81,8 @@ export function createFetcher(options: FetcherOptions): Fetcher {
     let trusted: Promise<string[]> | undefined;
     let pages = 0;
 
-    function onSite(address: string): URL {
-      const url = webUrl(address);
+    function onSite(address: string, base?: URL): URL {
+      const url = webUrl(address, base);
       if (!url || siteOf(url) !== siteOf(home)) throw offSite(address);
       return url;
     }
@@ -101,7 +101,7 @@ export function createFetcher(options: FetcherOptions): Fetcher {
       };
       const follow = (first: Outgoing): Promise<Reply> =>
         followRedirects(first, (hop) => sendIfAllowed(hop, connection), limits.maxRedirects);
-      if (request.entrance) await follow({ url: onSite(request.entrance) });
+      if (request.entrance) await follow({ url: onSite(request.entrance, url) });
       const body = request.form ? formBody(Object.entries(request.form)) : request.body;
       return toPage(await follow({ url, body, headers }), request, site);
     };

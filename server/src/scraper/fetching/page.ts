@@ -13,7 +13,7 @@ export interface PageRequest {
   /** Makes the request a POST of this body. */
   body?: RequestBody;
   headers?: Record<string, string>;
-  /** A page to open first, for the session that it starts. */
+  /** A page to open first, relative to `url`, for the session that it starts. */
   entrance?: string;
   /** Makes the request conditional. */
   validators?: Validators;

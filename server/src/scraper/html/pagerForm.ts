@@ -60,9 +60,9 @@ function submit(
     return { url: withQuery(target, encodeFields(fields, encoding)), headers };
   }
   // A server takes the address's page number before the form's.
-  const stale = [...new URL(target).searchParams.keys()]
-    .filter((name) => changed.has(name) || PAGE_PARAMETER.test(name))
-    .map((name): [string, string] => [name, changed.get(name) ?? String(page)]);
+  const stale = [...new URL(target).searchParams]
+    .filter(([name, value]) => changed.has(name) || (PAGE_PARAMETER.test(name) && Number(value)))
+    .map(([name]): [string, string] => [name, changed.get(name) ?? String(page)]);
   const url = withQuery(target, encodeFields(stale, encoding));
   return { url, body: formBody(fields, encoding), headers };
 }

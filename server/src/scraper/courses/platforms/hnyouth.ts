@@ -137,7 +137,7 @@ const beside = ($: CheerioAPI, label: RegExp): string =>
 
 /** The youth training centre's booking system. It has no address for a single course. */
 export const hnyouth: CourseReader = {
-  firstPage: (source) => ({ ...search(source, 1), entrance: frontPage(source) }),
+  firstPage: (source) => ({ ...search(source, 1), entrance: "../" }),
   parseList(page, source, pageNumber) {
     const $ = loadHtml(page.text);
     const rows = $(ROWS)
