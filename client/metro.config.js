@@ -8,4 +8,5 @@ config.transformer.babelTransformerPath = require.resolve("react-native-svg-tran
 config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== "svg");
 config.resolver.sourceExts.push("svg");
 
-module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16 });
+// The rem is set as the app runs, since it carries the chosen text size.
+module.exports = withNativeWind(config, { input: "./global.css", inlineRem: false });

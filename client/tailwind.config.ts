@@ -24,7 +24,6 @@ export default {
       lg: type(18, 26),
       xl: type(20, 28),
       "2xl": type(24, 32),
-      "3xl": type(28, 38),
     },
     borderRadius: { none: "0px", sm: "8px", md: "12px", lg: "16px", full: "9999px" },
     extend: { maxWidth: { column: "640px" } },

@@ -221,7 +221,7 @@ for (const [locale, textSize, largest, close, more, muted] of [
       await page.getByRole("button", { name: more }).click();
       await page.getByRole("button", { name: textSize }).click();
       await page.getByRole("radio", { name: largest }).click();
-      await expect(page.getByTestId("story-headline")).toHaveCSS("font-size", "56px");
+      await expect(page.getByTestId("story-headline")).toHaveCSS("font-size", "54px");
       expect(await clippedText(page)).toEqual([]);
       await page.getByRole("button", { name: close }).click();
       await page.getByRole("button", { name: muted }).click();

@@ -1,7 +1,7 @@
 import type { Preferences } from "../stores/preferences";
 
 /** Makes scroll bars, fonts and screen readers follow the app's choices. */
-export function applyToSystem({ theme, language }: Preferences): void {
+export function applyToSystem({ theme, language }: Pick<Preferences, "theme" | "language">): void {
   document.documentElement.style.colorScheme = theme === "system" ? "light dark" : theme;
   document.documentElement.lang = language;
 }

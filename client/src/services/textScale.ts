@@ -1,4 +1,13 @@
-import { PixelRatio } from "react-native";
+import { rem } from "nativewind";
+import { useWindowDimensions } from "react-native";
+import { TEXT_SIZES, usePreferences } from "../stores/preferences";
 
-/** The system's text size, where 1 is normal. */
-export const textScale = (): number => PixelRatio.getFontScale();
+const applyTextSize = (): void => rem.set(16 * TEXT_SIZES[usePreferences.getState().textSize]);
+applyTextSize();
+usePreferences.subscribe(applyTextSize);
+
+/** The system's text size times the app's own, where 1 is normal. */
+export function useTextScale(): number {
+  const chosen = usePreferences(({ textSize }) => TEXT_SIZES[textSize]);
+  return useWindowDimensions().fontScale * chosen;
+}

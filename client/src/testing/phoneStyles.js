@@ -9,5 +9,5 @@ export function loadPhoneStyles() {
   const tailwind = [require.resolve("tailwindcss/lib/cli"), "--input", "global.css"];
   const env = { ...process.env, NATIVEWIND_OS: "ios" };
   const css = execFileSync(process.execPath, tailwind, { env, stdio: "pipe" });
-  injectData(cssToReactNativeRuntime(css, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 }));
+  injectData(cssToReactNativeRuntime(css, { ...cssToReactNativeRuntimeOptions, inlineRem: false }));
 }

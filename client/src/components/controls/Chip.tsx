@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, View, type PressableProps } from "react-native";
+import { Pressable, ScrollView, View, type PressableProps } from "react-native";
 import { AppText } from "../text/AppText";
 import { Icon, type Glyph } from "../text/Icon";
 
@@ -7,6 +7,21 @@ interface Props extends Omit<PressableProps, "children"> {
   label: string;
   selected?: boolean;
   endIcon?: Glyph;
+}
+
+/** One line of chips that scrolls sideways. */
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="shrink-0 grow-0"
+      contentContainerClassName="items-center gap-1.5 px-4"
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 /** Drawn 40 high inside a touch target of 48. */

@@ -3,7 +3,7 @@ import { TextInput, View, type TextInputProps } from "react-native";
 import { usePalette } from "../../hooks/useTheme";
 
 // No line height, which on iOS pushes a single line of text off centre.
-const SINGLE_LINE = "min-h-12 text-[length:1rem]";
+const SINGLE_LINE = "min-h-[44px] py-1 text-[length:1rem]";
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -20,7 +20,7 @@ export function InputBox({ before, after, onBlur, ...props }: InputBoxProps): Re
     >
       {before}
       <TextInput
-        className={`min-w-0 flex-1 px-3 py-2.5 text-ink web:outline-none ${props.multiline ? "min-h-32 text-base" : SINGLE_LINE}`}
+        className={`min-w-0 flex-1 px-3 text-ink web:outline-none ${props.multiline ? "min-h-32 py-2.5 text-base" : SINGLE_LINE}`}
         placeholderTextColor={palette.inkSoft}
         textAlignVertical={props.multiline ? "top" : "center"}
         onFocus={() => setFocused(true)}

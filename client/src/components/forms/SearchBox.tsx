@@ -27,15 +27,19 @@ export function SearchBox({ label, value, onChange }: Props): ReactNode {
       autoCorrect={false}
       enterKeyHint="search"
       before={
-        <View className="pl-3">
-          <Icon glyph={Search} tone="inkSoft" />
-        </View>
+        value === "" && (
+          <View className="-mr-1.5 pl-2">
+            {" "}
+            <Icon glyph={Search} size={20} tone="inkSoft" />{" "}
+          </View>
+        )
       }
       after={
         value !== "" && (
           <Button
             kind="bare"
             iconOnly
+            className="-m-0.5"
             icon={Close}
             label={t("common.clearSearch")}
             onPress={() => onChange("")}

@@ -1,28 +1,77 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useCity } from "../../hooks/useCity";
+import { useTextScale } from "../../services/textScale";
+import { AppText } from "../text/AppText";
+import { Icon, type Glyph } from "../text/Icon";
 import { PageTitle } from "../text/Titles";
+
+/** From this text scale on, a title row has no room for an action's label. */
+const ICON_ALONE_FROM = 1.4;
+
+/** An action at the end of a tab's title row: an icon over a short label. */
+export function TitleAction({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: Glyph;
+  label: string;
+  onPress(): void;
+}): ReactNode {
+  const hasRoom = useTextScale() < ICON_ALONE_FROM;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className="min-h-12 min-w-12 items-center justify-center rounded-md px-1 active:bg-pressed"
+      onPress={onPress}
+    >
+      <Icon glyph={icon} />
+      {hasRoom && <AppText size={14}>{label}</AppText>}
+    </Pressable>
+  );
+}
 
 interface Props {
   title: string;
-  /** Shown at the end of the title bar. */
+  /** A `SearchBox`, which takes the room between the title and the actions. */
+  search?: ReactNode;
   actions?: ReactNode;
   /** Shows a thin bar above the content, which keeps its place when idle so that nothing shifts. */
   fetching?: boolean;
   children: ReactNode;
 }
 
-export function TabPage({ title, actions, fetching, children }: Props): ReactNode {
+export function TabPage({ title, search, actions, fetching, children }: Props): ReactNode {
+  const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const sample = useCity()?.sample;
   return (
     <View className="flex-1 bg-canvas" style={{ paddingTop: top }}>
-      <View className="min-h-14 flex-row flex-wrap content-center items-center pl-4 pr-2 pt-1">
-        <PageTitle size={24} className="grow">
-          {title}
-        </PageTitle>
+      <View aria-hidden className={`h-0.5 ${fetching ? "bg-accent" : "bg-transparent"}`} />
+      <View
+        className={`min-h-12 flex-row items-center gap-x-2 pl-4 pr-2 ${search ? "" : "flex-wrap"}`}
+      >
+        <View className={search ? "max-w-[40%] pr-1" : "grow"}>
+          <PageTitle size={sample ? 20 : 24}>{title}</PageTitle>
+          {sample && (
+            <AppText
+              size={14}
+              tone="inkSoft"
+              aria-label={t("common.sampleData")}
+              maxFontSizeMultiplier={1.2}
+              className="web:text-[length:min(0.875rem,17px)] web:leading-[20px]"
+            >
+              {t("common.sample")}
+            </AppText>
+          )}
+        </View>
+        {search && <View className="flex-1">{search}</View>}
         {actions}
       </View>
-      <View aria-hidden className={`h-0.5 ${fetching ? "bg-accent" : "bg-transparent"}`} />
       {children}
     </View>
   );

@@ -48,13 +48,12 @@ function StaleSources({ names }: { names: string[] }): ReactNode {
   );
 }
 
-/** What a reader should know before trusting a list: sample data, no connection, stale sources. */
+/** What a reader should know before trusting a list: no connection, stale sources. */
 export function ListNotices({ topic }: { topic?: SourceTopic }): ReactNode {
   const city = useCity();
   const stale = city?.sources.filter((source) => source.topic === topic && source.stale) ?? [];
   return (
     <>
-      <SampleNotice />
       <OfflineNotice />
       {stale.length > 0 && <StaleSources names={stale.map(({ name }) => name)} />}
     </>

@@ -7,7 +7,6 @@ const SIZES = {
   18: "text-lg",
   20: "text-xl",
   24: "text-2xl",
-  28: "text-3xl",
 };
 const TONES = {
   ink: "text-ink",

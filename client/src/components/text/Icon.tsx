@@ -2,10 +2,14 @@ import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 import type { SvgProps } from "react-native-svg";
 import { usePalette } from "../../hooks/useTheme";
+import { useTextScale } from "../../services/textScale";
 import type { Tone } from "./AppText";
 
 /** A Material icon, imported from `@material-design-icons/svg`. */
 export type Glyph = ComponentType<SvgProps>;
+
+/** Icons grow with the text, as far as one still fits a touch target. */
+const MOST_GROWTH = 1.5;
 
 interface Props {
   glyph: Glyph;
@@ -15,9 +19,10 @@ interface Props {
 
 export function Icon({ glyph: Shape, size = 24, tone = "ink" }: Props): ReactNode {
   const palette = usePalette();
+  const length = size * Math.min(useTextScale(), MOST_GROWTH);
   return (
     <View aria-hidden>
-      <Shape width={size} height={size} viewBox="0 0 24 24" fill={palette[tone]} />
+      <Shape width={length} height={length} viewBox="0 0 24 24" fill={palette[tone]} />
     </View>
   );
 }

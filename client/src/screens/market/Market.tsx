@@ -14,7 +14,7 @@ import { ListNotices } from "../../components/messages/Notices";
 import { AppText } from "../../components/text/AppText";
 import { usePullToRefresh, type PullToRefresh } from "../../hooks/usePullToRefresh";
 import { productsQuery } from "../../services/market/products";
-import { textScale } from "../../services/textScale";
+import { useTextScale } from "../../services/textScale";
 import { CartButton } from "./CartButton";
 import { ProductCard } from "./ProductCard";
 import { useSaleClock } from "./useSaleClock";
@@ -29,12 +29,12 @@ interface Props extends PullToRefresh {
 
 function ProductGrid({ products, header, ...refresh }: Props): ReactNode {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const width = useWindowDimensions().width / useTextScale();
   const now = useSaleClock(products.map(({ saleDeadline }) => saleDeadline));
   return (
     <FlashList
       data={products.filter((product) => isOnSale(product, now))}
-      numColumns={width / textScale() < TWO_COLUMNS_FROM ? 1 : 2}
+      numColumns={width < TWO_COLUMNS_FROM ? 1 : 2}
       keyExtractor={({ id }) => id}
       contentContainerStyle={{ paddingHorizontal: 10, paddingBottom: 16 }}
       maintainVisibleContentPosition={{ disabled: true }}

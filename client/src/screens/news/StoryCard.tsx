@@ -12,10 +12,9 @@ import { Badge } from "../../components/text/Badge";
 import { openInBrowser } from "../../services/browser";
 import { useUnfoldedStories } from "../../stores/newsView";
 import { joinFacts } from "../../translations/formats";
-import { markRead, useNewsSettings, useReadStories } from "./newsReader";
+import { markRead, useReadStories } from "./newsReader";
 import { StoryActions } from "./StoryActions";
 import { StoryLink } from "./StoryLink";
-import { TEXT_SIZES } from "./textSizes";
 
 interface Props {
   story: Story;
@@ -32,7 +31,6 @@ function openArticle({ storyId, url }: NewsItem): void {
 export const StoryCard = memo(function StoryCard({ story, isNew, findCourse }: Props): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const sizes = TEXT_SIZES[useNewsSettings(({ textSize }) => textSize)];
   const read = useReadStories(({ ids }) => ids.includes(story.id));
   const unfolded = useUnfoldedStories((stories) => stories[story.id] ?? false);
   const course = useMemo(() => itemsOf(story).map(findCourse).find(Boolean), [story, findCourse]);
@@ -55,22 +53,18 @@ export const StoryCard = memo(function StoryCard({ story, isNew, findCourse }: P
           <View aria-hidden className="gap-1">
             <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
               <Badge label={kind} kind={face.source === "cityPress" ? "soon" : "open"} />
-              <AppText size={sizes.detail} tone="inkSoft">
+              <AppText size={14} tone="inkSoft">
                 {joinFacts(face.publisher, time)}
               </AppText>
               {state && <Badge label={state} kind={read ? "plain" : "urgent"} />}
             </View>
-            <AppText testID="story-headline" size={sizes.headline} bold={!read}>
+            <AppText testID="story-headline" size={18} bold={!read}>
               {face.headline}
             </AppText>
-            {face.summary ? (
-              <AppText size={sizes.summary} tone="inkSoft">
-                {face.summary}
-              </AppText>
-            ) : null}
+            {face.summary ? <AppText tone="inkSoft">{face.summary}</AppText> : null}
           </View>
         </Pressable>
-        <StoryActions story={story} unfolded={unfolded} size={sizes.detail} />
+        <StoryActions story={story} unfolded={unfolded} size={14} />
         {unfolded &&
           story.reprints.map((item) => (
             <StoryLink
@@ -78,7 +72,6 @@ export const StoryCard = memo(function StoryCard({ story, isNew, findCourse }: P
               role="link"
               caption={item.publisher}
               title={item.headline}
-              sizes={sizes}
               onPress={() => openArticle(item)}
             />
           ))}
@@ -87,7 +80,6 @@ export const StoryCard = memo(function StoryCard({ story, isNew, findCourse }: P
             role="button"
             caption={t("news.namedCourse")}
             title={course.title}
-            sizes={sizes}
             onPress={() => navigate("CourseDetail", { id: course.id })}
           />
         )}

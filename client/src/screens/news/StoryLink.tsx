@@ -4,19 +4,17 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "../../components/text/AppText";
 import { Icon } from "../../components/text/Icon";
-import type { StorySizes } from "./textSizes";
 
 interface Props {
   /** A link leaves the app; a button opens one of its screens. */
   role: "link" | "button";
   caption: string;
   title: string;
-  sizes: StorySizes;
   onPress(): void;
 }
 
 /** A row at the foot of a story's card. */
-export function StoryLink({ role, caption, title, sizes, onPress }: Props): ReactNode {
+export function StoryLink({ role, caption, title, onPress }: Props): ReactNode {
   return (
     <>
       <View className="mx-3 h-px bg-canvas" />
@@ -27,12 +25,10 @@ export function StoryLink({ role, caption, title, sizes, onPress }: Props): Reac
         onPress={onPress}
       >
         <View className="flex-1">
-          <AppText size={sizes.detail} tone="inkSoft">
+          <AppText size={14} tone="inkSoft">
             {caption}
           </AppText>
-          <AppText size={sizes.summary} bold={role === "button"}>
-            {title}
-          </AppText>
+          <AppText bold={role === "button"}>{title}</AppText>
         </View>
         <Icon glyph={role === "link" ? OpenInNew : Chevron} size={22} />
       </Pressable>

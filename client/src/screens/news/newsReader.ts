@@ -1,18 +1,27 @@
 import { NOTHING_SEEN, type Story } from "@local-courses/core/rules/newsStories";
 import { foldText } from "@local-courses/core/rules/searchText";
-import { persistedStore } from "../../stores/persistedStore";
+import { persistedStore, storeRestored } from "../../stores/persistedStore";
+import { usePreferences, type TextSizeName } from "../../stores/preferences";
 
 export const READ_LIMIT = 3000;
 export const SAVED_LIMIT = 300;
 export const MUTED_LIMIT = 50;
 export const MUTED_LENGTH_LIMIT = 30;
 
-export type NewsTextSize = "normal" | "large" | "larger" | "largest";
-
-export const useNewsSettings = persistedStore("newsSettings", {
-  textSize: "normal" as NewsTextSize,
-  mutedWords: [] as string[],
-});
+export const useNewsSettings = persistedStore(
+  "newsSettings",
+  { mutedWords: [] as string[] },
+  {
+    version: 2,
+    // Version 1 held the text size, which is now the whole app's.
+    async migrate(stored) {
+      const { textSize, mutedWords } = stored as { textSize: TextSizeName; mutedWords: string[] };
+      await storeRestored(usePreferences);
+      usePreferences.setState({ textSize });
+      return { mutedWords };
+    },
+  },
+);
 
 export const useSeenNews = persistedStore("seenNews", NOTHING_SEEN);
 

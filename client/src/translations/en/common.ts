@@ -16,6 +16,7 @@ export const common = {
   refresh: "Refresh",
   lastUpdated: "Last updated {{time}}",
   offline: "Offline. Showing what was saved; alerts, orders and feedback wait until you are back.",
+  sample: "Sample",
   sampleData: "Sample data: this city is made up.",
   staleSources: "Some sources may be out of date",
   andMore: "{{names}} and {{count}} more",
@@ -40,6 +41,7 @@ export const dates = {
   today: "Today",
   tomorrow: "Tomorrow",
   yesterday: "Yesterday",
+  midnight: "midnight",
 };
 
 export const problems = {

@@ -17,9 +17,6 @@ export const news = {
   undo: "Undo",
   savedCount: "{{saved}} of {{limit}} saved on this device",
   savedFull: "Not saved: you can keep {{limit}} stories. Remove one under Saved first.",
-  textSize: "Text size",
-  textSample: "Stories will be this size.",
-  textSizes: { normal: "Normal", large: "Large", larger: "Larger", largest: "Largest" },
   muted: {
     title: "Muted words",
     explanation: "Articles with one of these words in the headline or summary are hidden.",

@@ -16,6 +16,8 @@ export const shell = {
   version: "Version {{version}}",
   theme: "Theme",
   themes: { system: "Follow the device", light: "Light", dark: "Dark" },
+  textSize: "Text size",
+  textSizes: { normal: "Normal", large: "Large", larger: "Larger", largest: "Largest" },
   language: "Language",
   languages: { system: "Follow the device", ko: "한국어", en: "English" },
   notOfficial: "This is not an official app",

@@ -16,6 +16,7 @@ export const common = {
   refresh: "새로 고침",
   lastUpdated: "{{time}} 업데이트",
   offline: "오프라인이라 저장된 내용을 보여 드려요. 알림, 주문, 의견은 연결된 뒤에 쓸 수 있어요.",
+  sample: "예시",
   sampleData: "예시 데이터예요. 실제 도시가 아니에요.",
   staleSources: "일부 출처의 정보가 최신이 아닐 수 있어요",
   andMore: "{{names}} 외 {{count}}곳",
@@ -40,6 +41,7 @@ export const dates = {
   today: "오늘",
   tomorrow: "내일",
   yesterday: "어제",
+  midnight: "밤 12시",
 };
 
 export const problems = {

@@ -17,9 +17,6 @@ export const news = {
   undo: "되돌리기",
   savedCount: "이 기기에 {{saved}}건 저장 (최대 {{limit}}건)",
   savedFull: "{{limit}}건까지만 저장할 수 있어요. 저장함에서 하나를 뺀 뒤 다시 저장해 주세요.",
-  textSize: "글자 크기",
-  textSample: "소식이 이 크기로 보여요.",
-  textSizes: { normal: "보통", large: "크게", larger: "더 크게", largest: "가장 크게" },
   muted: {
     title: "숨길 단어",
     explanation: "제목이나 요약에 이 단어가 들어간 기사는 보이지 않아요.",

@@ -16,6 +16,8 @@ export const shell = {
   version: "버전 {{version}}",
   theme: "화면 모드",
   themes: { system: "기기 설정 따르기", light: "밝게", dark: "어둡게" },
+  textSize: "글자 크기",
+  textSizes: { normal: "보통", large: "크게", larger: "더 크게", largest: "가장 크게" },
   language: "언어",
   languages: { system: "기기 설정 따르기", ko: "한국어", en: "English" },
   notOfficial: "공식 앱이 아니에요",
