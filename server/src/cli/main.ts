@@ -15,7 +15,8 @@ program
 program
   .command("scrape")
   .description("read every source now")
-  .action(async () => (await import("./sources")).scrape());
+  .option("--full", "also read the course pages that were read lately")
+  .action(async (flags) => (await import("./sources")).scrape(flags));
 
 program
   .command("check-sources")

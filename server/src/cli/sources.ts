@@ -3,13 +3,14 @@ import { describeRun } from "../controllers/sources/describeRun";
 import { checkSources, sweep } from "../controllers/sources/sweep";
 import { withContext } from "./withContext";
 
-export function scrape(): Promise<void> {
+export function scrape({ full }: { full?: boolean }): Promise<void> {
   return withContext(async (context) => {
     // A second `scrape` is how an operator at the command line agrees to a mass removal.
     await confirmAllRemovals(context);
     let done = 0;
     const runs = await sweep(context, {
       force: true,
+      full,
       onRun: (run, total) => console.log(`[${++done}/${total}] ${describeRun(run)}`),
     });
     const failed = runs.filter((run) => run.status === "failed").length;

@@ -1,7 +1,7 @@
-import type { CourseFacts } from "@local-courses/core/schemas/course";
 import { institutionSourceSchema, type InstitutionSource } from "../config/institutionSource";
 import { readCourses, type CourseReading } from "../scraper/courses/readCourses";
 import type { PageRequest } from "../scraper/fetching/page";
+import type { CourseContent } from "../scraper/fields/statement";
 import { SourceFailure } from "../scraper/SourceFailure";
 import { TEST_NOW } from "./fixedRecords";
 
@@ -9,7 +9,7 @@ export const MAINTENANCE_PAGE =
   "<html><head><title>안내</title></head><body><h1>시스템 점검 중입니다</h1><p>점검 기간 : 2027.01.06 ~ 2027.01.07</p></body></html>";
 
 interface Options extends Partial<InstitutionSource> {
-  known?: CourseFacts[];
+  known?: CourseContent[];
   now?: number;
 }
 

@@ -16,7 +16,7 @@ export async function courseSiteForTest(id: string, count: number): Promise<Cour
 
 /** A server whose only sources are `sites`, and which retries them with hardly a wait. */
 export async function serverReading(
-  sites: CourseSite[],
+  sites: Pick<CourseSite, "institution">[],
   options?: TestServerOptions,
 ): Promise<TestServer> {
   const city = { institutions: sites.map((site) => site.institution), news: [] };

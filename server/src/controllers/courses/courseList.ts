@@ -14,6 +14,7 @@ import { findCourse, recentCoursesOf } from "../../models/courses/courses";
 import type { StoredCourse } from "../../models/courses/tables";
 import { notFound } from "../Refusal";
 import { sourceHealth } from "../sources/cityStatus";
+import { notesOf } from "./courseNotes";
 
 export function publicCourse(context: Context, course: StoredCourse, now: number): Course {
   return {
@@ -36,10 +37,7 @@ export async function getCourseDetail(context: Context, id: string): Promise<Cou
   const source = (await listInstitutions(context)).find((one) => one.id === course.institutionId);
   return {
     ...course,
-    description: detail?.description ?? null,
-    phone: detail?.phone ?? null,
-    materials: detail?.materials ?? null,
-    eligibility: detail?.eligibility ?? null,
+    ...notesOf(detail),
     readAt: detail?.readAt ?? source?.lastFetchedAt ?? null,
   };
 }

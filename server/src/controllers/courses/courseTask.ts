@@ -1,64 +1,53 @@
-import { isCurrent } from "@local-courses/core/rules/courseStatus";
-import type { CourseFacts } from "@local-courses/core/schemas/course";
 import { homepageOf, type InstitutionSource } from "../../config/institutionSource";
 import type { Context } from "../../context";
-import { coursesOf, insertCourses, updateCourses } from "../../models/courses/courses";
-import type { Db } from "../../models/database";
-import type { CourseReading } from "../../scraper/courses/readCourses";
-import { NO_COUNTS, type RunResult, type RunStart, type SourceTask } from "../sources/sourceRun";
-import { nextReadAt, retryDelay, SWEEP_INTERVAL } from "./readSchedule";
-import { reconcile } from "./reconcile";
-import { holdBackRemoval, RECHECK_DELAY, suspectRemovalOf } from "./removalGuard";
+import { courseDetailsOf } from "../../models/courses/courseDetails";
+import { coursesOf, insertCourses } from "../../models/courses/courses";
 import type { StoredCourse } from "../../models/courses/tables";
-
-async function storeReading(
-  trx: Db,
-  stored: StoredCourse[],
-  { courses, warnings }: CourseReading,
-  { source, startedAt }: RunStart,
-  now: number,
-): Promise<RunResult> {
-  const { added, changed, removed } = reconcile(source.id, stored, courses, now);
-  const currentCount = stored.filter((course) => isCurrent(course, now)).length;
-  const heldBack = holdBackRemoval(
-    { ids: removed.map(({ id }) => id), currentCount, now },
-    suspectRemovalOf(source),
-  );
-  if (heldBack) {
-    return {
-      ...NO_COUNTS,
-      found: courses.length,
-      warnings,
-      failure: `${removed.length} of ${currentCount} current courses are missing; they stay until a second read agrees`,
-      memory: heldBack,
-      nextRunAt: heldBack.seenAt + RECHECK_DELAY,
-    };
-  }
-
-  // A source's first import is silent: its courses are new to this server, not to residents.
-  await insertCourses(trx, added, { announced: source.lastFetchedAt === null });
-  await updateCourses(trx, [...changed, ...removed]);
-  const deadlines = courses.flatMap(({ applyEnd }) => (applyEnd ? Date.parse(applyEnd) : []));
-  return {
-    found: courses.length,
-    added: added.length,
-    changed: changed.length,
-    removed: removed.length,
-    warnings,
-    memory: null,
-    nextRunAt: nextReadAt(startedAt, deadlines),
-  };
-}
+import type { CourseReading } from "../../scraper/courses/readCourses";
+import type { ReadOptions, Visit } from "../../scraper/courses/readOptions";
+import type { CourseContent } from "../../scraper/fields/statement";
+import { SourceFailure } from "../../scraper/SourceFailure";
+import type { RunStart, SourceTask } from "../sources/sourceRun";
+import { notesOf, withoutNotes } from "./courseNotes";
+import { retryDelay, SWEEP_INTERVAL } from "./readSchedule";
+import { newRecord } from "./reconcile";
+import { storeReading, type StoredCourses } from "./storeReading";
 
 export function courseTask(context: Context, institution: InstitutionSource): SourceTask {
-  async function read(known: CourseFacts[]): Promise<CourseReading> {
+  async function read(options: Omit<ReadOptions, "fetchPage" | "now">): Promise<CourseReading> {
     // Loaded here, because the server lists its sources and leaves their reading to a child process.
     const { readCourses } = await import("../../scraper/courses/readCourses");
-    return readCourses(institution, {
-      fetchPage: context.fetcher.open(institution),
-      now: context.now(),
-      known: new Map(known.map((course) => [course.externalId, course])),
-    });
+    const fetchPage = context.fetcher.open(institution);
+    return readCourses(institution, { ...options, fetchPage, now: context.now() });
+  }
+
+  function readAgainst(stored: StoredCourses, start: RunStart): Promise<CourseReading> {
+    const known = new Map<string, CourseContent>();
+    const visits = new Map<string, Visit>();
+    function remember(course: StoredCourse): void {
+      const detail = stored.details.get(course.id);
+      const { rowKey = null, pageReadAt = null, readAt = null } = detail ?? {};
+      known.set(course.externalId, { ...course, ...notesOf(detail) });
+      visits.set(course.externalId, {
+        rowKey,
+        pageReadAt,
+        readAt: readAt ?? start.source.lastFetchedAt,
+      });
+    }
+    stored.courses.forEach(remember);
+
+    /** A new source's pages take minutes, so its courses show as soon as their deadlines are read. */
+    async function listEarly(courses: CourseContent[]): Promise<void> {
+      const records = courses
+        .filter(({ applyEnd, externalId }) => applyEnd && !known.has(externalId))
+        .map((course) => newRecord(institution.id, withoutNotes(course), start.startedAt));
+      await start.storeEarly((trx) => insertCourses(trx, records, { announced: true }));
+      stored.courses = stored.courses.concat(records);
+      records.forEach(remember);
+    }
+
+    const isNewSource = start.source.lastFetchedAt === null && stored.courses.length === 0;
+    return read({ known, visits, full: start.full, onListed: isNewSource ? listEarly : undefined });
   }
 
   return {
@@ -70,12 +59,17 @@ export function courseTask(context: Context, institution: InstitutionSource): So
     retryDelay,
     async read(start) {
       // The lease makes this the only writer, so these rows still hold when the result is stored.
-      const stored = await coursesOf(context.db, institution.id);
-      const reading = await read(stored);
+      const details = await courseDetailsOf(context.db, institution.id);
+      const stored = {
+        courses: await coursesOf(context.db, institution.id),
+        details: new Map(details.map((row) => [row.courseId, row])),
+      };
+      const reading = await readAgainst(stored, start);
       return (trx) => storeReading(trx, stored, reading, start, context.now());
     },
     async check() {
-      const { courses, warnings } = await read([]);
+      const { courses, warnings, failure } = await read({ known: new Map() });
+      if (failure) throw new SourceFailure("incomplete", failure);
       return { found: courses.length, warnings };
     },
   };

@@ -1,4 +1,6 @@
 import { DAY, HOUR, MINUTE, startOfKoreaDay } from "@local-courses/core/rules/koreaTime";
+import { closesAt } from "@local-courses/core/rules/rounds";
+import type { CourseFacts } from "@local-courses/core/schemas/course";
 
 export const SWEEP_INTERVAL = 6 * HOUR;
 const DAYTIME = { from: 7 * HOUR, until: 23 * HOUR };
@@ -9,6 +11,10 @@ function byDay(instant: number): number {
   if (instant > midnight + DAYTIME.until) return midnight + DAY + DAYTIME.from;
   return Math.max(instant, midnight + DAYTIME.from);
 }
+
+/** Every round's, since the next read may fall in a later one. */
+export const deadlinesOf = (course: CourseFacts): number[] =>
+  [course, ...course.rounds].map(closesAt).filter(Number.isFinite);
 
 /** Six hours on, or hourly by day while one of the deadlines is at most 24 hours away. */
 export function nextReadAt(lastReadAt: number, deadlines: number[]): number {

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import { isCurrent } from "@local-courses/core/rules/courseStatus";
-import { koreaDay, toIso } from "@local-courses/core/rules/koreaTime";
+import { isCurrent, isEndedBySource } from "@local-courses/core/rules/courseStatus";
+import { toIso } from "@local-courses/core/rules/koreaTime";
 import type { CourseFacts } from "@local-courses/core/schemas/course";
 import type { StoredCourse } from "../../models/courses/tables";
+import { deadlineHistory } from "./deadlineHistory";
 
 export interface CourseChanges {
   added: StoredCourse[];
@@ -11,23 +12,18 @@ export interface CourseChanges {
   removed: StoredCourse[];
 }
 
-/** A source that adds or drops the hour of the same day has not moved its deadline. */
-function deadlineMoved(before: CourseFacts, after: CourseFacts): boolean {
-  if (!before.applyEnd || !after.applyEnd) return false;
-  return before.applyEndHasTime && after.applyEndHasTime
-    ? before.applyEnd !== after.applyEnd
-    : koreaDay(Date.parse(before.applyEnd)) !== koreaDay(Date.parse(after.applyEnd));
-}
-
-function revise(stored: StoredCourse, facts: CourseFacts, now: number): StoredCourse {
-  const closedAt = stored.sourceState === "closed" ? stored.closedAt : toIso(now);
-  const formerDeadline = deadlineMoved(stored, facts) ? stored.applyEnd : stored.previousApplyEnd;
+export function newRecord(institutionId: string, facts: CourseFacts, now: number): StoredCourse {
+  // A course that arrives closed was never seen to close, but its next round may yet open.
+  const closedAt = facts.rounds.length > 0 && isEndedBySource(facts) ? toIso(now) : null;
   return {
-    ...stored,
     ...facts,
-    previousApplyEnd: facts.applyEnd ? formerDeadline : null,
-    closedAt: facts.sourceState === "closed" ? closedAt : null,
+    id: randomUUID(),
+    institutionId,
+    previousApplyEnd: null,
+    closedAt,
     removedAt: null,
+    firstSeenAt: toIso(now),
+    updatedAt: toIso(now),
   };
 }
 
@@ -47,12 +43,15 @@ export function reconcile(
     const before = unseen.get(facts.externalId);
     unseen.delete(facts.externalId);
     if (before) {
-      const after = revise(before, facts, now);
+      const after = {
+        ...before,
+        ...facts,
+        ...deadlineHistory(before, facts, now),
+        removedAt: null,
+      };
       if (!isDeepStrictEqual(before, after)) changed.push({ ...after, updatedAt });
     } else {
-      const history = { previousApplyEnd: null, closedAt: null, removedAt: null };
-      const identity = { id: randomUUID(), institutionId };
-      added.push({ ...facts, ...identity, ...history, firstSeenAt: updatedAt, updatedAt });
+      added.push(newRecord(institutionId, facts, now));
     }
   }
 

@@ -1,4 +1,5 @@
 import { courseStatus } from "@local-courses/core/rules/courseStatus";
+import { inCurrentRound } from "@local-courses/core/rules/rounds";
 import type { CourseFacts, CourseStatus } from "@local-courses/core/schemas/course";
 import { READER_NAMES, type InstitutionSource } from "../../config/institutionSource";
 import { SetupError } from "../../config/SetupError";
@@ -26,7 +27,7 @@ export async function previewCourses(
     return {
       warnings,
       courses: courses.map((course) => ({
-        ...course,
+        ...inCurrentRound(course, now),
         status: courseStatus({ ...course, closedAt: null, removedAt: null }, now),
       })),
     };

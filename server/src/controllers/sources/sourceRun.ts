@@ -27,6 +27,10 @@ export interface RunStart {
   source: SourceRow;
   startedAt: number;
   force: boolean;
+  /** Also reads the pages that were read lately. */
+  full?: boolean;
+  /** Stores something ahead of the result, if the lease still holds. */
+  storeEarly(store: (trx: Db) => Promise<void>): Promise<void>;
 }
 
 /** One source of the city, as the schedule and the CLI see it. */
@@ -109,14 +113,20 @@ export function recordFailure(
 export async function runSource(
   context: Context,
   task: SourceTask,
-  { startedAt, force }: Omit<RunStart, "source">,
+  { startedAt, force, full }: Omit<RunStart, "source" | "storeEarly">,
 ): Promise<ScrapeRun | null> {
   const { db, now, log, stopping } = context;
   const lease = { topic: task.topic, id: task.id, leaseId: randomUUID() };
   const source = await takeLease(db, lease, { now: now(), until: now() + LEASE, force });
   if (!source) return null;
 
-  const start = { source, startedAt, force };
+  const storeEarly: RunStart["storeEarly"] = (store) =>
+    inTransaction(db, async (trx) => {
+      if (!(await updateLeased(trx, lease, { leaseUntil: toIso(now() + LEASE) }))) return;
+      await store(trx);
+      await markChanged(trx, task.topic);
+    });
+  const start = { source, startedAt, force, full, storeEarly };
   const renewal = setInterval(() => {
     updateLeased(db, lease, { leaseUntil: toIso(now() + LEASE) }).catch((error) =>
       log.error(error),

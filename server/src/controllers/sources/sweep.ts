@@ -13,6 +13,8 @@ import { sourceTasks } from "./sourceTasks";
 const LOG_KEPT = 30 * DAY;
 
 export interface SweepOptions extends ReadRequest {
+  /** Reads every current course's page too, however lately it was read. */
+  full?: boolean;
   onRun?(run: ScrapeRun, total: number): void;
 }
 
@@ -25,14 +27,14 @@ export async function isSweepDue(context: Context): Promise<boolean> {
 /** Reads the sources side by side; the fetcher keeps requests to one host apart. */
 export async function sweep(
   context: Context,
-  { force = false, onRun }: SweepOptions = {},
+  { force = false, full, onRun }: SweepOptions = {},
 ): Promise<ScrapeRun[]> {
   const startedAt = context.now();
   const tasks = force ? sourceTasks(context) : await dueTasks(context);
   const runs: ScrapeRun[] = [];
   const outcomes = await Promise.allSettled(
     tasks.map(async (task) => {
-      const run = await runSource(context, task, { startedAt, force });
+      const run = await runSource(context, task, { startedAt, force, full });
       if (!run) return;
       runs.push(run);
       onRun?.(run, tasks.length);

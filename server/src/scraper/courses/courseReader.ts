@@ -19,6 +19,8 @@ export interface ListPage {
   total?: number;
   /** How many later pages the pager shows by their number. */
   pagesAhead?: number;
+  /** What the reader left unread or doubts, for the operator. */
+  warnings?: string[];
 }
 
 /** One site platform. It parses and never fetches, and throws on a page that it does not know. */
@@ -28,6 +30,7 @@ export interface CourseReader {
     page: Page,
     source: InstitutionSource,
     pageNumber: number,
+    now: number,
   ): ListPage | Promise<ListPage>;
   parseDetail?(page: Page): CourseTexts;
 }
@@ -42,3 +45,5 @@ export const keyOf = (...parts: (string | null | undefined)[]): string =>
     .update(parts.map((part) => cleanText(part ?? "")).join("\n"))
     .digest("hex")
     .slice(0, 16);
+
+export const isMadeKey = (externalId: string): boolean => /^[\da-f]{16}$/.test(externalId);

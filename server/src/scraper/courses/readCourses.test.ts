@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { courseFactsSchema } from "@local-courses/core/schemas/course";
+import { courseFactsSchema, courseNotesSchema } from "@local-courses/core/schemas/course";
 import { READER_NAMES } from "../../config/institutionSource";
 import { MAINTENANCE_PAGE, readCanned, tableOf } from "../../testing/cannedSource";
 import { at, isoAt } from "../../testing/fixedRecords";
@@ -184,7 +184,11 @@ test.each(READER_NAMES)(
         if (outcome instanceof Error) expect(outcome).toBeInstanceOf(SourceFailure);
         else
           expect(
-            courseFactsSchema.strict().array().safeParse(outcome.courses).error,
+            courseFactsSchema
+              .extend(courseNotesSchema.shape)
+              .strict()
+              .array()
+              .safeParse(outcome.courses).error,
           ).toBeUndefined();
       }),
       { seed: 20270106, numRuns: 500 },

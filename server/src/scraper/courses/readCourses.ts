@@ -1,18 +1,20 @@
-import { DAY, koreaDay } from "@local-courses/core/rules/koreaTime";
-import type { CourseFacts } from "@local-courses/core/schemas/course";
+import { isEndedBySource } from "@local-courses/core/rules/courseStatus";
+import { closesAt, opensAt } from "@local-courses/core/rules/rounds";
 import type { InstitutionSource, ReaderName } from "../../config/institutionSource";
-import type { FetchPage } from "../fetching/page";
-import type { CourseTexts } from "../fields/courseFacts";
-import { SourceFailure } from "../SourceFailure";
+import type { CourseContent } from "../fields/statement";
+import { readCoursePages } from "./coursePages";
 import type { CourseReader } from "./courseReader";
-import { fillFromKnown, fillGaps, hasGaps } from "./fillGaps";
+import { courseReadout, type CourseReadout } from "./courseReadout";
+import { listEntry, type ListEntry } from "./listEntry";
 import { courseList } from "./platforms/courseList";
 import { gseek } from "./platforms/gseek";
 import { hdream } from "./platforms/hdream";
 import { hnyouth } from "./platforms/hnyouth";
 import { jsonList } from "./platforms/jsonList";
 import { standardCsv } from "./platforms/standardCsv";
-import { readList, type ListEntry } from "./readList";
+import { readList } from "./readList";
+import type { ReadOptions, Visit } from "./readOptions";
+import { formerIds } from "./sameCourse";
 
 const READERS: Record<ReaderName, CourseReader> = {
   "course-list": courseList,
@@ -23,38 +25,61 @@ const READERS: Record<ReaderName, CourseReader> = {
   "standard-csv": standardCsv,
 };
 
-/** Past this the site's detail pages are taken to be down, and each would cost its timeouts. */
-const DETAIL_FAILURES_IN_A_ROW = 5;
+/** Fewer odd wordings than this say nothing of the site, unless a known deadline is among them. */
+const UNREADABLE_FROM = 3;
 
 export interface CourseReading {
   /** Each `externalId` once. */
-  courses: CourseFacts[];
-  /** Values that could not be read and detail pages that failed. */
+  courses: CourseContent[];
+  /** By `externalId`, for the next read. */
+  visits: Map<string, Visit>;
+  /** Values that could not be read and course pages that failed. */
   warnings: string[];
+  /** Set when the list was read whole, but its deadlines cannot be trusted. */
+  failure?: string;
 }
 
-export interface ReadOptions {
-  fetchPage: FetchPage;
-  now: number;
-  /** Stored courses by `externalId`; their values stand in where a detail page is not read. */
-  known: ReadonlyMap<string, CourseFacts>;
-  /** Reads the first page of the list and nothing else, as for a saved page. */
-  onePage?: boolean;
+function underStoredIds(entries: ListEntry[], { known, now }: ReadOptions): ListEntry[] {
+  const ids = formerIds(
+    entries.map(({ facts }) => facts),
+    known,
+  );
+  return entries.map((entry) => {
+    const externalId = ids.get(entry.externalId);
+    return externalId ? listEntry({ ...entry, externalId }, now, known.get(externalId)) : entry;
+  });
 }
 
-/** Whether nothing on the course's own page could bring it back into the lists. */
-function isOver(
-  { applyEnd, classStart, sourceState }: CourseFacts,
-  known: CourseFacts | undefined,
-  now: number,
-): boolean {
-  if (applyEnd) return Date.parse(applyEnd) < now - DAY;
-  if (sourceState !== "closed") return false;
-  if (known?.applyEnd) return Date.parse(known.applyEnd) < now;
-  return classStart !== null && classStart < koreaDay(now - DAY);
+/** Dates can explain a bare 대기 only in a list whose states follow its dates. */
+function withWaitsSettled(entries: ListEntry[], now: number): ListEntry[] {
+  if (!entries.some(({ facts }) => facts.sourceState === "open" && now < opensAt(facts))) {
+    return entries;
+  }
+  return entries.map((entry) => {
+    const statement = { ...entry.statement, bareWait: false };
+    return {
+      ...entry,
+      statement,
+      facts: { ...entry.facts, sourceState: statement.values.sourceState },
+    };
+  });
 }
 
-const foundNoPeriod = (entries: ListEntry[], courses: CourseFacts[]): boolean =>
+function unreadableDeadlines(readouts: CourseReadout[], now: number): string | undefined {
+  const current = readouts.filter(
+    ({ course }) => !isEndedBySource(course) && now <= closesAt(course),
+  );
+  const unread = current.filter(({ course, deadlineLost }) => deadlineLost || course.applyText);
+  if (unread.length * 2 <= current.length) return undefined;
+  if (unread.length < UNREADABLE_FROM && !unread.some(({ deadlineLost }) => deadlineLost)) {
+    return undefined;
+  }
+  const wording = unread.find(({ course }) => course.applyText)?.course.applyText;
+  const example = wording ? `, such as "${wording}"` : "";
+  return `${unread.length} of ${current.length} deadlines cannot be read${example}; known ones are kept`;
+}
+
+const foundNoPeriod = (entries: ListEntry[], courses: CourseContent[]): boolean =>
   entries.length > 0 &&
   entries.every(({ texts }) => !texts.applyPeriod && !texts.applyEnd) &&
   courses.every(({ applyStart, applyEnd }) => !applyStart && !applyEnd);
@@ -64,41 +89,22 @@ export async function readCourses(
   source: InstitutionSource,
   options: ReadOptions,
 ): Promise<CourseReading> {
-  const { fetchPage, now, onePage } = options;
+  const { now } = options;
   const reader = READERS[source.reader];
-  const reading: CourseReading = { courses: [], warnings: [] };
-  let failures = 0;
+  const list = await readList(reader, source, options);
+  const entries = withWaitsSettled(underStoredIds(list.entries, options), now);
+  const pages = await readCoursePages(reader, entries, options);
+  const readouts = entries.map((entry) => courseReadout(entry, pages.texts.get(entry), options));
 
-  async function readDetail({ detail, facts }: ListEntry): Promise<CourseTexts | undefined> {
-    if (!detail || onePage || failures === DETAIL_FAILURES_IN_A_ROW) return undefined;
-    try {
-      const texts = reader.parseDetail?.(await fetchPage(detail));
-      failures = 0;
-      return texts;
-    } catch (error) {
-      if (!(error instanceof SourceFailure)) throw error;
-      const rest = ++failures === DETAIL_FAILURES_IN_A_ROW ? "; the rest were not tried" : "";
-      reading.warnings.push(`The page of "${facts.title}" failed: ${error.message}${rest}`);
-      return undefined;
-    }
+  const courses = readouts.map(({ course }) => course);
+  const warnings = [list, pages, ...readouts].flatMap((part) => part.warnings);
+  if (source.reader === "course-list" && foundNoPeriod(entries, courses)) {
+    warnings.push('No registration period was found; the source may need "columns" or "selectors"');
   }
-
-  const entries = await readList(reader, source, options);
-  for (const entry of entries) {
-    const known = options.known.get(entry.externalId);
-    const incomplete = entry.detail !== undefined && hasGaps(entry.facts);
-    const detail = incomplete && !isOver(entry.facts, known, now) && (await readDetail(entry));
-    let { facts, unreadable } = entry;
-    if (detail) ({ facts, unreadable } = fillGaps(entry, detail, now, known));
-    else if (incomplete && known) ({ facts, unreadable } = fillFromKnown(entry, known, now));
-
-    reading.courses.push(facts);
-    reading.warnings.push(...unreadable.map((what) => `"${facts.title}": cannot read the ${what}`));
-  }
-  if (source.reader === "course-list" && foundNoPeriod(entries, reading.courses)) {
-    reading.warnings.push(
-      'No registration period was found; the source may need "columns" or "selectors"',
-    );
-  }
-  return reading;
+  return {
+    courses,
+    visits: new Map(readouts.map(({ course, visit }) => [course.externalId, visit])),
+    warnings,
+    failure: pages.failure ?? unreadableDeadlines(readouts, now),
+  };
 }

@@ -1,95 +1,28 @@
 import { AUDIENCES, type Audience } from "@local-courses/core/rules/courseTags";
+import type { BirthYears, CourseFacts } from "@local-courses/core/schemas/course";
+import {
+  ADULT,
+  ageMentions,
+  bornInStages,
+  ELEMENTARY,
+  SENIOR,
+  STAGE_WORD,
+  TEEN,
+  TODDLER,
+  type AgeMention,
+} from "./ageMentions";
 import { plainSpelling } from "./spelling";
 
-const [TODDLER, ELEMENTARY, TEEN, ADULT, SENIOR] = [0, 1, 2, 3, 4];
-
-/** A stretch of the text that names the stages of life from `low` to `high`. */
-interface Mention {
-  from: number;
-  to: number;
-  low: number;
-  high: number;
-  byNumber: boolean;
-}
-
-const GRADE = String.raw`(?: ?\d(?: ?[~,·-] ?\d(?![\d세]))*(?![\d세]) ?(?:학년)?)?`;
-const STAGE_WORDS: [string, number, number?][] = [
-  ["초 ?[·,/]? ?중 ?[·,/]? ?(?:고등?|등|학)(?:학생|생)?|초중고", ELEMENTARY, TEEN],
-  ["유 ?[·,/]? ?초등", TODDLER, ELEMENTARY],
-  [
-    "영유아|유아|영아|유치[원부]?생?|(?:미취학|취학 ?전)(?: ?아동| ?어린이)?|어린이집|아기|예비 ?초등?(?:학생|생)?1?",
-    TODDLER,
-  ],
-  [
-    `예비 ?중(?:학생|등)?1?|(?:초등(?:학교|학생|생|부)?|초교|(?<![가-힣])초(?= ?\\d))${GRADE}|[저고]학년`,
-    ELEMENTARY,
-  ],
-  [
-    `(?:청소년|중 ?[·,/]? ?고등?(?:학생|생)|중학[생교]|중등|고등(?:학[생교])?|고교생?|수험생|(?<![가-힣])[중고](?= ?[1-3](?!\\d)))${GRADE}`,
-    TEEN,
-  ],
-  [String.raw`\d ?학년`, ELEMENTARY],
-  [
-    "성인(?!지|병)|일반(?:인|(?![가-힣]))|청년|대학생|직장인|중장년|신?중년|장년|주부|어른|임산부|부부",
-    ADULT,
-  ],
-  ["어르신|시니어|노인|실버|노년|고령", SENIOR],
-];
-const STAGE_WORD = new RegExp(STAGE_WORDS.map(([words]) => `(${words})`).join("|"), "g");
-const AGE =
-  /(만 ?)?(?<!\d)(\d{1,3})(?: ?[~,·-] ?(?:만 ?)?(\d{1,3}))? ?(세(?!기|대)|살|개월(?! ?(?:과정|간))|(?<=0)대)/g;
-const BIRTH_YEAR = /(?<!\d)(\d{4}|\d\d)(?:(?:년생?)? ?[~,·-] ?(\d{4}|\d\d))? ?년 ?(?:출?생)/g;
+type WhoFor = Pick<CourseFacts, "audiences" | "birthYears">;
 
 const CHILD = /어린이(?!집)|아동/;
 const EVERYONE = /누구나|전체|제한 ?없|전 ?연령|모든|모두|남녀노소|무관/;
 const GROWN_UP = /부모|양육자|보호자|[시구군도주]민|여성|남성|교사|강사/;
 const PARENTS_ONLY =
   /(자녀|아이)[를가] ?(둔|있는|키우는)|^[^,·/+및와과(]*\(?(학부모|양육자)\)?( ?\d+ ?명)?$/;
-
-/** By Korean age, in which a child starts school at eight. */
-function stageAt(age: number): number {
-  return [7, 13, 19, 59].filter((oldest) => age > oldest).length;
-}
-
-function agesOf([, international, first, last = first, unit]: RegExpMatchArray): number[] {
-  const ages = [Number(first), Number(last)];
-  if (unit === "개월") return ages.map((months) => months / 12);
-  if (unit === "대") return [Math.max(ages[0]!, 14), ages[1]! + 9];
-  // As a lower limit, nineteen means "of age".
-  return ages.map((age) => (international || ages[0] === 19 ? age + 1 : age));
-}
-
-function birthAges([, first, last = first]: RegExpMatchArray, year: number): number[] {
-  return [first!, last!].map(
-    (born) => (born.length === 4 ? year - Number(born) : (year - Number(born)) % 100) + 1,
-  );
-}
-
-function mentionsIn(text: string, year: number): Mention[] {
-  const mention = (match: RegExpExecArray, stages: number[], byNumber: boolean): Mention => ({
-    from: match.index,
-    to: match.index + match[0].length,
-    low: Math.min(...stages),
-    high: Math.max(...stages),
-    byNumber,
-  });
-  const words = [...text.matchAll(STAGE_WORD)].map((match) => {
-    const [, low, high = low] = STAGE_WORDS[match.slice(1).findIndex(Boolean)]!;
-    return mention(match, [low, high], false);
-  });
-  // In `초등학생(7~12세)` the word is surer than the way the ages are counted.
-  const explainsChildWord = ({ from }: Mention): boolean =>
-    words.some(({ to, high }) => high <= ELEMENTARY && /^ ?\($/.test(text.slice(to, from)));
-  const numbers = [
-    ...[...text.matchAll(AGE)].map((match) => mention(match, agesOf(match).map(stageAt), true)),
-    ...[...text.matchAll(BIRTH_YEAR)]
-      .filter(({ index }) => !/세 ?\($/.test(text.slice(0, index)))
-      .map((match) => mention(match, birthAges(match, year).map(stageAt), true)),
-  ];
-  return [...words, ...numbers.filter((age) => !explainsChildWord(age))].sort(
-    (a, b) => a.from - b.from,
-  );
-}
+/** What may follow the last age in a phrase that names people. */
+const NAMES_PEOPLE =
+  /^(?:이상|이하|미만|부터|까지|누구나|모두|어린이|아동|학생|가능|전?학년|\d+ ?명|[^\p{L}])*$/u;
 
 /** The oldest stage that `이상` can reach: `청소년(초4 이상)` stops at teens. */
 function ceilingOf(textBefore: string): number {
@@ -97,46 +30,118 @@ function ceilingOf(textBefore: string): number {
   return /(어린이|아동) ?\([^)]*$/.test(textBefore) ? ELEMENTARY : SENIOR;
 }
 
-function statedStages(text: string, year: number): Set<number> {
-  const mentions = mentionsIn(text, year);
-  const stages = new Set<number>();
-  mentions.forEach(({ from, to, low, high }, index) => {
+/** Stretches each mention as far as the `~`, `이상` or `이하` after it reaches. */
+function withReach(mentions: AgeMention[], text: string, day: string): AgeMention[] {
+  return mentions.map((mention, index) => {
+    const { from, to, low, high, born } = mention;
     const next = mentions[index + 1];
     const after = text.slice(to, next?.from);
-    if (next && /^ ?(부터|이상)? ?[~-]? ?$/.test(after) && /[~-]|부터/.test(after)) {
-      high = Math.max(high, next.high);
-    } else if (/^ ?이상/.test(after)) {
-      const cappedByNext = next && /^ ?(이하|미만|까지)/.test(text.slice(next.to));
+    const leadsToNext = /^ ?(부터|이상)? ?[~-]? ?$/.test(after) && /[~-]|부터/.test(after);
+    const upwards = /^ ?(이상|부터|~ ?$)/.test(after);
+    if (next && (leadsToNext || (upwards && /^ ?(이하|미만|까지)/.test(text.slice(next.to))))) {
+      return { ...mention, high: Math.max(high, next.high) };
+    }
+    if (upwards) {
       const namesChild = /^ ?이상의? ?(어린이|아동)/.test(after) ? ELEMENTARY : SENIOR;
-      const qualifiesNext = next && /^ ?이상의? ?$/.test(after);
       const ceiling = Math.min(ceilingOf(text.slice(0, from)), namesChild);
-      high = Math.max(high, cappedByNext || qualifiesNext ? next.high : ceiling);
-    } else if (/^ ?(이하|미만)/.test(after) && index === 0)
-      low = Math.min(low, high < ADULT ? TODDLER : ADULT);
-    for (let stage = low; stage <= high; stage += 1) stages.add(stage);
+      const top = Math.max(high, next && /^ ?이상의? ?$/.test(after) ? next.high : ceiling);
+      const oldest = Math.min(born[0], bornInStages(top, top, day)[0]);
+      return { ...mention, high: top, born: [oldest, born[1]] };
+    }
+    if (index > 0 || !/^ ?(이하|미만)/.test(after)) return mention;
+    const oldest = born[0] + (/^ ?미만/.test(after) ? 1 : 0);
+    return {
+      ...mention,
+      low: Math.min(low, high < ADULT ? TODDLER : ADULT),
+      born: [oldest, Infinity],
+    };
   });
-  const childAgeGiven = mentions.some(({ byNumber, low }) => byNumber && low <= ELEMENTARY);
-  if (CHILD.test(text.replace(STAGE_WORD, "")) && !childAgeGiven) stages.add(ELEMENTARY);
-  return stages;
 }
 
-const tagsOf = (stages: Set<number>): Audience[] =>
-  AUDIENCES.filter((_, stage) => stages.has(stage));
+function tagsOf(all: AgeMention[], text: string, day: string): Audience[] {
+  // In `초등학생(7~12세)` and `6세(2021년생)` the bracket only explains what stands before it.
+  const explains = ({ from, by }: AgeMention): boolean =>
+    all.some(
+      (earlier) =>
+        /^ ?\($/.test(text.slice(earlier.to, from)) &&
+        (earlier.by === "age" ? by === "birthYear" : isNumber(by) && earlier.high <= ELEMENTARY),
+    );
+  const mentions = all.filter((mention) => !explains(mention));
+  const childAgeGiven = mentions.some(({ by, low }) => isNumber(by) && low <= ELEMENTARY);
+  const namesChild = CHILD.test(text.replace(STAGE_WORD, "")) && !childAgeGiven;
+  const reached = withReach(mentions, text, day);
+  return AUDIENCES.filter(
+    (_, stage) =>
+      (stage === ELEMENTARY && namesChild) ||
+      reached.some(({ low, high }) => low <= stage && stage <= high),
+  );
+}
 
-/** The audiences that a title names outright. `year` turns birth years into ages. */
-export const audiencesInTitle = (title: string, year: number): Audience[] =>
-  tagsOf(statedStages(plainSpelling(title), year));
+const isNumber = (by: AgeMention["by"]): boolean => by === "age" || by === "birthYear";
+
+const SURENESS = { word: 0, grade: 1, age: 1, birthYear: 2 };
+
+/** The span of every mention, less those that a surer one narrows, as in `유아(2021년생)`. */
+function birthYearsOf(all: AgeMention[], text: string, day: string): BirthYears | null {
+  if (all.every(({ by }) => by === "word")) return null;
+  const mentions = withReach(all, text, day);
+  const isNarrowed = ({ by, low, high }: AgeMention): boolean =>
+    all.some(
+      (other) => SURENESS[other.by] > SURENESS[by] && other.low <= high && low <= other.high,
+    );
+  const years = mentions.filter((_, index) => !isNarrowed(all[index]!)).flatMap(({ born }) => born);
+  const [from, to] = [Math.min(...years), Math.max(...years)].map((year) =>
+    Number.isFinite(year) ? year : null,
+  );
+  return from === null && to === null ? null : { from: from!, to: to! };
+}
+
+function statedIn(text: string, day: string): WhoFor {
+  const mentions = ageMentions(text, day);
+  return { audiences: tagsOf(mentions, text, day), birthYears: birthYearsOf(mentions, text, day) };
+}
+
+/**
+ * After "everyone", a note narrows the audience only if it ends by naming people. One that goes on
+ * to say something about them, as `(초6까지 보호자 동반)` does, is a condition.
+ */
+function withoutCondition(text: string, day: string): string {
+  const [, head = "", note = ""] = /^([^(※*]*)([(※*].*)$/.exec(text) ?? [];
+  if (!EVERYONE.test(head)) return text;
+  const afterAges = note.slice(ageMentions(note, day).at(-1)?.to ?? 0);
+  return NAMES_PEOPLE.test(afterAges) ? text : head;
+}
 
 /** Reads ages, grades, birth years and words. A general word counts only where it stands alone. */
-export function parseAudiences(written: string | undefined, year: number): Audience[] {
-  const text = plainSpelling(written)
-    .replace(/[^(),]*(제외|불가)/g, "")
-    .replace(/(?<!\d)([4-6]\d)\+/, "$1세 이상")
-    .replace(/(?<!\d)(\d{4})년 ?이전 ?출?생/, "$1년생 이상");
-  if (PARENTS_ONLY.test(text)) return ["adult"];
-  const stated = tagsOf(statedStages(text, year));
-  if (stated.length > 0) return stated;
-  if (EVERYONE.test(text)) return [...AUDIENCES];
-  if (text.includes("가족")) return ["toddler", "elementary", "adult"];
-  return GROWN_UP.test(text) ? ["adult"] : [];
+export function parseAudience(written: string | undefined, day: string): WhoFor {
+  const text = withoutCondition(
+    plainSpelling(written)
+      .replace(/[^(),]*(제외|불가)/g, "")
+      .replace(/(?<!\d)([4-6]\d)\+/, "$1세 이상")
+      .replace(/(?<!\d)(\d{4})년 ?이전 ?출?생/, "$1년생 이상")
+      .replace(/(?<!\d)(\d{4})년 ?이후 ?출?생/, "$1년생 이하"),
+    day,
+  );
+  const only = (...audiences: Audience[]): WhoFor => ({ audiences, birthYears: null });
+  if (PARENTS_ONLY.test(text)) return only("adult");
+  const stated = statedIn(text, day);
+  if (stated.audiences.length > 0) return stated;
+  if (EVERYONE.test(text)) return only(...AUDIENCES);
+  if (text.includes("가족")) return only("toddler", "elementary", "adult");
+  return GROWN_UP.test(text) ? only("adult") : only();
+}
+
+export const parseAudiences = (written: string | undefined, year: number): Audience[] =>
+  parseAudience(written, `${year}-07-01`).audiences;
+
+/** The audience's own text decides. A title fills in for it, or gives the children's ages. */
+export function whoFor(audienceText: string | undefined, title: string, day: string): WhoFor {
+  const stated = parseAudience(audienceText, day);
+  const titled = statedIn(plainSpelling(title), day);
+  const audiences = stated.audiences.length > 0 ? stated.audiences : titled.audiences;
+  // `100세 시대` in a title is a subject, not an age.
+  const titleFits = titled.audiences.every(
+    (tag) => audiences.includes(tag) && AUDIENCES.indexOf(tag) < ADULT,
+  );
+  return { audiences, birthYears: stated.birthYears ?? (titleFits ? titled.birthYears : null) };
 }

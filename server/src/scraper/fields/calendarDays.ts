@@ -1,4 +1,4 @@
-import { DAY, weekdayOf } from "@local-courses/core/rules/koreaTime";
+import { DAY, koreaDay, weekdayOf } from "@local-courses/core/rules/koreaTime";
 import { plainSpelling } from "./spelling";
 import { isDate, timeTokens, type DateToken } from "./timeTokens";
 
@@ -72,3 +72,6 @@ export function firstFullDay(text?: string): string | null {
   const date = datesIn(text).find(({ year }) => year !== undefined);
   return date ? calendarDay(date.year!, date.month!, date.day) : null;
 }
+
+export const dayOf = (instant?: string | null): string | null =>
+  instant ? koreaDay(Date.parse(instant)) : null;

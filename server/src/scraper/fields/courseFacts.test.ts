@@ -1,10 +1,15 @@
 import { courseFactsSchema } from "@local-courses/core/schemas/course";
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { readCourseFacts } from "./courseFacts";
+import { readStatement } from "./courseFacts";
+import { contentOf } from "./statement";
 
 const NOW = Date.parse("2027-01-06T03:00:00Z");
-const read = (texts) => readCourseFacts({ externalId: "1", applyUrl: "", texts }, NOW);
+function read(texts) {
+  const statement = readStatement(texts, "2027-01-06");
+  const facts = contentOf({ externalId: "1", applyUrl: "" }, statement, NOW);
+  return { facts, unreadable: statement.unreadable };
+}
 
 it.each([
   ["2027.01.04 ~ 2027.01.10", "2027-01-10T14:59:59.999Z", false],
@@ -20,7 +25,8 @@ it.each([
 it("reports a day that does not exist", () => {
   const { facts, unreadable } = read({ applyPeriod: "2027.02.01 ~ 2027.02.30" });
   expect(facts.applyEnd).toBeNull();
-  expect(unreadable).toHaveLength(1);
+  expect(facts.applyText).toBe("2027.02.01 ~ 2027.02.30");
+  expect(unreadable.registration).toContain("2027.02.30");
 });
 
 it("gives valid facts for any wording", () => {

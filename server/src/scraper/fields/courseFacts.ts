@@ -1,31 +1,22 @@
-import { koreaDay } from "@local-courses/core/rules/koreaTime";
 import type { CourseFacts } from "@local-courses/core/schemas/course";
 import type { Column } from "../../config/institutionSource";
 import { parseApplyPeriod } from "./applyPeriod";
-import { audiencesInTitle, parseAudiences } from "./audience";
-import { datesIn, firstFullDay } from "./calendarDays";
+import { NO_DEADLINE } from "./applyWindows";
+import { datesIn, dayOf, firstFullDay, type YearHints } from "./calendarDays";
 import { parseClassPeriod } from "./classPeriod";
-import { parseFee } from "./fee";
-import { parseSeats } from "./seats";
-import { classSessions } from "./sessions";
+import { parseNotes } from "./notes";
+import { headcountIn, parseSeats } from "./seats";
 import { clip } from "./spelling";
-import { parseSelection, parseState } from "./state";
-import { subjectField } from "./subject";
+import { isBareWait, isStateBadge, parseSelection, parseState } from "./state";
+import type { CourseAddress, Registration, Statement } from "./statement";
+import { fieldOf } from "./subject";
 import { parseTimetable } from "./timetable";
 
 /** A course in its source's own words. */
 export type CourseTexts = Partial<Record<Column, string>>;
 
-export interface WrittenCourse {
-  externalId: string;
-  applyUrl: string;
+export interface WrittenCourse extends CourseAddress {
   texts: CourseTexts;
-}
-
-export interface CourseReadout {
-  facts: CourseFacts;
-  /** The values that seem to be dates and could not be read. */
-  unreadable: string[];
 }
 
 const MAX_WORDING = 200;
@@ -35,9 +26,6 @@ const wording = (text = ""): string | null =>
   /[\p{L}\d]/u.test(text) ? clip(text, MAX_WORDING) || null : null;
 
 export const span = (start = "", end = ""): string => (start || end ? `${start} ~ ${end}` : "");
-
-export const dayOf = (instant?: string | null): string | null =>
-  instant ? koreaDay(Date.parse(instant)) : null;
 
 /** Joins texts as far as each adds the weekday or the hours that those before it lack. */
 export function joinSchedules(...texts: (string | null | undefined)[]): string | null {
@@ -60,70 +48,80 @@ function quotedPeriod(written = ""): string {
   return endsInYear ? `"${text}": write the year first, as YYYY-MM-DD` : `"${text}"`;
 }
 
-/** Reads every field of one course. `known` is its last reading, whose years are kept. */
-export function readCourseFacts(
-  { externalId, applyUrl, texts }: WrittenCourse,
-  now: number,
-  known?: CourseFacts,
-): CourseReadout {
-  const title = clip(texts.title ?? "", MAX_WORDING);
-  const applyText = texts.applyPeriod || span(texts.applyStart, texts.applyEnd);
-  const scheduleHasDates = datesIn(texts.schedule).length > 0;
-  const periodText = texts.classPeriod || span(texts.classStart, texts.classEnd);
-  const classText = periodText || (scheduleHasDates ? texts.schedule : "");
+function readRegistration(
+  text: string,
+  hints: YearHints,
+): { registration: Registration | null; unreadable?: string } {
+  // Some sites put 접수마감 in place of a period that is over.
+  if (!wording(text) || (isStateBadge(text) && !NO_DEADLINE.test(text)))
+    return { registration: null };
+  const { unreadable, ...period } = parseApplyPeriod(text, hints);
+  return {
+    registration: { ...period, applyText: unreadable && !period.applyEnd ? wording(text) : null },
+    unreadable: unreadable ? `registration period ${quotedPeriod(text)}` : undefined,
+  };
+}
 
+function readClasses(
+  text: string | undefined,
+  schedule: string | undefined,
+  hints: YearHints,
+): Pick<Statement, "classDays" | "scheduleText"> & { unreadable?: string } {
+  const { rest, unreadable, ...period } = parseClassPeriod(text, hints);
+  const inSchedule = parseClassPeriod(schedule, { near: period.classStart ?? hints.near });
+  const timetable = datesIn(schedule).length > 0 ? inSchedule.rest : schedule;
+  return {
+    classDays: {
+      ...period,
+      listed: period.listed ?? inSchedule.listed,
+      skipped: [period, inSchedule].flatMap(({ skipped = [] }) => skipped),
+    },
+    scheduleText: joinSchedules(timetable, rest) ?? wording(schedule),
+    unreadable: unreadable ? `class period ${quotedPeriod(text)}` : undefined,
+  };
+}
+
+/**
+ * Reads every field of a list row or a course's page. A date without a year is placed near `day`,
+ * or keeps the year that it has in `known`, the course's last reading.
+ */
+export function readStatement(texts: CourseTexts, day: string, known?: CourseFacts): Statement {
+  const applyText = texts.applyPeriod || span(texts.applyStart, texts.applyEnd);
+  const classText =
+    texts.classPeriod ||
+    span(texts.classStart, texts.classEnd) ||
+    (datesIn(texts.schedule).length > 0 ? texts.schedule : "");
   // In an archive, a date without a year belongs near the course's other dates, not near today.
   const near = [firstFullDay(applyText), firstFullDay(classText)].reduce<string>(
-    (earliest, day) => (day && day < earliest ? day : earliest),
-    koreaDay(now),
+    (earliest, stated) => (stated && stated < earliest ? stated : earliest),
+    day,
   );
-  const { unreadable: applyUnreadable, ...applyPeriod } = parseApplyPeriod(applyText, {
+  const { registration, unreadable: unreadRegistration } = readRegistration(applyText, {
     near,
     settled: [dayOf(known?.applyStart), dayOf(known?.applyEnd)],
   });
-  const classHints = { near, settled: [known?.classStart ?? null, known?.classEnd ?? null] };
-  const classPeriod = parseClassPeriod(classText, classHints);
-  const inSchedule = parseClassPeriod(texts.schedule, { near: classPeriod.classStart ?? near });
-  const scheduleText =
-    joinSchedules(scheduleHasDates ? inSchedule.rest : texts.schedule, classPeriod.rest) ??
-    wording(texts.schedule);
-  const classDays = {
-    ...classPeriod,
-    listed: classPeriod.listed ?? inSchedule.listed,
-    skipped: [classPeriod, inSchedule].flatMap(({ skipped = [] }) => skipped),
-  };
-
-  // Birth years are counted from the course's own year, so they do not age between reads.
-  const year = Number(
-    (classPeriod.classStart ?? dayOf(applyPeriod.applyStart) ?? near).slice(0, 4),
-  );
-  const audiences = parseAudiences(texts.audience, year);
+  const { unreadable: unreadClasses, ...classes } = readClasses(classText, texts.schedule, {
+    near,
+    settled: [known?.classStart ?? null, known?.classEnd ?? null],
+  });
+  const { capacity, applied } = parseSeats(texts.seats, texts.applied);
   return {
-    facts: {
-      externalId,
-      title,
-      audiences: audiences.length > 0 ? audiences : audiencesInTitle(title, year),
+    title: clip(texts.title ?? "", MAX_WORDING),
+    registration,
+    ...classes,
+    values: {
       audienceText: wording(texts.audience),
-      birthYears: null,
-      field: subjectField(title, texts.subject),
-      fee: parseFee(texts.fee),
+      category: fieldOf(texts.subject) ?? null,
       feeText: wording(texts.fee),
-      ...parseSeats(texts.seats, texts.applied),
+      capacity: capacity ?? headcountIn(texts.audience),
+      applied,
       selection: parseSelection([texts.selection, applyText, texts.seats, texts.state].join(" ")),
-      ...applyPeriod,
-      rounds: [],
-      applyText: applyUnreadable ? wording(applyText) : null,
-      classStart: classPeriod.classStart,
-      classEnd: classPeriod.classEnd,
-      sessions: classSessions(classDays, parseTimetable(scheduleText)),
-      scheduleText,
       venue: wording(texts.venue),
-      applyUrl,
       sourceState: parseState(texts.state),
+      ...parseNotes(texts),
     },
-    unreadable: [
-      ...(applyUnreadable ? [`registration period ${quotedPeriod(applyText)}`] : []),
-      ...(classPeriod.unreadable ? [`class period ${quotedPeriod(classText)}`] : []),
-    ],
+    bareWait: isBareWait(texts.state),
+    near,
+    unreadable: { registration: unreadRegistration, classes: unreadClasses },
   };
 }

@@ -1,3 +1,4 @@
+import { ageMentions, SENIOR } from "./ageMentions";
 import { plainSpelling } from "./spelling";
 
 const MAX_FEE = 100_000_000;
@@ -9,10 +10,11 @@ const EXTRA_COST = new RegExp(
   String.raw`${EXTRA}[^\d(),/]{0,8}?(?:${AMOUNT}|무료|없음)|${AMOUNT} ?\(${EXTRA}\)`,
   "g",
 );
-/** Free for some is not the fee. */
-const WAIVER = /(?:감면|면제|수급자|유공자|장애인|\d세 이상)[^\d(),/]{0,8}무료|무료 ?아[님닙]/g;
+/** The word before a price that is everyone's: a name for the fee, a unit, or "all". */
+const FOR_ALL =
+  /(?:[료비금액당]|비용|가격|수강|참[가여]|교육|강좌|과정|프로그램|일반인?|기본|누구나|모두|전체|월|분기|학기|\d ?[회인주명기])[은는]?$/;
 const PRICE = new RegExp(
-  String.raw`무 ?료|무상|free|(?:수강료|참가비|비용)[ :]*없음|${AMOUNT}|₩ ?[\d,]+`,
+  String.raw`무 ?료(?! ?아[님닙])|무상|free|(?:수강료|참가비|비용)[ :]*없음|${AMOUNT}|₩ ?[\d,]+`,
   "gi",
 );
 const BARE_NUMBER = /^(?:(?:유료|수강료|참가비)[ :(]*)?(\d[\d,.]*)(?:$| ?(?:[(/)]|krw))/i;
@@ -28,14 +30,38 @@ function wonOf(amount: string): number {
   return times(tenThousands, 10_000) + times(thousands, 1000) + Number(ones);
 }
 
-/** The tuition in won, without materials; null where the text does not state it. */
+const isFree = (price: string): boolean => !/[\d원]/.test(price);
+
+const wordsOf = (text: string): string => text.replace(/[^\p{L}\d]+/gu, " ").trim();
+
+/** Seniors' prices are discounts; a price for children or adults may be the only one there is. */
+function isAgeGroup(label: string): boolean {
+  const [only] = ageMentions(label, "2000-01-01");
+  return only?.from === 0 && only.to === label.length && only.high < SENIOR;
+}
+
+/** The first price that is not one group's, as `한부모가족 : 무료` and `관내 주민 무료` are. */
+function generalPrice(text: string): string | undefined {
+  const prices = [...text.matchAll(PRICE)];
+  return prices.find(({ 0: price, index }, position) => {
+    if (text.startsWith("유료") && isFree(price)) return false;
+    const earlier = prices[position - 1];
+    const before = text.slice(earlier ? earlier.index + earlier[0].length : 0, index);
+    const clause = before.split(/[,/;※]/).at(-1)!;
+    // In `수급자 (의료) : 무료` the bracket belongs to the group, so both parts must be general.
+    const parts = clause.split(/\((?=.*\))/).map(wordsOf);
+    if (parts.every((part) => !part || FOR_ALL.test(part))) return true;
+    if (isFree(price)) return false;
+    return !clause.includes(":") || (prices.length === 1 && isAgeGroup(wordsOf(clause)));
+  })?.[0];
+}
+
+/** The tuition in won, without materials; null where the text states none for everyone. */
 export function parseFee(written: string | undefined): number | null {
-  const text = plainSpelling(written).replace(EXTRA_COST, "").replace(WAIVER, "");
+  const text = plainSpelling(written).replace(EXTRA_COST, "");
   if (/^없음/.test(text)) return 0;
-  const paid = text.startsWith("유료");
-  const price =
-    BARE_NUMBER.exec(text)?.[1] ?? text.match(PRICE)?.find((found) => !paid || /원|₩/.test(found));
+  const price = BARE_NUMBER.exec(text)?.[1] ?? generalPrice(text);
   if (price === undefined) return null;
-  const fee = /[\d원]/.test(price) ? wonOf(price) : 0;
+  const fee = isFree(price) ? 0 : wonOf(price);
   return Number.isInteger(fee) && fee <= MAX_FEE ? fee : null;
 }

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { parseSeats } from "./seats";
+import { headcountIn, parseSeats } from "./seats";
 
 test.each([
   ["20", null, 20],
@@ -41,4 +41,16 @@ test.each([
 
 test("takes the applicants from a column of their own", () => {
   expect(parseSeats("20명", "7명")).toEqual({ applied: 7, capacity: 20 });
+});
+
+test("seats by channel are added up", () => {
+  expect(parseSeats("인터넷 4/10명, 현장 2/5명")).toEqual({ applied: 6, capacity: 15 });
+});
+
+test.each([
+  ["초등 3~4학년 16명", 16],
+  ["유아와 보호자 1명", null],
+  ["어린이 10명, 보호자 10명", null],
+])("the capacity in the audience %s", (text, capacity) => {
+  expect(headcountIn(text)).toBe(capacity);
 });

@@ -1,10 +1,10 @@
 import { expect, test } from "vitest";
-import { readCourseFacts } from "./courseFacts";
+import { readStatement } from "./courseFacts";
+import { contentOf } from "./statement";
 
 const NOW = Date.parse("2027-01-06T03:00:00Z");
 const sessionsOf = (classPeriod, schedule) =>
-  readCourseFacts({ externalId: "1", applyUrl: "", texts: { classPeriod, schedule } }, NOW).facts
-    .sessions;
+  contentOf({}, readStatement({ classPeriod, schedule }, "2027-01-06"), NOW).sessions;
 
 test.each([
   ["2027.2.2 ~ 2027.2.23", "화 10:00", "02-02 02-09 02-16 02-23"],

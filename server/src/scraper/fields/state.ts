@@ -5,7 +5,7 @@ type SourceState = CourseFacts["sourceState"];
 
 /** The first that matches wins: `대기접수` is a waiting list, and `접수대기` is not yet open. */
 const STATES: [RegExp, SourceState][] = [
-  [/폐강|(강좌|강의|교육|행사)취소/, "closed"],
+  [/폐강|(강좌|강의|교육|행사|수업|운영|개설)취소|^취소됨?$/, "cancelled"],
   [/^(접수|신청|모집)중대기자?(마감|명)?$/, "open"],
   [/대기자?(접수|신청|모집)?(마감|종료|불가)/, "closed"],
   [
@@ -36,6 +36,8 @@ export function parseState(text = ""): SourceState {
   const word = letters(text);
   return STATES.find(([pattern]) => pattern.test(word))?.[1] ?? null;
 }
+
+export const isBareWait = (text = ""): boolean => letters(text) === "대기";
 
 /** The text is a state and nothing else, as on a badge or a button. */
 export const isStateBadge = (text: string): boolean =>

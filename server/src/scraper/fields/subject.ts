@@ -39,11 +39,11 @@ const KEYWORDS: [SubjectField, RegExp][] = [
   ],
 ];
 
-function fieldOf(text?: string): SubjectField | undefined {
+export function fieldOf(text?: string): SubjectField | undefined {
   const plain = plainSpelling(text);
   return KEYWORDS.find(([, words]) => words.test(plain))?.[0];
 }
 
 /** The title decides, before its bracketed series name and the source's own category. */
-export const subjectField = (title: string, category?: string): SubjectField =>
-  fieldOf(title.replace(/^(\[[^\]]*\] ?)+/, "")) ?? fieldOf(category) ?? fieldOf(title) ?? "other";
+export const subjectField = (title: string, category: SubjectField | null): SubjectField =>
+  fieldOf(title.replace(/^(\[[^\]]*\] ?)+/, "")) ?? category ?? fieldOf(title) ?? "other";
