@@ -160,7 +160,7 @@ const ownFacts = (a: Claims, b: Claims): string[] =>
   newWords(a, b).filter((word) => !hasLead(a) || a.leadLetters.includes(word));
 
 /** Each is asked both ways round. */
-export const VETOES: Record<string, (a: Claims, b: Claims) => boolean> = {
+const VETOES: Record<string, (a: Claims, b: Claims) => boolean> = {
   opinion: (a) => isOpinion(a.headline),
 
   // 유치 추진, 유치 실패
@@ -219,7 +219,7 @@ export function contradict(first: Fingerprint, second: Fingerprint): boolean {
 const addsNothing = (a: Claims, b: Claims): boolean =>
   newWords(a, b).length + newHeadlineFigures(a, b).length === 0;
 
-export function evidence(first: Fingerprint, second: Fingerprint): number {
+function evidence(first: Fingerprint, second: Fingerprint): number {
   const headlines = likeness(first.headlinePairs, second.headlinePairs);
   if (hasLead(first) && hasLead(second)) {
     const leads = likeness(first.leadPairs(), second.leadPairs());

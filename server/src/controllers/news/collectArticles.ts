@@ -3,10 +3,10 @@ import type { NewsSource } from "../../config/newsSource";
 import type { Context } from "../../context";
 import { itemIdsByKey } from "../../models/news/newsKeys";
 import type { FetchPage, Validators } from "../../scraper/fetching/page";
-import { readNews, type IdentifiedStory } from "../../scraper/news/readNews";
+import { readNews, type IdentifiedArticle } from "../../scraper/news/readNews";
 import type { RunStart } from "../sources/sourceRun";
 import { isRecent, passesFilters } from "./newsChanges";
-import { digestOf, linkKeyOf } from "./storyKeys";
+import { digestOf, linkKeyOf } from "./articleKeys";
 
 const FILTERED_REMEMBERED = 100;
 
@@ -18,20 +18,20 @@ export interface NewsMemory {
   /** When the page itself last came, as opposed to a "not modified". */
   downloadedAt: number;
   found: number;
-  /** Whether the board's older pages are still to be read. */
+  /** Whether the press list's older pages are still to be read. */
   unfinished: boolean;
-  /** The newest stories that the filters dropped, which count as known when reading back. */
+  /** The newest articles that the filters dropped, which count as known when reading back. */
   filtered: string[];
 }
 
 export interface Collection {
-  stories: IdentifiedStory[];
+  articles: IdentifiedArticle[];
   warnings: string[];
   memory: NewsMemory;
 }
 
-/** Reads what may be new at a source: nothing if it is unchanged, and a board only as far as needed. */
-export async function collectStories(
+/** Reads what may be new at a source: nothing if it is unchanged, and a press list only as far as needed. */
+export async function collectArticles(
   { db, now }: Context,
   source: NewsSource,
   fetchPage: FetchPage,
@@ -44,30 +44,30 @@ export async function collectStories(
   // Some servers go on answering "not modified" for ever, so once a day they are not asked.
   const trusted = last && !force && startedAt - last.downloadedAt < DAY ? last : null;
   const page = await fetchPage({ url: source.url, validators: trusted?.validators });
-  if (trusted && page.notModified) return { stories: [], warnings: [], memory: trusted };
+  if (trusted && page.notModified) return { articles: [], warnings: [], memory: trusted };
 
-  const keyOf = (story: IdentifiedStory): string => linkKeyOf(source.id, story);
-  async function wantsMore(stories: IdentifiedStory[]): Promise<boolean> {
-    const recent = stories.filter((story) => isRecent(story, now()));
-    // With neither dates nor an earlier read to stop at, a board's whole archive would look new.
-    if (!last) return recent.some((story) => story.published);
+  const keyOf = (article: IdentifiedArticle): string => linkKeyOf(source.id, article);
+  async function wantsMore(articles: IdentifiedArticle[]): Promise<boolean> {
+    const recent = articles.filter((article) => isRecent(article, now()));
+    // With neither dates nor an earlier read to stop at, a press list's whole archive would look new.
+    if (!last) return recent.some((article) => article.published);
     const keys = recent.map(keyOf).filter((key) => !last.filtered.includes(key));
     return (await itemIdsByKey(db, keys)).size < keys.length;
   }
-  const { stories, warnings, unfinished, validators } = await readNews(page, source, now(), {
+  const { articles, warnings, unfinished, validators } = await readNews(page, source, now(), {
     fetchPage,
     wantsMore,
   });
 
-  const dropped = stories.filter((story) => !passesFilters(story, source));
+  const dropped = articles.filter((article) => !passesFilters(article, source));
   return {
-    stories,
+    articles,
     warnings,
     memory: {
       settings,
       validators,
       downloadedAt: startedAt,
-      found: stories.length - dropped.length,
+      found: articles.length - dropped.length,
       unfinished,
       filtered: dropped.slice(0, FILTERED_REMEMBERED).map(keyOf),
     },

@@ -11,9 +11,9 @@ import type { Db } from "../../models/database";
 import { newsWordsOf, type NewNews, type NewsWords } from "../../models/news/newsItems";
 import { itemIdsByKey } from "../../models/news/newsKeys";
 import type { NewsKey } from "../../models/news/tables";
-import type { IdentifiedStory } from "../../scraper/news/readNews";
-import type { Story } from "../../scraper/news/story";
-import { keyStories } from "./storyKeys";
+import type { IdentifiedArticle } from "../../scraper/news/readNews";
+import type { Article } from "../../scraper/news/article";
+import { keyArticles } from "./articleKeys";
 
 export interface NewsChanges {
   added: NewNews[];
@@ -21,55 +21,60 @@ export interface NewsChanges {
   keys: NewsKey[];
 }
 
-export const isRecent = ({ published }: Story, now: number): boolean =>
+export const isRecent = ({ published }: Article, now: number): boolean =>
   feedPosition(settlePublished(published, now), now) >= now - NEWS_KEPT;
 
 /** Spacing counts here, unlike in a search: 축하 남긴 does not mention 하남. */
-export function passesFilters(story: Story, { include = [], exclude = [] }: NewsSource): boolean {
+export function passesFilters(
+  article: Article,
+  { include = [], exclude = [] }: NewsSource,
+): boolean {
   if (include.length + exclude.length === 0) return true;
   const plain = (text: string): string => text.normalize("NFKC").toLowerCase();
-  const text = plain(`${story.headline}\n${story.description}`);
+  const text = plain(`${article.headline}\n${article.description}`);
   const mentions = (word: string): boolean => text.includes(plain(word));
   return (include.length === 0 || include.some(mentions)) && !exclude.some(mentions);
 }
 
-function newItem(publisherId: string, story: Story, firstSeen: number, place: number): NewNews {
+function newItem(publisherId: string, article: Article, firstSeen: number, place: number): NewNews {
   const id = randomUUID();
-  const published = settlePublished(story.published, firstSeen);
+  const published = settlePublished(article.published, firstSeen);
   return {
     id,
     publisherId,
-    headline: story.headline,
-    summary: story.summary,
-    url: story.url,
+    headline: article.headline,
+    summary: article.summary,
+    url: article.url,
     publishedAt: toIso(published.at),
     hasTime: published.hasTime,
     firstSeenAt: toIso(firstSeen),
     sortKey: newsSortKey({ id, published, firstSeen, place }),
     storyId: null,
     hidden: false,
-    leadDue: story.summary === null,
+    leadDue: article.summary === null,
   };
 }
 
 /** The item as the source has it now, or null if nothing differs. Its date and place never change. */
-function editOf(stored: NewsWords, story: Story, hasMoved: boolean): NewsWords | null {
-  const isNowSecure = stored.url.startsWith("http:") && story.url.startsWith("https:");
-  const url = hasMoved || isNowSecure ? story.url : stored.url;
-  const summary = story.summary ?? stored.summary;
+function editOf(stored: NewsWords, article: Article, hasMoved: boolean): NewsWords | null {
+  const isNowSecure = stored.url.startsWith("http:") && article.url.startsWith("https:");
+  const url = hasMoved || isNowSecure ? article.url : stored.url;
+  const summary = article.summary ?? stored.summary;
   const isSame =
-    story.headline === stored.headline && summary === stored.summary && url === stored.url;
-  return isSame ? null : { id: stored.id, headline: story.headline, summary, url };
+    article.headline === stored.headline && summary === stored.summary && url === stored.url;
+  return isSame ? null : { id: stored.id, headline: article.headline, summary, url };
 }
 
 /** Compares what a source lists with what is stored. Nothing is removed for being absent. */
 export async function newsChanges(
   db: Db,
   source: NewsSource,
-  stories: IdentifiedStory[],
+  articles: IdentifiedArticle[],
   now: number,
 ): Promise<NewsChanges> {
-  const keyed = keyStories(source.id, stories).filter(({ story }) => passesFilters(story, source));
+  const keyed = keyArticles(source.id, articles).filter(({ article }) =>
+    passesFilters(article, source),
+  );
   const known = await itemIdsByKey(
     db,
     keyed.flatMap(({ linkKey, guidKey }) => [linkKey, guidKey ?? []].flat()),
@@ -78,16 +83,16 @@ export async function newsChanges(
   const foundByLink = new Set(keyed.map(({ linkKey }) => known.get(linkKey)));
 
   const changes: NewsChanges = { added: [], edited: [], keys: [] };
-  for (const [place, { story, linkKey, guidKey }] of keyed.entries()) {
+  for (const [place, { article, linkKey, guidKey }] of keyed.entries()) {
     const byGuid = guidKey ? known.get(guidKey) : undefined;
     let itemId = known.get(linkKey) ?? (foundByLink.has(byGuid) ? undefined : byGuid);
     if (itemId) {
       const item = stored.get(itemId);
-      const edit = item && editOf(item, story, !known.has(linkKey));
+      const edit = item && editOf(item, article, !known.has(linkKey));
       if (edit) changes.edited.push(edit);
     } else {
-      if (!isRecent(story, now)) continue;
-      const item = newItem(source.id, story, now, place);
+      if (!isRecent(article, now)) continue;
+      const item = newItem(source.id, article, now, place);
       changes.added.push(item);
       itemId = item.id;
     }

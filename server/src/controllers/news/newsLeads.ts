@@ -5,7 +5,7 @@ import { readArticleLead } from "../../scraper/news/articleLead";
 import { failureReason } from "../sources/sourceRun";
 import type { NewsChanges } from "./newsChanges";
 
-/** Keeps a first import from holding its stories back for the sake of their summaries. */
+/** Keeps a first import from holding its articles back for the sake of their summaries. */
 const ARTICLES_PER_RUN = 30;
 const FAILURES_PER_RUN = 3;
 

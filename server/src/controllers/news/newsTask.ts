@@ -39,12 +39,17 @@ function newsTask(context: Context, source: NewsSource): SourceTask {
     retryDelay,
     async read(start) {
       // Loaded here for the same reason as the course readers.
-      const { collectStories } = await import("./collectStories");
+      const { collectArticles } = await import("./collectArticles");
       const { readLeads } = await import("./newsLeads");
       const fetchPage = context.fetcher.open(source);
-      const { stories, warnings, memory } = await collectStories(context, source, fetchPage, start);
+      const { articles, warnings, memory } = await collectArticles(
+        context,
+        source,
+        fetchPage,
+        start,
+      );
       // The lease makes this the source's only writer, so the changes still hold when stored.
-      const changes = await newsChanges(context.db, source, stories, context.now());
+      const changes = await newsChanges(context.db, source, articles, context.now());
       const leads = await readLeads(context, id, fetchPage, changes);
       return async (trx) => {
         await store(trx, leads);
@@ -65,8 +70,11 @@ function newsTask(context: Context, source: NewsSource): SourceTask {
       const { readNews } = await import("../../scraper/news/readNews");
       const fetchPage = context.fetcher.open(source);
       const page = await fetchPage({ url });
-      const { stories, warnings } = await readNews(page, source, context.now(), { fetchPage });
-      return { found: stories.filter((story) => passesFilters(story, source)).length, warnings };
+      const { articles, warnings } = await readNews(page, source, context.now(), { fetchPage });
+      return {
+        found: articles.filter((article) => passesFilters(article, source)).length,
+        warnings,
+      };
     },
   };
 }

@@ -21,7 +21,7 @@ export async function previewNews(
   );
   if (error) throw new SetupError(`--link-template: ${error.issues[0]?.message}.`);
   return withPreviewSite(request, async ({ url, now, saved, fetchPage }) => {
-    const { stories, warnings } = await readNews(
+    const { articles, warnings } = await readNews(
       saved ?? (await fetchPage({ url })),
       { linkTemplate },
       now,
@@ -29,7 +29,7 @@ export async function previewNews(
     );
     return {
       warnings,
-      stories: stories.map(({ headline, url, summary, published }) => ({
+      stories: articles.map(({ headline, url, summary, published }) => ({
         headline,
         url,
         summary,

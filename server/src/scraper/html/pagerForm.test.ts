@@ -160,8 +160,8 @@ describe("a pager that submits a form", () => {
     });
     const fetchPage = fetcherForTest().open(site);
     const readBack = { fetchPage, wantsMore: async () => true };
-    const { stories } = await readNews(await fetchPage({ url: site.url }), {}, TEST_NOW, readBack);
-    expect(stories).toHaveLength(3 * LAST);
+    const { articles } = await readNews(await fetchPage({ url: site.url }), {}, TEST_NOW, readBack);
+    expect(articles).toHaveLength(3 * LAST);
   });
 });
 

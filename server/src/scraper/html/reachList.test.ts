@@ -85,6 +85,6 @@ test("a board in a frame is read, and the unchanging page around it is not trust
   });
   const fetchPage = fetcherForTest().open(site);
   const reading = await readNews(await fetchPage({ url: site.url }), {}, TEST_NOW, { fetchPage });
-  expect(reading.stories).toHaveLength(3);
+  expect(reading.articles).toHaveLength(3);
   expect(reading.validators).toEqual({});
 });

@@ -77,8 +77,8 @@ function onDay(day: string, text: string): Published {
   return { at, hasTime: sinceMidnight > 0 || at !== koreaInstant(day) };
 }
 
-/** Reads a feed's or a board's date. One that names no zone is in Korea time. */
-export function readStoryDate(written: string | undefined, now: number): Published | null {
+/** Reads a feed's or a press list's date. One that names no zone is in Korea time. */
+export function readArticleDate(written: string | undefined, now: number): Published | null {
   if (!written || written.length > LONGEST_DATE) return null;
   const text = written
     .normalize("NFKC")

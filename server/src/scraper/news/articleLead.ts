@@ -2,8 +2,8 @@ import { foldText } from "@local-courses/core/rules/searchText";
 import type { CheerioAPI } from "cheerio";
 import type { Element } from "domhandler";
 import { loadHtml } from "../html/loadHtml";
-import { isFurniture } from "./boardParts";
-import { descriptionLines, isCaption, linesOf } from "./storyText";
+import { isFurniture } from "./pressPage/pageParts";
+import { descriptionLines, isCaption, linesOf } from "./articleText";
 import { SENTENCE_END, summarise } from "./summary";
 
 const DESCRIPTIONS = ['meta[property="og:description"]', 'meta[name="description"]'];

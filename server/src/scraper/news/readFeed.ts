@@ -3,9 +3,9 @@ import { detectFeed, parseFeed, type AnyFeed, type AtomFeed } from "feedsmith";
 import type { Page } from "../fetching/page";
 import { resolveLink } from "../html/links";
 import { SourceFailure } from "../SourceFailure";
-import { LINK_LIMIT, type Story, type StoryList } from "./story";
-import { readStoryDate } from "./storyDate";
-import { cleanHeadline, descriptionLines } from "./storyText";
+import { LINK_LIMIT, type Article, type ArticleList } from "./article";
+import { readArticleDate } from "./articleDate";
+import { cleanHeadline, descriptionLines } from "./articleText";
 import { summarise } from "./summary";
 
 const MAX_ITEMS = 5000;
@@ -63,7 +63,7 @@ function firstOf<Value>(
   return null;
 }
 
-function toStory(entry: Entry, feedUrl: string, now: number): Story | null {
+function toArticle(entry: Entry, feedUrl: string, now: number): Article | null {
   const headline = cleanHeadline(entry.title ?? "");
   const base = resolveLink(entry.base, feedUrl) ?? feedUrl;
   const url = firstOf(entry.links, (link) =>
@@ -79,7 +79,7 @@ function toStory(entry: Entry, feedUrl: string, now: number): Story | null {
     headline,
     url,
     ...(text ?? { summary: null, description: "" }),
-    published: firstOf(entry.dates, (date) => readStoryDate(date, now)),
+    published: firstOf(entry.dates, (date) => readArticleDate(date, now)),
     guid: entry.guid ?? null,
   };
 }
@@ -100,20 +100,20 @@ export const isFeed = ({ text }: Page): boolean =>
   !/^\s*<(!doctype )?html/i.test(text) && Boolean(detectFeed(text));
 
 /** Reads RSS 2.0, RSS 1.0 or Atom. */
-export async function readFeed(page: Page, now: number): Promise<StoryList> {
+export async function readFeed(page: Page, now: number): Promise<ArticleList> {
   const entries = entriesOf(parse(page.text));
   if (entries.length > MAX_ITEMS) {
     throw new SourceFailure("tooLarge", `The feed has more than ${MAX_ITEMS} items`);
   }
-  const stories: Story[] = [];
+  const articles: Article[] = [];
   for (const [index, entry] of entries.entries()) {
     if (index % ITEMS_PER_TURN === 0) await yieldToRequests();
-    const story = toStory(entry, page.url, now);
-    if (story) stories.push(story);
+    const article = toArticle(entry, page.url, now);
+    if (article) articles.push(article);
   }
-  const skipped = entries.length - stories.length;
-  if (skipped === 0) return { stories, warnings: [] };
+  const skipped = entries.length - articles.length;
+  if (skipped === 0) return { articles, warnings: [] };
   const fault = `${skipped} of ${entries.length} items have no headline or no http(s) link`;
-  if (stories.length === 0) throw new SourceFailure("unrecognised", fault);
-  return { stories, warnings: [fault] };
+  if (articles.length === 0) throw new SourceFailure("unrecognised", fault);
+  return { articles, warnings: [fault] };
 }

@@ -6,7 +6,7 @@ import { decodePage } from "../fetching/decode";
 import { readNews } from "./readNews";
 
 const read = async (text, hints = {}) =>
-  (await readNews({ url: "https://paper.example/a/list", text }, hints, TEST_NOW)).stories;
+  (await readNews({ url: "https://paper.example/a/list", text }, hints, TEST_NOW)).articles;
 const item = async (fields) => (await read(rssFeed([{ title: "제목", link: "/1", ...fields }])))[0];
 const LEAD = "한빛시가 호수공원에 눈썰매장을 열고 다음 달까지 매일 운영한다고 밝혔다.";
 const TITLE = "한빛시, 호수공원 눈썰매장 개장";

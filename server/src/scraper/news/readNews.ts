@@ -2,55 +2,55 @@ import type { FetchPage, Page, Validators } from "../fetching/page";
 import { pageNumberOf } from "../html/pager";
 import { reachList } from "../html/reachList";
 import { SourceFailure } from "../SourceFailure";
-import { readBoard, type Board } from "./readBoard";
+import { readPressPage, type PressPage } from "./pressPage/readPressPage";
 import { isFeed, readFeed } from "./readFeed";
-import type { BoardHints, Story, StoryList } from "./story";
-import { storyIdentity } from "./storyIdentity";
+import type { PageHints, Article, ArticleList } from "./article";
+import { articleIdentity } from "./articleIdentity";
 
 const MAX_PAGES = 150;
 
-export interface IdentifiedStory extends Story {
+export interface IdentifiedArticle extends Article {
   identity: string;
 }
 
-export interface NewsReading extends StoryList {
-  stories: IdentifiedStory[];
-  /** True when a later page of a board failed, so that older stories may be missing. */
+export interface NewsReading extends ArticleList {
+  articles: IdentifiedArticle[];
+  /** True when a later page of a press list failed, so that older articles may be missing. */
   unfinished: boolean;
-  /** Empty where the stories are in a frame, which changes while the page around it does not. */
+  /** Empty where the articles are in a frame, which changes while the page around it does not. */
   validators: Validators;
 }
 
 export interface ReadBack {
   fetchPage: FetchPage;
-  /** Whether a page with these stories makes the one after it worth reading. */
-  wantsMore?(stories: IdentifiedStory[]): Promise<boolean>;
+  /** Whether a page with these articles makes the one after it worth reading. */
+  wantsMore?(articles: IdentifiedArticle[]): Promise<boolean>;
 }
 
-/** Reads a feed or a board's page, each story once; with `readBack`, a board's later pages too. */
+/** Reads a feed or a press list's page, each article once; with `readBack`, a press list's later pages too. */
 export async function readNews(
   first: Page,
-  hints: BoardHints,
+  hints: PageHints,
   now: number,
   readBack?: ReadBack,
 ): Promise<NewsReading> {
   const numberOf = ({ url }: Page): number => pageNumberOf(url, hints.pageParameter);
-  const read = async (page: Page): Promise<Board> =>
+  const read = async (page: Page): Promise<PressPage> =>
     isFeed(page)
       ? { ...(await readFeed(page, now)), next: null }
-      : readBoard(page, hints, now, numberOf(page));
+      : readPressPage(page, hints, now, numberOf(page));
   const start = readBack
     ? await reachList(first, readBack.fetchPage, read)
     : { list: await read(first), page: first };
 
   const validators = start.page === first ? first.validators : {};
-  const reading: NewsReading = { stories: [], warnings: [], unfinished: false, validators };
+  const reading: NewsReading = { articles: [], warnings: [], unfinished: false, validators };
   const identities = new Set<string>();
-  function take({ stories, warnings }: StoryList): IdentifiedStory[] {
-    const fresh = stories
-      .map((story) => ({ ...story, identity: storyIdentity(story.url) }))
+  function take({ articles, warnings }: ArticleList): IdentifiedArticle[] {
+    const fresh = articles
+      .map((article) => ({ ...article, identity: articleIdentity(article.url) }))
       .filter(({ identity }) => !identities.has(identity) && identities.add(identity));
-    reading.stories.push(...fresh);
+    reading.articles.push(...fresh);
     reading.warnings.push(...warnings);
     return fresh;
   }
@@ -64,7 +64,7 @@ export async function readNews(
       return reading;
     }
     try {
-      page = readBoard(
+      page = readPressPage(
         await readBack!.fetchPage(page.next),
         hints,
         now,

@@ -5,7 +5,7 @@
  */
 import { foldText } from "@local-courses/core/rules/searchText";
 import { opensWithCredit, withoutCredits } from "./credits";
-import { shorten } from "./storyText";
+import { shorten } from "./articleText";
 
 const TARGET_LENGTH = 200;
 /** A sentence may run this far before it is cut in the middle. */

@@ -1,21 +1,31 @@
 import { isTag, type Element } from "domhandler";
-import { ancestorsOf } from "../html/ancestors";
-import { textOf } from "../html/text";
-import { datedTargets, findLists, type BoardPage, type List, type Row } from "./boardLists";
-import { classesOf } from "./boardParts";
+import { ancestorsOf } from "../../html/ancestors";
+import { textOf } from "../../html/text";
+import { datedTargets, findLists, type PageReader, type List, type Row } from "./rowLists";
+import { classesOf } from "./pageParts";
 
 const LEAST_UNDATED_ROWS = 3;
 const LEAST_UNDATED_HEADLINE = 12;
 /** How far above a list its other parts may branch off: pinned rows, a featured card, grid lines. */
 const LEVELS_TO_OTHER_PARTS = 3;
 
+const WEIGHTS = {
+  /** Against 1 for a row with a date. */
+  anyRow: 0.2,
+  /** Headlines are longer than a calendar's or an archive's labels, up to this many letters. */
+  longestHeadline: 20,
+  table: 2,
+  /** Its links keep the page's own address or parameters, as another list's do not. */
+  continuesPage: 3,
+};
+
 const parametersOf = (url: string | null): string[] =>
   url
     ? [...new URL(url).searchParams].filter(([, value]) => value).map((pair) => pair.join("="))
     : [];
 
-/** How strongly a list looks like the page's own board; 0 for menus and for error pages' links. */
-function boardScore(list: List, pageUrl: string): number {
+/** How strongly a list looks like the page's own press list; 0 for menus and for error pages' links. */
+function ownListScore(list: List, pageUrl: string): number {
   const { parent, rows } = list;
   const { link, nodes } = rows[0]!;
   const dated = datedTargets(list);
@@ -34,20 +44,23 @@ function boardScore(list: List, pageUrl: string): number {
       textOf(parent.prev ?? undefined) +
         textOf(parent.parent?.children.find((child) => isTag(child) && child.name === "thead")),
     );
-  const isBoard =
+  const listsArticles =
     dated > 1 ||
     (hasIds && (isHeaded || (dated === 1 && isEntry && !link.isAttachment))) ||
     (hasIds &&
       rows.length >= LEAST_UNDATED_ROWS &&
       words > LEAST_UNDATED_HEADLINE &&
       new Set(rows.map((row) => row.link.target)).size === rows.length);
-  if (!isBoard) return 0;
+  if (!listsArticles) return 0;
 
   const own = parametersOf(pageUrl);
   const continuesPage =
     parametersOf(link.url).some((pair) => own.includes(pair)) || link.url?.startsWith(pageUrl);
   return (
-    (dated + rows.length / 5) * Math.min(words, 20) * (isTable ? 2 : 1) * (continuesPage ? 3 : 1)
+    (dated + rows.length * WEIGHTS.anyRow) *
+    Math.min(words, WEIGHTS.longestHeadline) *
+    (isTable ? WEIGHTS.table : 1) *
+    (continuesPage ? WEIGHTS.continuesPage : 1)
   );
 }
 
@@ -56,16 +69,16 @@ const surroundingsOf = ({ parent }: List): Element[] => [
   ...ancestorsOf(parent).slice(0, LEVELS_TO_OTHER_PARTS),
 ];
 
-/** Finds the rows of the page's own list of stories, whether it is a table, a list or cards. */
-export function findRows(root: Element, page: BoardPage): Row[] {
+/** Finds the rows of the page's own list of articles, whether it is a table, a list or cards. */
+export function findRows(root: Element, page: PageReader): Row[] {
   const lists = findLists(root, page);
-  const scores = lists.map((list) => boardScore(list, page.url));
+  const scores = lists.map((list) => ownListScore(list, page.url));
   const top = scores.reduce((most, score) => Math.max(most, score), 0);
   if (top === 0) return [];
   const main = lists[scores.indexOf(top)]!;
 
-  // Parameters that every row shares name the board, so a list of another board lacks them.
-  const boardMarks = main.rows
+  // Parameters that every row shares name the press list, so a list of another press list lacks them.
+  const listMarks = main.rows
     .map(({ link }) => parametersOf(link.url))
     .reduce((shared, pairs) => shared.filter((pair) => pairs.includes(pair)))
     .filter((pair) => /^[^=]*(bbs|board|bo_|bid|menu|key|^m)/i.test(pair));
@@ -76,7 +89,7 @@ export function findRows(root: Element, page: BoardPage): Row[] {
   const taken = new Set(main.rows.map(({ link }) => link.target));
   const rowsOf = (list: List): Row[] =>
     list.rows.filter(({ link, dated }) => {
-      const belongs = dated && boardMarks.every((mark) => parametersOf(link.url).includes(mark));
+      const belongs = dated && listMarks.every((mark) => parametersOf(link.url).includes(mark));
       return belongs && !taken.has(link.target) && taken.add(link.target);
     });
   return lists.flatMap((list) => (list === main ? main.rows : isPart(list) ? rowsOf(list) : []));

@@ -1,9 +1,9 @@
 import type { Published } from "@local-courses/core/rules/newsOrder";
 import { isTag, isText, type AnyNode, type Element } from "domhandler";
-import { fillTemplate, linkOf, resolveLink, scriptCall } from "../html/links";
-import { isUnseen, textOf } from "../html/text";
-import { LINK_LIMIT } from "./story";
-import { readStoryDate } from "./storyDate";
+import { fillTemplate, linkOf, resolveLink, scriptCall } from "../../html/links";
+import { isUnseen, textOf } from "../../html/text";
+import { LINK_LIMIT } from "../article";
+import { readArticleDate } from "../articleDate";
 
 const FURNITURE_NAME =
   /^(top_?|main_?|site[-_]?|sub_?)?(gnb|lnb|snb|nav|menu|aside|side|sidebar|header|footer|quick|banner|popup|popular|rank|ranking|best|related|sitemap)([-_]?(wrap|area|box|menu|list|zone|news))?$/i;
@@ -37,13 +37,13 @@ export function within(nodes: AnyNode[], skip?: (node: AnyNode) => boolean): Any
   return found;
 }
 
-export interface BoardLink {
+export interface RowLink {
   element: Element;
   /** Null for a script call that no link template turns into an address. */
   url: string | null;
-  /** Equal for links to one story. */
+  /** Equal for links to one article. */
   target: string;
-  /** Equal for links to the stories of one board. */
+  /** Equal for links to the articles of one press list. */
   shape: string;
   isAttachment: boolean;
 }
@@ -54,11 +54,7 @@ function shapeOf(url: string): string {
   return host + path.replace(/\d+/g, "0");
 }
 
-export function readBoardLink(
-  element: Element,
-  pageUrl: string,
-  template?: string,
-): BoardLink | null {
+export function readRowLink(element: Element, pageUrl: string, template?: string): RowLink | null {
   const { href, onclick } = element.attribs;
   if (element.name !== "a" && !onclick) return null;
   const call = scriptCall(element);
@@ -98,13 +94,13 @@ export function readBoardLink(
 export function dateOf(node: AnyNode, now: number): Published | null {
   const isDateBox = isTag(node) && (node.name === "time" || /date|day/i.test(classesOf(node)));
   if (!isText(node) && !(isDateBox && node.children.length < 10)) return null;
-  const stated = isTag(node) ? readStoryDate(node.attribs.datetime, now) : null;
+  const stated = isTag(node) ? readArticleDate(node.attribs.datetime, now) : null;
   if (stated) return stated;
   if (isText(node) && !/\d|어제|오늘|방금/.test(node.data)) return null;
   const text = textOf(node);
   if (text.length > LONGEST_DATE_LINE || /[~∼～]|까지|부터/.test(text)) return null;
   for (const part of text.split(/[|｜·]/)) {
-    const date = readStoryDate(part.trim().replace(DATE_LABEL, ""), now);
+    const date = readArticleDate(part.trim().replace(DATE_LABEL, ""), now);
     if (date) return date;
   }
   return null;

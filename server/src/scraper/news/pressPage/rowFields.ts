@@ -1,9 +1,9 @@
 import type { Published } from "@local-courses/core/rules/newsOrder";
 import { isTag, isText, type AnyNode, type Element } from "domhandler";
-import { cleanText, isBlock, textOf } from "../html/text";
-import { classesOf, dateOf, within } from "./boardParts";
-import type { BoardPage, Row } from "./boardLists";
-import { cleanHeadline, linesOf } from "./storyText";
+import { cleanText, isBlock, textOf } from "../../html/text";
+import { classesOf, dateOf, within } from "./pageParts";
+import type { PageReader, Row } from "./rowLists";
+import { cleanHeadline, linesOf } from "../articleText";
 
 const BADGE_WORD =
   /^[[(]?(new|n|hot|새 ?글|새로운 ?글|신규|공지|제목|파일 ?(있음|첨부)|첨부 ?파일( ?있음)?|새 ?창.{0,6}|(자세히|상세|더) ?보기|바로 ?가기|more)[\])]?$|^[[(]\d{1,3}[\])]$/i;
@@ -43,7 +43,7 @@ function holderOf(text: AnyNode, limit: AnyNode[]): AnyNode {
 }
 
 /** Within a link that wraps a whole card or row, the part that is the headline. */
-function headlinePart(scope: AnyNode[], page: BoardPage): AnyNode | undefined {
+function headlinePart(scope: AnyNode[], page: PageReader): AnyNode | undefined {
   const inside = within(scope, (node) => !scope.includes(node) && isTag(node) && isBadge(node));
   const hasWords = (node: AnyNode): boolean =>
     /\p{L}/u.test(wordsOf(node)) && !BADGE_WORD.test(wordsOf(node));
@@ -75,7 +75,7 @@ function headlinePart(scope: AnyNode[], page: BoardPage): AnyNode | undefined {
   return first && (scope.includes(first.parent!) ? first : first.parent!);
 }
 
-export function findHeadline({ nodes, link }: Row, page: BoardPage): AnyNode | undefined {
+export function findHeadline({ nodes, link }: Row, page: PageReader): AnyNode | undefined {
   const links = within(nodes)
     .filter(isTag)
     .filter((element) => page.linkOf(element)?.target === link.target)
@@ -102,12 +102,12 @@ export function headlineText(part: AnyNode | undefined, { link }: Row): string {
   return cleanHeadline(isCutShort || !shown ? tooltip : shown);
 }
 
-/** The day of posting: the date labelled so, or else the first that is written in full. */
+/** The day of posting: of the dates that stand alone, the one labelled so, or else one written in full. */
 export function findDate(rest: AnyNode[], now: number): Published | null {
   const dates = rest.flatMap((node) => {
     const date = dateOf(node, now);
     if (!date) return [];
-    const around = textOf(node.parent ?? node);
+    const around = textOf(holderOf(node, []));
     const isLabelled = around.length < 40 && POSTED.test(around);
     const isAlone = textOf(node).replace(/[^\p{L}]/gu, "").length <= 6;
     const isFull = /\d+\D+\d+\D+\d+/.test(textOf(node));
@@ -121,7 +121,7 @@ export function findDescription(
   rest: AnyNode[],
   row: Row,
   headline: AnyNode | undefined,
-  page: BoardPage,
+  page: PageReader,
 ): string[] {
   const longest = rest
     .filter(isText)

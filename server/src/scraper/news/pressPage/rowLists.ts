@@ -1,28 +1,30 @@
 import { isTag, type AnyNode, type Element } from "domhandler";
-import { isUnseen, textOf } from "../html/text";
-import { isFurniture, type BoardLink } from "./boardParts";
+import { isUnseen, textOf } from "../../html/text";
+import { isFurniture, type RowLink } from "./pageParts";
 
-/** More links than this make a menu or a whole section, not one story. */
+/** More links than this make a menu or a whole section, not one article. */
 const MOST_LINKS_IN_ROW = 16;
 /** How many siblings after its link a row may take, as a `dt` takes its `dd`s. */
 const MOST_TRAILING = 6;
+/** Rows vote on the shape of a list's links, and undated ones only settle a tie. */
+const DATED_VOTE = 100;
 
 export interface Row {
   nodes: AnyNode[];
-  /** The link to the story, as opposed to its attachments or category. */
-  link: BoardLink;
+  /** The link to the article, as opposed to its attachments or category. */
+  link: RowLink;
 }
 
-export interface BoardPage {
+export interface PageReader {
   url: string;
-  linkOf(element: Element): BoardLink | null;
+  linkOf(element: Element): RowLink | null;
   isDate(node: AnyNode): boolean;
 }
 
 /** What a node holds, gathered in one pass from the leaves up. */
 interface Contents {
   node: AnyNode;
-  best?: { link: BoardLink; weight: number };
+  best?: { link: RowLink; weight: number };
   links: number;
   dated: boolean;
   holdsList: boolean;
@@ -39,8 +41,8 @@ export interface List {
   shape: string;
 }
 
-/** A story's link is the one with the most words, unless that is a file's name. */
-export function linkWeight({ element, isAttachment }: BoardLink): number {
+/** An article's link is the one with the most words, unless that is a file's name. */
+export function linkWeight({ element, isAttachment }: RowLink): number {
   const text = textOf(element);
   const namesFile = /\.(hwpx?|pdf|zip|xlsx?|docx?|jpe?g|png)\b/i.test(text.slice(-20));
   return (1 + Math.min(text.length, 40)) / (isAttachment || namesFile ? 50 : 1);
@@ -73,7 +75,7 @@ function listIn(parent: Element, siblings: Contents[]): List | null {
   const rows = rowsAmong(siblings).filter(({ weight }) => weight >= 1);
   const votes = new Map<string, number>();
   for (const { link, dated } of rows)
-    votes.set(link.shape, (votes.get(link.shape) ?? 0) + (dated ? 100 : 1));
+    votes.set(link.shape, (votes.get(link.shape) ?? 0) + (dated ? DATED_VOTE : 1));
   const shape = [...votes].sort((a, b) => b[1] - a[1])[0]?.[0];
   if (shape === undefined) return null;
   return { parent, shape, rows: rows.filter(({ link, dated }) => dated || link.shape === shape) };
@@ -84,7 +86,7 @@ export const datedTargets = ({ rows, shape }: List): number =>
     .size;
 
 /** Every run of sibling rows with links, menus included. */
-export function findLists(root: Element, page: BoardPage): List[] {
+export function findLists(root: Element, page: PageReader): List[] {
   const lists: List[] = [];
   const visit = (node: AnyNode, inFurniture: boolean): Contents => {
     const contents: Contents = { node, links: 0, dated: page.isDate(node), holdsList: false };
