@@ -20,6 +20,8 @@ export interface Context {
   payments?: PaymentGateway;
   /** PUBLIC_URL, where it is set. */
   publicUrl?: string;
+  /** SOURCE_WEBHOOK_URL, where it is set. */
+  webhookUrl?: string;
   /** How long a prepared list is sent before the database is asked whether it changed. */
   recheckMs: number;
   log: Log;

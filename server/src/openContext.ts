@@ -20,6 +20,7 @@ export interface ContextOptions extends OpenOptions {
   /** A real card payment service. It takes the place of the city's test payments. */
   payments?: PaymentGateway;
   publicUrl?: string;
+  webhookUrl?: string;
 }
 
 export interface OpenContext extends Context {
@@ -48,6 +49,7 @@ export async function openContext({
   recheckMs = 250,
   payments,
   publicUrl,
+  webhookUrl,
 }: ContextOptions): Promise<OpenContext> {
   const db = await openDatabase(database, { saveOlderAs, log });
   await claimForCity(db, city).catch(async (error) => {
@@ -66,6 +68,7 @@ export async function openContext({
     recheckMs,
     stopping,
     publicUrl,
+    webhookUrl,
     payments: payments ?? (city.market.testPayments ? standInOf({ db, now }) : undefined),
     fetcher: lazyFetcher({ requestGapMs, folder, signal: stopping }),
     publicLink: (url) => url,

@@ -31,7 +31,8 @@ async function fillFrom(file: string, settings: Settings, { replace }: ReplaceFl
   const { rows, replaced } = await restore({ ...options, file, saveReplacedAs });
   // Opening registers the sources added since the backup, which a running server would never read.
   await (await openContext(options)).close();
-  noteCity(settings, options.city, { replace: true });
+  // A restore into PostgreSQL may be a trial beside a city that stays on SQLite.
+  noteCity(settings, options.city, { replace: !settings.databaseUrl });
   if (replaced) console.log(`Saved what the database held as ${saveReplacedAs}`);
   console.log(`Restored ${rows} rows from ${file}`);
 }
@@ -44,8 +45,10 @@ export async function moveToPostgres(flags: ReplaceFlag): Promise<void> {
   if (!settings.databaseUrl) {
     throw new SetupError("Set DATABASE_URL to the PostgreSQL database to move into.");
   }
-  const file = sqlitePathOf(settings, cityOf(settings));
+  const city = cityOf(settings);
+  const file = sqlitePathOf(settings, city);
   refuseWhileInUse(file);
   await fillFrom(file, settings, flags);
+  noteCity(settings, city, { replace: true });
   console.log("Start the server with the same DATABASE_URL. The SQLite file is left as it was.");
 }

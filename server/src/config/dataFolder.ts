@@ -50,7 +50,7 @@ export function refuseAbandonedSqlite(settings: Settings, city: City): void {
 export function noteCity(settings: Settings, city: City, { replace = false } = {}): void {
   const named = settings.city ?? readNote(settings)?.city;
   if (city.sample || !named) return;
-  const note = { city: cityReference(named), onPostgres: Boolean(settings.databaseUrl) };
+  const note = { city: cityReference(named), onPostgres: replace && Boolean(settings.databaseUrl) };
   try {
     mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
     writeFileSync(notePathOf(settings), JSON.stringify(note), { flag: replace ? "w" : "wx" });

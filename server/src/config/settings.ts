@@ -12,6 +12,7 @@ const environmentSchema = z.object({
   WRITES_PER_MINUTE: z.coerce.number().int().min(0).default(300),
   DATA_DIR: z.string().default("data"),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  SOURCE_WEBHOOK_URL: z.url({ protocol: /^https?$/ }).optional(),
   CITY: z.string().optional(),
   ...phoneAppVariables,
 });
@@ -27,6 +28,7 @@ export interface Settings {
   writesPerMinute?: number;
   dataDir: string;
   databaseUrl?: string;
+  webhookUrl?: string;
   /** Absent when the data folder is to decide; see `cityOf`. */
   city?: string;
   phoneApp?: PhoneApp;
@@ -44,6 +46,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     writesPerMinute: data.WRITES_PER_MINUTE,
     dataDir: data.DATA_DIR,
     databaseUrl: data.DATABASE_URL,
+    webhookUrl: data.SOURCE_WEBHOOK_URL,
     city: data.CITY,
     phoneApp: phoneAppOf(data),
   };

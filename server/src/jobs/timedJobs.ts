@@ -5,7 +5,10 @@ import { sendCourseAlerts } from "../controllers/alerts/sendCourseAlerts";
 import { pruneImages } from "../controllers/market/images";
 import { followUpOrders } from "../controllers/market/settleOrder";
 import { pruneNews } from "../controllers/news/pruneNews";
+import { reportSources } from "../controllers/sources/reportSources";
 import { isSweepDue, pruneScrapeLog } from "../controllers/sources/sweep";
+
+const CATCHING_UP_SECONDS = 15 * 60;
 
 export interface TimedJob {
   /** A cron pattern with seconds, in Korea time. */
@@ -18,6 +21,11 @@ export const TIMED_JOBS = {
   readDueSources: {
     every: "*/15 * * * * *",
     run: async (context) => (await isSweepDue(context)) && context.readSources(),
+  },
+  reportSources: {
+    every: "50 * * * * *",
+    run: (context) =>
+      reportSources(context, { justStarted: process.uptime() < CATCHING_UP_SECONDS }),
   },
   pruneNews: { every: "0 20 * * * *", run: pruneNews },
   pruneScrapeLog: { every: "0 10 4 * * *", run: pruneScrapeLog },

@@ -1,4 +1,4 @@
-import type { Kysely } from "kysely";
+import { PostgresAdapter, type Kysely } from "kysely";
 import type { AccountTables } from "./accounts/tables";
 import type { CourseTables } from "./courses/tables";
 import type { FeedbackTables } from "./feedback/tables";
@@ -26,6 +26,8 @@ export type Db = Kysely<Tables>;
 export function inTransaction<Result>(db: Db, work: (trx: Db) => Promise<Result>): Promise<Result> {
   return db.isTransaction ? work(db) : db.transaction().execute(work);
 }
+
+export const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
 
 /** Splits rows so that one statement stays under both databases' limits on parameters. */
 export function* batches<Row>(rows: readonly Row[], size = 200): Generator<Row[]> {

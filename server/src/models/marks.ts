@@ -7,8 +7,11 @@ export async function readMarks(db: Db): Promise<Map<string, string>> {
 }
 
 /** Call in the transaction that changes `subject`, so that every server rebuilds its replies. */
-export async function markChanged(db: Db, subject: string): Promise<void> {
-  const value = randomUUID();
+export async function markChanged(
+  db: Db,
+  subject: string,
+  value: string = randomUUID(),
+): Promise<void> {
   await db
     .insertInto("marks")
     .values({ name: subject, value })
@@ -27,10 +30,15 @@ export async function markOnce(db: Db, name: string, value: string): Promise<str
 }
 
 /** Marks `subject` as changed only if its mark is still `seen`, and says whether it was. */
-export async function markChangedIf(db: Db, subject: string, seen: string): Promise<boolean> {
+export async function markChangedIf(
+  db: Db,
+  subject: string,
+  seen: string,
+  value: string = randomUUID(),
+): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable("marks")
-    .set({ value: randomUUID() })
+    .set({ value })
     .where((row) => row.and({ name: subject, value: seen }))
     .executeTakeFirst();
   return numUpdatedRows > 0n;

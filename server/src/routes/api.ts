@@ -7,12 +7,14 @@ import { accountRoutes } from "./accounts";
 import { cityRoutes } from "./city";
 import { courseRoutes } from "./courses";
 import { feedbackRoutes } from "./feedback";
+import { healthRoutes } from "./health";
 import { marketRoutes } from "./market";
 import { newsRoutes } from "./news";
 import type { Api, FeatureRoutes } from "./routeTypes";
 import { sourceRoutes } from "./sources";
 
 const FEATURES: FeatureRoutes[] = [
+  healthRoutes,
   cityRoutes,
   courseRoutes,
   newsRoutes,

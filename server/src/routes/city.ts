@@ -1,26 +1,11 @@
 import { cityStatusSchema } from "@local-courses/core/schemas/city";
 import { z } from "zod";
-import { revisionOf } from "../controllers/changes";
 import { cityStatus, sourceHealth } from "../controllers/sources/cityStatus";
 import { lastKnown } from "./lastKnown";
 import type { FeatureRoutes } from "./routeTypes";
 
 export const cityRoutes: FeatureRoutes = {
   guest(api, context) {
-    api.get(
-      "/health",
-      {
-        schema: {
-          summary: "Whether the server and its database answer",
-          response: { 200: z.object({ status: z.literal("ok") }) },
-        },
-      },
-      async () => {
-        await revisionOf(context, "courses");
-        return { status: "ok" as const };
-      },
-    );
-
     const knownSources = lastKnown(context, "sources", () => sourceHealth(context));
     api.get(
       "/city",

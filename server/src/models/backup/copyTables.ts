@@ -1,5 +1,5 @@
-import { PostgresAdapter, sql, type Kysely } from "kysely";
-import type { Db } from "../database";
+import { sql, type Kysely } from "kysely";
+import { isPostgres, type Db } from "../database";
 import { tablesOf, type Table } from "./tableLayout";
 
 type Row = Record<string, unknown>;
@@ -7,8 +7,6 @@ type AnyDb = Kysely<Record<string, Row>>;
 
 // Small, because a row may hold a picture.
 const PAGE = 100;
-
-const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
 
 // SQLite's driver returns a blob as an ArrayBuffer, and both drivers take only a Buffer.
 const writable = (row: Row): Row =>
