@@ -2,6 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ShieldAfterClosing } from "./components/layout/DoubleTapShield";
 import { ConfirmDialog } from "./components/messages/ConfirmDialog";
 import { Toasts } from "./components/messages/Toasts";
 import { Themed } from "./components/layout/Themed";
@@ -17,6 +18,7 @@ export function App(): ReactNode {
           <View className="w-full max-w-column flex-1">
             <StartGate>
               <RootNavigator />
+              <ShieldAfterClosing />
               <ConfirmDialog />
               <Toasts />
             </StartGate>

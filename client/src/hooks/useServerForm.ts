@@ -13,7 +13,9 @@ import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { problemOf } from "../services/api";
 import { showProblem } from "../services/problemText";
+import { queryClient } from "../services/queryClient";
 import { askBeforeUnload } from "../services/unload";
+import { shieldFromSecondTap } from "../stores/closings";
 import { confirm, withdrawQuestion } from "../stores/confirmation";
 import { useConnected } from "../stores/connection";
 
@@ -64,6 +66,8 @@ export function useServerForm<Input extends FieldValues, Output, Saved>({
 
   function showRefusal(error: unknown): void {
     const { code, fields } = problemOf(error);
+    // An earlier try was saved after all, so the lists behind this form are out of date.
+    if (code === "keyReused") void queryClient.invalidateQueries();
     const field = fieldOfProblem?.[code];
     const mistakes = Object.entries(field ? { [field]: code } : (fields ?? {})).filter(
       ([name]) => form.getValues(name as Path<Input>) !== undefined,
@@ -76,6 +80,7 @@ export function useServerForm<Input extends FieldValues, Output, Saved>({
     form.reset(form.getValues());
     if (!navigation.isFocused()) return;
     withdrawQuestion();
+    shieldFromSecondTap();
     // The guard above still sees the draft until the next render.
     leavingSaved.current = true;
     if (onSaved) onSaved(saved);

@@ -1,9 +1,11 @@
 import type { Credentials, PasswordChange } from "@local-courses/core/schemas/user";
+import { useDevice } from "../stores/device";
 import { useAlertLedger, useFollows } from "../stores/follows";
 import { useRememberedName } from "../stores/rememberedName";
 import { endSession, startSession, useSession } from "../stores/session";
 import { call } from "./call";
 import { isPublic, queryClient } from "./queryClient";
+import { randomId } from "./randomId";
 
 export function forgetFollows(): void {
   useAlertLedger.setState({ dueAt: {} });
@@ -14,7 +16,9 @@ export async function authenticate(
   action: "sign-in" | "sign-up",
   credentials: Credentials,
 ): Promise<void> {
-  const data = await call(`POST /auth/${action}`, { body: credentials });
+  const deviceId = useDevice.getState().id || randomId();
+  useDevice.setState({ id: deviceId });
+  const data = await call(`POST /auth/${action}`, { body: { ...credentials, deviceId } });
   const username = data.user.authSubject;
   if (username !== useRememberedName.getState().username) forgetFollows();
   useRememberedName.setState({ username });

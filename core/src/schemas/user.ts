@@ -37,7 +37,9 @@ export const signUpSchema = z.object({
 /** What the app adds to a sign-in or sign-up. */
 export const deviceSchema = z.object({
   deviceId: z
-    .uuid()
+    .string()
+    .min(16)
+    .max(100)
     .optional()
     .describe("Random, and kept. Once it has signed in, others' wrong passwords do not pause it"),
 });

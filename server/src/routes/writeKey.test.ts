@@ -4,7 +4,7 @@ import { pruneAccountRecords } from "../controllers/accounts/account";
 import { createPost } from "../controllers/feedback/posts";
 import { RECEIPT_KEPT, writeOnce } from "../controllers/writeOnce";
 import { signedIn } from "../testing/accounts";
-import { ADDRESS } from "../testing/marketRecords";
+import { addProduct, ADDRESS, CONTACT } from "../testing/marketRecords";
 import { serverForTest } from "../testing/serverForTest";
 import { sharedDatabase } from "../testing/sharedDatabase";
 import { contentsOf } from "../testing/wholeCity";
@@ -18,6 +18,15 @@ const CREATING = {
   "/feedback": ["feedback", () => POST],
   "/addresses": ["addresses", () => ADDRESS],
   "/keyword-alerts": ["keywordAlerts", () => ({ keyword: "코딩" })],
+  "/admin/products": ["products", addProduct],
+  "/orders": [
+    "orders",
+    async (server) => ({
+      ...CONTACT,
+      method: "pickup",
+      items: [{ productId: (await addProduct(server)).id, qty: 1 }],
+    }),
+  ],
 };
 
 async function call({ app }, method, url, { token, key, body }) {

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { useClosings } from "../../stores/closings";
 
 const DOUBLE_TAP_TIME = 350;
 
@@ -12,4 +13,10 @@ export function DoubleTapShield(): ReactNode {
   }, []);
   // A phone drops a view that draws nothing, unless told not to.
   return up && <View collapsable={false} className="absolute inset-0" />;
+}
+
+/** The same over the whole app, for what a form or panel has just uncovered by closing. */
+export function ShieldAfterClosing(): ReactNode {
+  const { count } = useClosings();
+  return count > 0 && <DoubleTapShield key={count} />;
 }

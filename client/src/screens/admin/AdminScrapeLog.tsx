@@ -1,5 +1,5 @@
 import { SECOND } from "@local-courses/core/rules/koreaTime";
-import type { ScrapeRun } from "@local-courses/core/schemas/scrapeLog";
+import type { HeldRemoval, ScrapeRun } from "@local-courses/core/schemas/scrapeLog";
 import History from "@material-design-icons/svg/filled/history.svg";
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
@@ -14,9 +14,33 @@ import { Loaded } from "../../components/messages/Loaded";
 import { AppText } from "../../components/text/AppText";
 import { Badge } from "../../components/text/Badge";
 import { useWrite } from "../../hooks/useWrite";
-import { fetchScrapeLog, readSourcesNow } from "../../services/admin";
+import {
+  confirmRemoval,
+  fetchScrapeLog,
+  readSourcesNow,
+  SCRAPE_LOG_KEY,
+} from "../../services/admin";
 import { showToast } from "../../services/toast";
 import { dateTime } from "../../translations/formats";
+
+function HeldRemovalCard({ removal }: { removal: HeldRemoval }): ReactNode {
+  const { t } = useTranslation();
+  const facts = { source: removal.sourceName, total: removal.count };
+  const confirmation = useWrite(() => confirmRemoval(removal), {
+    title: t("admin.removeQuestion", facts),
+    body: t("admin.removeBody"),
+    action: t("admin.remove"),
+  });
+  return (
+    <Card className="gap-2 p-3">
+      <AppText bold>{t("admin.missing", facts)}</AppText>
+      <AppText size={14} tone="inkSoft">
+        {t("admin.missingBody")}
+      </AppText>
+      <Button kind="onCard" label={t("admin.removeNow")} className="self-end" {...confirmation} />
+    </Card>
+  );
+}
 
 function ScrapeRunCard({ run }: { run: ScrapeRun }): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +85,7 @@ export function AdminScrapeLog(): ReactNode {
   const { t } = useTranslation();
   const [status, setStatus] = useState<ScrapeRun["status"] | undefined>();
   const query = useQuery({
-    queryKey: ["scrapeLog", status],
+    queryKey: [SCRAPE_LOG_KEY, status],
     queryFn: () => fetchScrapeLog(status),
     staleTime: 0,
     refetchInterval: 3 * SECOND,
@@ -94,8 +118,11 @@ export function AdminScrapeLog(): ReactNode {
         onChange={setStatus}
       />
       <Loaded query={query}>
-        {({ runs }) => (
+        {({ runs, heldRemovals }) => (
           <View className="gap-3">
+            {heldRemovals.map((removal) => (
+              <HeldRemovalCard key={removal.sourceId} removal={removal} />
+            ))}
             {runs.map((run) => (
               <ScrapeRunCard key={run.id} run={run} />
             ))}

@@ -1,6 +1,7 @@
 import { SECOND } from "@local-courses/core/rules/koreaTime";
 import type { Order, OrderInput, OrderPage, PaymentPage } from "@local-courses/core/schemas/order";
 import type { UseQueryOptions } from "@tanstack/react-query";
+import { problemOf } from "../api";
 import { call } from "../call";
 import { queryClient } from "../queryClient";
 import { cartQuery } from "./cart";
@@ -32,19 +33,14 @@ export function refreshOrder(id: string): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: orderQuery(id).queryKey });
 }
 
-/** Returns a function that places orders. Asking again after a lost reply gets the same order. */
-export function orderPlacer(): (input: OrderInput) => Promise<Order> {
-  let unanswered: { request: string; idempotencyKey: string } | undefined;
-  return async (input) => {
-    const request = JSON.stringify(input);
-    if (unanswered?.request !== request) {
-      unanswered = { request, idempotencyKey: `${Date.now()}-${Math.random()}` };
-    }
-    const { idempotencyKey } = unanswered;
-    const order = await call("POST /orders", { body: { ...input, idempotencyKey } });
-    unanswered = undefined;
-    return order;
-  };
+export async function placeOrder(body: OrderInput): Promise<Order> {
+  try {
+    return await call("POST /orders", { body });
+  } catch (error) {
+    // An earlier try with other details was saved. It is unpaid, and this one replaces it.
+    if (problemOf(error).code === "keyReused") return call("POST /orders", { body });
+    throw error;
+  }
 }
 
 export const startPayment = (id: string): Promise<PaymentPage> =>

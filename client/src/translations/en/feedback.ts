@@ -8,6 +8,7 @@ export const feedback = {
   statuses: { open: "Open", planned: "Planned", done: "Done" },
   body: "Your feedback",
   bodyHint: "{{min}} to {{max}} characters. Other residents can read it, but not who wrote it.",
+  edited: "Edited",
   mine: "My post",
   reply: "Operator's reply",
   answer: "Reply",

@@ -8,6 +8,7 @@ export const feedback = {
   statuses: { open: "접수됨", planned: "반영 예정", done: "완료" },
   body: "내용",
   bodyHint: "{{min}}~{{max}}자. 다른 주민도 읽을 수 있지만 누가 썼는지는 보이지 않아요.",
+  edited: "수정됨",
   mine: "내 글",
   reply: "운영자 답변",
   answer: "답변",

@@ -83,7 +83,6 @@ export const marketProblems = {
   paymentsOff: "카드 결제가 아직 준비되지 않아 주문할 수 없어요.",
   paymentUnavailable: "결제 서비스가 응답하지 않아요. 다시 시도해 주세요.",
   orderNotPending: "결제를 기다리는 주문이 아니에요.",
-  keyReused: "그사이 주문 내용이 바뀌었어요. 다시 주문해 주세요.",
   cannotCancel: "이제는 여기에서 취소할 수 없는 주문이에요.",
   illegalStep: "그사이 주문 상태가 바뀌었어요. 다시 확인해 주세요.",
   tooManyProducts: "판매 중인 상품이 너무 많아요. 하나를 먼저 숨겨 주세요.",

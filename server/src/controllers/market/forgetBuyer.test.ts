@@ -18,7 +18,6 @@ test("refuses while an order is under way, then keeps it with nothing personal",
   const { id } = await buyer.buy([[product, 1]], {
     method: "delivery",
     addressId,
-    idempotencyKey: "a",
   });
   await buyer.call("PUT", `/cart/${product.id}`, { qty: 1 });
 
@@ -37,7 +36,6 @@ test("refuses while an order is under way, then keeps it with nothing personal",
       recipient: null,
       phone: null,
       addressSnapshot: null,
-      requestDigest: null,
     },
   ]);
 });

@@ -13,10 +13,9 @@ import type {
 import type { Context } from "../../context";
 import type { Db } from "../../models/database";
 import { cartLinesOf } from "../../models/market/cartLines";
-import { findOrder, insertOrder, unfinishedOrdersOf } from "../../models/market/orders";
+import { insertOrder, unfinishedOrdersOf } from "../../models/market/orders";
 import { findProducts } from "../../models/market/products";
 import type { StoredOrder } from "../../models/market/tables";
-import { digestOf } from "../accounts/tokens";
 import { notFound, Refusal } from "../Refusal";
 import { ownAddress } from "./addresses";
 import { asBuyer } from "./asBuyer";
@@ -111,13 +110,8 @@ export function placeOrder(
   input: OrderInput,
   settled: SettledOrder[],
 ): Promise<Order> {
-  const { method, recipient, phone, addressId, idempotencyKey = null } = input;
-  const requestDigest = digestOf(JSON.stringify(input));
+  const { method, recipient, phone, addressId } = input;
   return asBuyer(context, userId, async (trx) => {
-    const earlier = idempotencyKey && (await findOrder(trx, { userId, idempotencyKey }));
-    if (earlier && earlier.requestDigest === requestDigest) return earlier;
-    if (earlier) throw new Refusal(409, "keyReused", "This key was used for a different order");
-
     await closeOpenOrders(trx, userId, settled, context.now());
     if (input.fromCart) await checkCart(trx, userId, input);
     const address = method === "delivery" && (await ownAddress(trx, userId, addressId!));
@@ -126,8 +120,6 @@ export function placeOrder(
       ...(await quote(context, trx, input)),
       id: randomUUID(),
       userId,
-      idempotencyKey,
-      requestDigest,
       method,
       recipient,
       phone,

@@ -37,10 +37,7 @@ export async function ordersFromRows(db: Db, rows: OrderRow[]): Promise<StoredOr
   }));
 }
 
-export type OrderKey =
-  | { id: string; userId?: string }
-  | { paymentRef: string }
-  | { userId: string; idempotencyKey: string };
+export type OrderKey = { id: string; userId?: string } | { paymentRef: string };
 
 export async function findOrder(db: Db, key: OrderKey): Promise<StoredOrder | undefined> {
   const rows = await db
@@ -134,8 +131,6 @@ export async function anonymiseOrders(trx: Db, userId: string): Promise<void> {
       recipient: null,
       phone: null,
       addressSnapshot: null,
-      idempotencyKey: null,
-      requestDigest: null,
       paymentReturn: null,
     })
     .where("userId", "=", userId)

@@ -9,9 +9,6 @@ export interface ProductRow extends Omit<Product, "images" | "pickupAllowed" | "
 }
 
 export interface StoredOrder extends Order {
-  idempotencyKey: string | null;
-  /** Tells a repeat of the request from another request with the same key. */
-  requestDigest: string | null;
   /** When the order's expiry, open payment or refund next needs attention; null when none does. */
   followUpAt: string | null;
   /** The return address's query, kept until the payment ends because a capture may need it. */

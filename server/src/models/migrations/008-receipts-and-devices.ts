@@ -1,4 +1,4 @@
-import type { Kysely } from "kysely";
+import { sql, type Kysely } from "kysely";
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema
@@ -23,6 +23,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn("sealedResult", "text", (column) => column.notNull())
     .addColumn("expiresAt", "text", (column) => column.notNull())
     .execute();
+  // Receipts take over from these two. SQLite cannot drop the one that a constraint names.
+  await db.schema.alterTable("orders").dropColumn("requestDigest").execute();
+  await sql`update orders set "idempotencyKey" = null`.execute(db);
 
   await db.schema.alterTable("feedback").addColumn("editedAt", "text").execute();
 }

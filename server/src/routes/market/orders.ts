@@ -15,7 +15,9 @@ import {
 } from "../../controllers/market/buyerOrders";
 import { startPayment } from "../../controllers/market/payOrder";
 import { placeOrder, settleOpenOrders } from "../../controllers/market/placeOrder";
+import { writeOnce } from "../../controllers/writeOnce";
 import type { FeatureRoutes } from "../routeTypes";
+import { writeKeyHeaders, writeKeyOf } from "../writeKey";
 
 export const ONE_ORDER = { params: idParamsSchema, response: { 200: orderSchema } };
 const ONE_SETTLED_ORDER = { params: idParamsSchema, response: { 200: settledOrderSchema } };
@@ -39,13 +41,21 @@ export const orderRoutes: FeatureRoutes = {
       {
         schema: {
           summary: "Place an order, priced by the server, and close my unpaid ones",
+          headers: writeKeyHeaders,
           body: orderInputSchema,
           response: { 201: orderSchema },
         },
       },
-      async ({ user, body }, reply) => {
+      async (request, reply) => {
+        const { user, body } = request;
         const settled = await settleOpenOrders(context, user.id);
-        return reply.code(201).send(await placeOrder(context, user.id, body, settled));
+        const { id } = await writeOnce(
+          context,
+          writeKeyOf(request, body.idempotencyKey),
+          (inside) => placeOrder(inside, user.id, body, settled),
+        );
+        // Read afresh, because a repeat may come after the order was paid.
+        return reply.code(201).send(await getOwnOrder(context, { id, userId: user.id }));
       },
     );
 

@@ -16,7 +16,9 @@ import {
   listAllProducts,
   listProducts,
 } from "../../controllers/market/products";
+import { writeOnce } from "../../controllers/writeOnce";
 import type { FeatureRoutes } from "../routeTypes";
+import { writeKeyHeaders, writeKeyOf } from "../writeKey";
 
 export const productRoutes: FeatureRoutes = {
   guest(api, context) {
@@ -74,11 +76,17 @@ export const productRoutes: FeatureRoutes = {
       {
         schema: {
           summary: "Create a product",
+          headers: writeKeyHeaders,
           body: productInputSchema,
           response: { 201: productSchema },
         },
       },
-      async (request, reply) => reply.code(201).send(await createProduct(context, request.body)),
+      async (request, reply) => {
+        const product = await writeOnce(context, writeKeyOf(request), (inside) =>
+          createProduct(inside, request.body),
+        );
+        return reply.code(201).send(product);
+      },
     );
 
     api.put(

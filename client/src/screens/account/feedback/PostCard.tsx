@@ -21,6 +21,7 @@ export function PostCard({ post, children }: { post: Feedback; children?: ReactN
           {joinFacts(
             t(`feedback.categories.${post.category}`),
             time,
+            post.editedAt !== null && t("feedback.edited"),
             post.mine && t("feedback.mine"),
           )}
         </AppText>

@@ -2,10 +2,10 @@ import { formatPhone } from "@local-courses/core/rules/typedDigits";
 import { contactSchema, type Address, type Contact } from "@local-courses/core/schemas/address";
 import { useNavigation } from "@react-navigation/native";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { useServerForm, type ServerForm } from "../../../hooks/useServerForm";
 import { addressesQuery } from "../../../services/market/addresses";
-import { orderPlacer } from "../../../services/market/orders";
+import { placeOrder } from "../../../services/market/orders";
 import { useCartStore } from "../../../stores/cart";
 import { useCart, type CartQuery } from "../cart/useCart";
 
@@ -21,7 +21,6 @@ export function useCheckout(): Checkout {
   const addresses = useQuery(addressesQuery);
   const pickedId = useCartStore(({ addressId }) => addressId);
   const address = addresses.data?.find(({ id }) => id === pickedId) ?? addresses.data?.[0];
-  const [placeOrder] = useState(orderPlacer);
 
   const { form, control, submit } = useServerForm({
     schema: contactSchema,
