@@ -10,7 +10,7 @@ import type { Api } from "./routes/routeTypes";
 
 export interface ServerOptions extends Pick<
   Settings,
-  "host" | "port" | "trustProxy" | "writesPerMinute"
+  "host" | "port" | "trustProxy" | "writesPerMinute" | "phoneApp"
 > {
   /** Declares routes beside the server's own. */
   addRoutes?(app: Api): void;

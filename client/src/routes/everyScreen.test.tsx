@@ -52,7 +52,7 @@ beforeAll(() => {
 
 test.each([
   ...["Courses", "News", "Market", "More"].map((tab) => [tab, "Tabs", { screen: tab }]),
-  ...Object.keys(STACK_SCREENS).map((name) => [name, name, { id: ID }]),
+  ...Object.keys(STACK_SCREENS).map((name) => [name, name, { id: ID, courseIds: [ID] }]),
 ])("%s draws on a phone", async (shown, name, params) => {
   // NativeWind logs a class that remounts its component.
   const complaints = ["error", "log"].map((level) => jest.spyOn(console, level));

@@ -2,7 +2,7 @@
 export { About } from "../screens/account/about/About";
 export { Licences } from "../screens/account/about/Licences";
 export { Alerts } from "../screens/account/alerts/Alerts";
-export { KeywordMatches } from "../screens/account/alerts/KeywordMatches";
+export { FoundCourses, KeywordMatches } from "../screens/account/alerts/KeywordMatches";
 export { NewKeywordAlert } from "../screens/account/alerts/NewKeywordAlert";
 export { Feedback } from "../screens/account/feedback/Feedback";
 export { EditFeedback, WriteFeedback } from "../screens/account/feedback/PostForm";

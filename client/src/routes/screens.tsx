@@ -50,6 +50,7 @@ export const RootStack = createStackNavigator({
       "alerts.matches",
       "resident",
     ),
+    FoundCourses: page(later("FoundCourses"), "alerts/found", "alerts.matches"),
     Feedback: page(later("Feedback"), "feedback", "shell.feedback", "resident"),
     WriteFeedback: page(later("WriteFeedback"), "feedback/new", "feedback.write", "resident"),
     EditFeedback: page(

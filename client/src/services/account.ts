@@ -1,16 +1,11 @@
 import type { Credentials, PasswordChange } from "@local-courses/core/schemas/user";
 import { useDevice } from "../stores/device";
-import { useAlertLedger, useFollows } from "../stores/follows";
+import { forgetFollows } from "../stores/follows";
 import { useRememberedName } from "../stores/rememberedName";
 import { endSession, startSession, useSession } from "../stores/session";
 import { call } from "./call";
 import { isPublic, queryClient } from "./queryClient";
 import { randomId } from "./randomId";
-
-export function forgetFollows(): void {
-  useAlertLedger.setState({ dueAt: {} });
-  useFollows.setState({ courseIds: [] });
-}
 
 export async function authenticate(
   action: "sign-in" | "sign-up",

@@ -11,13 +11,13 @@ export interface CourseCatalogue extends CourseList {
   etag: string | undefined;
 }
 
-async function fetchIfChanged(cached: CourseCatalogue | undefined): Promise<CourseCatalogue> {
+/** Nothing, if the list is still the one with this ETag. */
+export async function fetchListIfChanged(etag?: string): Promise<CourseCatalogue | undefined> {
   const { status, data, headers } = await request("GET /courses", {
-    headers: { "If-None-Match": cached?.etag },
+    headers: { "If-None-Match": etag },
     validateStatus: (code) => code === 200 || code === 304,
   });
-  if (status === 304 && cached) return cached;
-  return { ...data, etag: headers.etag };
+  return status === 304 ? undefined : { ...data, etag: headers.etag };
 }
 
 export const coursesQuery = queryOptions({
@@ -25,8 +25,9 @@ export const coursesQuery = queryOptions({
   queryKey: [COURSES_KEY],
   refetchInterval: 5 * MINUTE,
   async queryFn({ client, queryKey }): Promise<CourseCatalogue> {
-    const [catalogue, city] = await Promise.all([
-      fetchIfChanged(client.getQueryData(queryKey)),
+    const cached = client.getQueryData<CourseCatalogue>(queryKey);
+    const [catalogue = cached!, city] = await Promise.all([
+      fetchListIfChanged(cached?.etag),
       client.fetchQuery({ ...cityQuery, staleTime: 0 }),
     ]);
     // A 304 says that the seats are unchanged; the city's reply says as of when.

@@ -133,6 +133,7 @@ export const REPLIES = {
     pickup: { place: "광장", time: "" },
     postcodeSearchUrl: "",
     payments: "test",
+    inUse: true,
   }),
   "/products": productListSchema.parse({ products: [product] }),
   [`/products/${ID}`]: productSchema.parse(product),
@@ -148,7 +149,16 @@ export const REPLIES = {
   }),
   [`/orders/${ID}/abandon`]: orderSchema.parse({ ...order, status: "failed" }),
   "/follows": followListSchema.parse({
-    follows: [{ courseId: ID, createdAt, notifiedOpen: true, notifiedClose: false, course }],
+    follows: [
+      {
+        courseId: ID,
+        createdAt,
+        notifiedOpen: true,
+        notifiedClose: false,
+        application: null,
+        course,
+      },
+    ],
   }),
   "/keyword-alerts": keywordAlertListSchema.parse({
     alerts: [{ id: ID, keyword: "코딩", audience: null, institutionId: null, createdAt }],

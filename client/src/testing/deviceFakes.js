@@ -26,3 +26,5 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 jest.mock("expo-calendar/legacy", () => require("./calendarFake"));
 jest.mock("expo-notifications", () => require("./notificationsFake"));
 jest.mock("expo-secure-store", () => require("./secureStoreFake"));
+jest.mock("expo-background-task", () => require("./backgroundTaskFake"));
+jest.mock("expo-task-manager", () => require("./backgroundTaskFake"));

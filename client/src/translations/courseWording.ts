@@ -7,7 +7,6 @@ import {
 } from "@local-courses/core/rules/koreaTime";
 import { seatWarning } from "@local-courses/core/rules/seats";
 import type { Course, CourseStatus } from "@local-courses/core/schemas/course";
-import type { CourseNotice } from "@local-courses/core/schemas/notification";
 import type { TFunction } from "i18next";
 import { joinFacts, monthDay, nearDay, shortDate, weekdayName, won } from "./formats";
 
@@ -26,7 +25,7 @@ export function momentText(
   instant: string,
   hasTime: boolean,
   dayText: DayWording,
-  phrase?: "opens" | "closes" | "closed" | CourseNotice["kind"],
+  phrase?: "opens" | "closes" | "closed" | "courseOpen" | "courseClose",
 ): string {
   const at = Date.parse(instant);
   const clock = at === endOfKoreaDay(at) ? "24:00" : koreaClock(at);

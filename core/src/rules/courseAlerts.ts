@@ -1,50 +1,198 @@
-import type { Course } from "../schemas/course";
+/**
+ * When a followed course alerts. The server's job and the phone's schedule both ask `owedAlerts`
+ * and keep a record of what each follower was told, so the two agree on every alert.
+ *
+ * An alert is about an occasion: the Korean minute of an opening or deadline. A follower hears of
+ * each occasion once. A new occasion on a day that they were told about is a correction.
+ */
+import type { Course, Round } from "../schemas/course";
 import type { CourseNotice } from "../schemas/notification";
-import { courseStatus, type CourseTimes } from "./courseStatus";
-import { DAY, HOUR, koreaDay, startOfKoreaDay } from "./koreaTime";
+import { courseStatus, isCurrent, type CourseTimes } from "./courseStatus";
+import {
+  DAY,
+  HOUR,
+  KOREA_OFFSET,
+  koreaClock,
+  koreaDay,
+  MINUTE,
+  startOfKoreaDay,
+} from "./koreaTime";
+import { closesAt, inCurrentRound, opensAt } from "./rounds";
 
 export type AlertedCourse = CourseTimes &
   Pick<Course, "id" | "title" | "applyStartHasTime" | "applyEndHasTime">;
+export type AlertKind = CourseNotice["kind"];
+
+export interface Follower {
+  followedAt: number;
+  /** They have applied or joined the waiting list, so the deadline is no news to them. */
+  applied: boolean;
+  /** The occasions that they were told of, oldest first. */
+  told(kind: AlertKind): string[];
+}
 
 export interface CourseAlert {
-  /** When it is due, or null for an opening that has no date and that the source has declared. */
+  /** When it is due, or null for news that is due as soon as it is seen. */
   at: number | null;
-  /** The Korean day of the opening or deadline. A follow gets one alert per kind and occasion. */
-  occasion: string;
   notice: CourseNotice;
 }
 
-export const UNDATED = "undated";
+type Window = Omit<Round, "previousApplyEnd">;
+type MomentNotice = Extract<CourseNotice, { moment: unknown }>;
+
+const UNDATED = "undated";
+const CANCELLED = "cancelled";
 
 const morningOf = (instant: number): number => startOfKoreaDay(instant) + 9 * HOUR;
+const minuteOf = (moment: string | null): string =>
+  moment ? `${koreaDay(Date.parse(moment))}T${koreaClock(Date.parse(moment))}` : UNDATED;
+const dayOf = (occasion: string): string => occasion.slice(0, 10);
 
-function openingAlert(course: AlertedCourse, now: number): CourseAlert[] {
-  const { id: refId, title, applyStart: moment, applyStartHasTime: hasTime } = course;
-  const notice: CourseNotice = { kind: "courseOpen", refId, title, moment, hasTime };
-  if (!moment) {
-    return courseStatus(course, now) === "open" ? [{ at: null, occasion: UNDATED, notice }] : [];
-  }
-  const opens = Date.parse(moment);
-  return [{ at: hasTime ? opens : morningOf(opens), occasion: koreaDay(opens), notice }];
-}
-
-function closingAlert(course: AlertedCourse): CourseAlert[] {
-  const { id: refId, title, applyEnd: moment, applyEndHasTime: hasTime } = course;
-  if (!moment) return [];
-  const closes = Date.parse(moment);
-  const morning = morningOf(closes);
-  const notice: CourseNotice = { kind: "courseClose", refId, title, moment, hasTime };
-  return [{ at: closes > morning ? morning : morning - DAY, occasion: koreaDay(closes), notice }];
-}
-
-export const canFollow = (course: CourseTimes, now: number): boolean =>
-  ["upcoming", "open"].includes(courseStatus(course, now));
-
-/** A course's alerts, past and to come, for the server's job and the phone's schedule alike. */
-export function courseAlerts(course: AlertedCourse, now: number): CourseAlert[] {
-  return canFollow(course, now) ? [...openingAlert(course, now), ...closingAlert(course)] : [];
-}
+export const occasionOf = (notice: CourseNotice): string =>
+  notice.kind === "courseCancelled" ? CANCELLED : minuteOf(notice.moment);
 
 /** Names one alert the same way on the phone's schedule and in the server's inbox. */
-export const alertKey = ({ kind, refId, moment }: CourseNotice): string =>
-  `${kind}.${refId}.${moment ? koreaDay(Date.parse(moment)) : UNDATED}`;
+export const alertKey = (notice: CourseNotice): string =>
+  `${notice.kind}.${notice.refId}.${occasionOf(notice)}`;
+
+/** A record may hold a day alone, which stands for any time on that day. */
+export const wasToldOf = (told: string[], moment: string | null): boolean =>
+  moment ? told.some((occasion) => minuteOf(moment).startsWith(occasion)) : told.length > 0;
+
+export const canFollow = (course: CourseTimes, now: number): boolean =>
+  isCurrent(course, now) && course.sourceState !== "cancelled";
+
+/** Why a course will not take place. One that filled up and then left its list still will. */
+export function cancellationOf(course: CourseTimes): "cancelled" | "withdrawn" | undefined {
+  if (course.sourceState === "cancelled") return "cancelled";
+  return course.removedAt && course.sourceState !== "closed" ? "withdrawn" : undefined;
+}
+
+const windowsOf = (course: AlertedCourse): Window[] =>
+  course.rounds.length > 0 ? course.rounds : [{ ...course, label: null }];
+
+function noticeOf(kind: MomentNotice["kind"], course: AlertedCourse, window: Window): MomentNotice {
+  const [moment, hasTime] =
+    kind === "courseOpen"
+      ? [window.applyStart, window.applyStartHasTime]
+      : [window.applyEnd, window.applyEndHasTime];
+  const round = window.label ? { round: window.label } : {};
+  return { kind, refId: course.id, title: course.title, moment, hasTime, ...round };
+}
+
+/** The occasion that the follower holds for this notice's day, leaving other rounds' aside. */
+function heldOccasion(
+  notice: MomentNotice,
+  course: AlertedCourse,
+  follower: Follower,
+): string | undefined {
+  const own = occasionOf(notice);
+  const others = windowsOf(course)
+    .map((window) => occasionOf(noticeOf(notice.kind, course, window)))
+    .filter((occasion) => occasion !== own);
+  return follower
+    .told(notice.kind)
+    .filter((occasion) => dayOf(occasion) === dayOf(own) && !others.includes(occasion))
+    .at(-1);
+}
+
+/** A source that stops stating the hour has corrected nothing. */
+const corrects = ({ moment, hasTime }: MomentNotice, held: string): boolean =>
+  hasTime && !wasToldOf([held], moment);
+
+const openingTime = (window: Window): number =>
+  window.applyStartHasTime || !window.applyStart ? opensAt(window) : morningOf(opensAt(window));
+
+/** The closing morning, or else an hour before: the first that comes after the opening and the follow. */
+function closingTime(window: Window, followedAt: number): number | undefined {
+  const closes = closesAt(window);
+  const morning = closes > morningOf(closes) ? morningOf(closes) : morningOf(closes) - DAY;
+  const lastHour = Math.ceil(closes / MINUTE) * MINUTE - HOUR;
+  return [morning, lastHour].find((time) => time > Math.max(followedAt, openingTime(window)));
+}
+
+function openingAlert(
+  course: AlertedCourse,
+  window: Window,
+  follower: Follower,
+  now: number,
+): CourseAlert[] {
+  if (now > closesAt(window)) return [];
+  const notice = noticeOf("courseOpen", course, window);
+  if (!window.applyStart) {
+    const opened = course.rounds.length === 0 && courseStatus(course, now) === "open";
+    return opened && !wasToldOf(follower.told(notice.kind), null) ? [{ at: null, notice }] : [];
+  }
+  const at = openingTime(window);
+  const held = heldOccasion(notice, course, follower);
+  if (!held) return at > follower.followedAt ? [{ at, notice }] : [];
+  // An opening that moved later is corrected when it comes, since that is when the race starts.
+  const correction = { at: at > now ? at : null, notice: { ...notice, corrected: true } };
+  return corrects(notice, held) ? [correction] : [];
+}
+
+function wantsClosing(
+  course: AlertedCourse,
+  window: Window,
+  follower: Follower,
+  now: number,
+): boolean {
+  const rounds = course.rounds.filter((round) => round === window);
+  const closedEarly = inCurrentRound({ ...course, rounds }, now).sourceState === "closed";
+  return window.applyEnd !== null && !follower.applied && !closedEarly;
+}
+
+function closingAlert(
+  course: AlertedCourse,
+  window: Window,
+  follower: Follower,
+  now: number,
+): CourseAlert[] {
+  if (!wantsClosing(course, window, follower, now)) return [];
+  const notice = noticeOf("courseClose", course, window);
+  const held = heldOccasion(notice, course, follower);
+  if (!held) {
+    const at = closingTime(window, follower.followedAt);
+    return at !== undefined && now <= closesAt(window) ? [{ at, notice }] : [];
+  }
+  if (!corrects(notice, held)) return [];
+  // Worth sending even if registration has now ended, while they still count on the old hour.
+  const matters = now <= Math.max(closesAt(window), Date.parse(held + KOREA_OFFSET));
+  return matters ? [{ at: null, notice: { ...notice, corrected: true } }] : [];
+}
+
+/** The alerts that a follower has yet to get, in every round: those overdue and those to come. */
+export function owedAlerts(course: AlertedCourse, follower: Follower, now: number): CourseAlert[] {
+  const reason = cancellationOf(course);
+  if (reason) {
+    const notice = {
+      kind: "courseCancelled",
+      refId: course.id,
+      title: course.title,
+      reason,
+    } as const;
+    return follower.told(notice.kind).length > 0 ? [] : [{ at: null, notice }];
+  }
+  if (course.removedAt || (!course.applyEnd && !isCurrent(course, now))) return [];
+  return windowsOf(course).flatMap((window) => [
+    ...openingAlert(course, window, follower, now),
+    ...closingAlert(course, window, follower, now),
+  ]);
+}
+
+export const isDue = ({ at }: CourseAlert, now: number): boolean => at === null || at <= now;
+
+/** "tooLate": a deadline is ahead, but was too near for an alert when they followed. */
+export type NextAlert = { at: number; kind: AlertKind } | "tooLate" | undefined;
+
+export function nextAlert(course: AlertedCourse, follower: Follower, now: number): NextAlert {
+  if (!canFollow(course, now)) return undefined;
+  const [next] = owedAlerts(course, follower, now)
+    .flatMap(({ at, notice }) => (at !== null && at > now ? { at, kind: notice.kind } : []))
+    .sort((a, b) => a.at - b.at);
+  const missed = (window: Window): boolean =>
+    now <= closesAt(window) &&
+    wantsClosing(course, window, follower, now) &&
+    closingTime(window, follower.followedAt) === undefined;
+  return next ?? (windowsOf(course).some(missed) ? "tooLate" : undefined);
+}

@@ -5,11 +5,20 @@ import { instantSchema } from "./common";
 import { courseSchema } from "./course";
 import { typedText } from "./typedText";
 
+export const applicationSchema = z.object({
+  application: z
+    .enum(["applied", "waiting"])
+    .nullable()
+    .describe("What the resident says they did. Either value stops the closing alert"),
+});
+export type Application = NonNullable<z.infer<typeof applicationSchema>["application"]>;
+
 export const followSchema = z.object({
   courseId: z.uuid(),
   createdAt: instantSchema,
   notifiedOpen: z.boolean(),
   notifiedClose: z.boolean(),
+  ...applicationSchema.shape,
   course: courseSchema,
 });
 export type CourseFollow = z.infer<typeof followSchema>;

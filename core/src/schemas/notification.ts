@@ -8,6 +8,15 @@ const courseMoment = z.object({
   title: z.string(),
   moment: instantSchema.nullable().describe("When registration opens or closes, if stated"),
   hasTime: z.boolean().describe("False when the source gave only the day"),
+  round: z.string().optional().describe("The round's name, where there are several"),
+  corrected: z.boolean().optional().describe("An earlier notice gave another time on this day"),
+});
+
+const courseCancellation = z.object({
+  kind: z.literal("courseCancelled"),
+  refId: z.uuid().describe("The course"),
+  title: z.string(),
+  reason: z.enum(["cancelled", "withdrawn"]).describe("Withdrawn: its source no longer lists it"),
 });
 
 const keywordMatch = z.object({
@@ -16,6 +25,7 @@ const keywordMatch = z.object({
   title: z.string().describe("The title of the first matching course"),
   keyword: z.string(),
   count: z.int(),
+  courseIds: z.array(z.uuid()).optional().describe("Every match; given until it is delivered"),
 });
 
 const orderStep = z.object({
@@ -28,8 +38,9 @@ const orderStep = z.object({
 });
 
 /** What a notification says. It holds facts, not sentences: the app words them in its language. */
-export type Notice = z.infer<typeof courseMoment | typeof keywordMatch | typeof orderStep>;
-export type CourseNotice = z.infer<typeof courseMoment>;
+export type Notice = CourseNotice | KeywordNotice | z.infer<typeof orderStep>;
+export type CourseNotice = z.infer<typeof courseMoment | typeof courseCancellation>;
+export type KeywordNotice = z.infer<typeof keywordMatch>;
 
 const envelope = {
   id: z.uuid(),
@@ -39,6 +50,7 @@ const envelope = {
 
 export const notificationSchema = z.discriminatedUnion("kind", [
   courseMoment.extend(envelope),
+  courseCancellation.extend(envelope),
   keywordMatch.extend(envelope),
   orderStep.extend(envelope),
 ]);

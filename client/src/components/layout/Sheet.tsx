@@ -27,6 +27,8 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // On an iPhone a modal is otherwise upright whichever way the app is turned.
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -24,6 +24,7 @@ import { dateTime } from "../../translations/formats";
 import { CourseBadges, isOver } from "./CourseBadges";
 import { ApplyButton, CalendarButton, NotifyToggle } from "./CourseButtons";
 import { ClassFacts, RegistrationFacts, SessionList } from "./CourseFactGroups";
+import { NextAlert } from "./NextAlert";
 
 function CoursePage({
   course,
@@ -68,6 +69,7 @@ function CoursePage({
           {course.title}
         </SectionTitle>
         <AppText tone="inkSoft">{institution?.name}</AppText>
+        <NextAlert course={course} />
       </Card>
       <RegistrationFacts course={course} readAt={over ? null : institution?.lastFetchedAt} />
       <ClassFacts course={course} />

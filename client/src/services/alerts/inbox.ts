@@ -6,7 +6,9 @@ import { COURSES_KEY } from "../courses";
 import { refreshOrder } from "../market/orders";
 import { queryClient } from "../queryClient";
 import { describeNotice } from "./describeNotice";
-import { withoutScheduled } from "./localSchedule";
+import { refreshFollows } from "./follows";
+import { isCovered, recordNotice, withLedger } from "./ledger";
+import { syncSchedule } from "./localSchedule";
 import { notifier } from "./notifier";
 
 export const inboxQuery = queryOptions({
@@ -15,13 +17,25 @@ export const inboxQuery = queryOptions({
   queryFn: async () => (await call("GET /notifications")).notifications,
 });
 
+/** Leaves out what the phone rings by itself, and enters the rest in its ledger. */
+const leftToRing = (notifications: InboxNotification[]): Promise<InboxNotification[]> =>
+  withLedger(async () => {
+    if (!notifier.schedule) return notifications;
+    const left = notifications.filter((notification) => !isCovered(notification));
+    for (const notification of left) recordNotice(notification, Date.parse(notification.sentAt));
+    return left;
+  });
+
 /** Shows the inbox's undelivered notifications as a push. The server grants each only once. */
 export async function deliverNew(inbox: InboxNotification[]): Promise<void> {
   const ids = inbox.filter(({ delivered }) => !delivered).map(({ id }) => id);
   if (ids.length === 0) return;
+  // The phone first catches up with the dates that the server went by, and rings what it owes.
+  await refreshFollows();
+  await syncSchedule();
   const granted = (await call("POST /notifications/delivered", { body: { ids } })).ids;
-  const fresh = await withoutScheduled(inbox.filter(({ id }) => granted.includes(id)));
-  if (fresh.some(({ kind }) => kind === "keyword")) {
+  const fresh = await leftToRing(inbox.filter(({ id }) => granted.includes(id)));
+  if (fresh.some(({ kind }) => kind !== "order")) {
     void queryClient.invalidateQueries({ queryKey: [COURSES_KEY] });
   }
 

@@ -1,11 +1,17 @@
 import type { KeywordAlertInput, KeywordMatches } from "@local-courses/core/schemas/alert";
 import { queryOptions } from "@tanstack/react-query";
+import { useKeywords } from "../../stores/follows";
 import { call } from "../call";
 import { queryClient } from "../queryClient";
 
 export const keywordAlertsQuery = queryOptions({
   queryKey: ["keywordAlerts"],
-  queryFn: async () => (await call("GET /keyword-alerts")).alerts,
+  async queryFn({ signal }) {
+    // Signing out cancels the query, so a late reply cannot put the keywords back on the device.
+    const { alerts } = await call("GET /keyword-alerts", { signal });
+    useKeywords.setState({ alerts });
+    return alerts;
+  },
 });
 
 export async function addKeywordAlert(input: KeywordAlertInput): Promise<void> {

@@ -1,8 +1,9 @@
 import * as Notifications from "expo-notifications";
 import { t } from "i18next";
+import { Platform } from "react-native";
 import type { Notifier, PermissionStatus, Push, PushMessage } from "./push";
 
-const channelId = "alerts";
+const CHANNEL_ID = "alerts";
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -13,12 +14,18 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Android shows nothing, not even its permission prompt, before a channel exists. */
-const ensureChannel = (): Promise<unknown> =>
-  Notifications.setNotificationChannelAsync(channelId, {
-    name: t("shell.alerts"),
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+/**
+ * Android shows nothing, not even its permission prompt, before a channel exists. Expo Go may
+ * refuse to make one; the library then uses a default channel of its own.
+ */
+async function openChannel(): Promise<{ channelId: string } | null> {
+  if (Platform.OS !== "android") return null;
+  const channel = { name: t("shell.alerts"), importance: Notifications.AndroidImportance.HIGH };
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, channel).then(
+    () => ({ channelId: CHANNEL_ID }),
+    () => null,
+  );
+}
 
 async function permissionStatus(): Promise<PermissionStatus> {
   const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -28,18 +35,23 @@ async function permissionStatus(): Promise<PermissionStatus> {
 }
 
 async function askPermission(): Promise<void> {
-  await ensureChannel();
+  await openChannel();
   await Notifications.requestPermissionsAsync();
 }
 
 async function post(
   { title, body, message }: Push,
-  request: Omit<Notifications.NotificationRequestInput, "content">,
-  revision = "",
+  identifier?: string,
+  date?: number,
 ): Promise<void> {
-  await ensureChannel();
-  const content = { title, body, sound: true, data: { message, revision } };
-  await Notifications.scheduleNotificationAsync({ ...request, content });
+  const channel = await openChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { title, body, sound: true, data: { message } },
+    trigger: date
+      ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date, ...channel }
+      : channel,
+  });
 }
 
 export const notifier: Notifier = {
@@ -49,7 +61,7 @@ export const notifier: Notifier = {
     if ((await permissionStatus()) === "undetermined") await askPermission();
     return (await permissionStatus()) === "granted";
   },
-  show: (push) => post(push, { trigger: { channelId } }),
+  show: (push, key) => post(push, key),
   onOpen(handler) {
     function open(response: Notifications.NotificationResponse | null): void {
       const message = response?.notification.request.content.data?.message;
@@ -63,16 +75,9 @@ export const notifier: Notifier = {
     return () => subscription.remove();
   },
   schedule: {
-    async pending() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return new Map(
-        requests.map(({ identifier, content }) => [identifier, content.data?.revision]),
-      );
-    },
-    add(identifier, push, { at, revision }) {
-      const type = Notifications.SchedulableTriggerInputTypes.DATE;
-      return post(push, { identifier, trigger: { type, date: at, channelId } }, revision);
-    },
+    pending: async () =>
+      (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+    add: (key, push, at) => post(push, key, at),
     cancel: (key) => Notifications.cancelScheduledNotificationAsync(key),
   },
 };

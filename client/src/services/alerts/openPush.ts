@@ -12,8 +12,9 @@ export function openPush(message: PushMessage): void {
   }
   const { navigate } = navigationRef;
   if (message.kind === "inbox") return signInFirst(() => navigate("Alerts"));
-  const { kind, refId: id, listId } = message;
+  const { kind, refId: id, listId, found } = message;
   if (kind === "order") signInFirst(() => navigate("OrderResult", { id }));
   else if (listId) signInFirst(() => navigate("KeywordMatches", { id: listId }));
+  else if (found) navigate("FoundCourses", found);
   else navigate("CourseDetail", { id });
 }

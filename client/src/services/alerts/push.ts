@@ -7,6 +7,8 @@ export type PushMessage =
   | (Pick<Notice, "kind" | "refId"> & {
       /** The notification's id, when it stands for several courses. */
       listId?: string;
+      /** Several courses that the phone matched by itself, of which the server has no list. */
+      found?: { keyword: string; courseIds: string[] };
     })
   | { kind: "inbox" };
 
@@ -25,20 +27,23 @@ export interface PushGateway {
   permissionStatus(): Promise<PermissionStatus>;
 }
 
+export interface Schedule {
+  /** The keys of the pushes that were added and have not rung. */
+  pending(): Promise<string[]>;
+  /** Replaces a pending push of the same key. `at` is by the device's clock. */
+  add(key: string, push: Push, at: number): Promise<void>;
+  cancel(key: string): Promise<void>;
+}
+
 /** What a phone or a browser can do by itself. */
 export interface Notifier {
   permissionStatus(): Promise<PermissionStatus>;
   askPermission(): Promise<void>;
   /** Whether anything can be shown, after asking if that takes permission. */
   prepare(): Promise<boolean>;
-  show(push: Push): Promise<void>;
+  /** Replaces a push of the same key that is still on show. */
+  show(push: Push, key?: string): Promise<void>;
   onOpen(handler: (message: PushMessage) => void): () => void;
   /** Missing where nothing can be shown while the app is closed. */
-  schedule?: {
-    /** Each pending push's `revision`, by its key. */
-    pending(): Promise<Map<string, unknown>>;
-    /** Replaces a pending push of the same key. `at` is by the device's clock. */
-    add(key: string, push: Push, plan: { at: number; revision: string }): Promise<void>;
-    cancel(key: string): Promise<void>;
-  };
+  schedule?: Schedule;
 }

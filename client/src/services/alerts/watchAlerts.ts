@@ -1,19 +1,24 @@
 import { SECOND } from "@local-courses/core/rules/koreaTime";
 import { QueryObserver } from "@tanstack/react-query";
-import { AppState } from "react-native";
+import { useAlertSettings } from "../../stores/alertSettings";
 import { useClockOffset } from "../../stores/clockOffset";
-import { useFollows } from "../../stores/follows";
+import { useApplications, useFollows, useKeywords, useSavedCourses } from "../../stores/follows";
 import { useSession } from "../../stores/session";
 import { i18n } from "../../translations";
-import { coursesQuery } from "../courses";
+import { coursesQuery, type CourseCatalogue } from "../courses";
+import { onReturnToApp } from "../foreground";
 import { queryClient } from "../queryClient";
+import { syncBackgroundCheck } from "./backgroundCheck";
 import { registerDevice } from "./enablePush";
-import { followsQuery } from "./follows";
+import { followsQuery, refreshFollows } from "./follows";
 import { deliverNew, inboxQuery } from "./inbox";
-import { scheduleAlerts } from "./localSchedule";
+import { keywordAlertsQuery } from "./keywordAlerts";
+import { syncSchedule } from "./localSchedule";
+import { noteFirstLists, ringForNewCourses } from "./newCourses";
 import { notifier } from "./notifier";
 import { openPush } from "./openPush";
 import { pushGateway } from "./pushGateway";
+import { saveCourses, saveFromList } from "./savedCourses";
 
 const INBOX_INTERVAL = 20 * SECOND;
 
@@ -26,37 +31,49 @@ const stopAll =
 /** For background work that the next poll or change repeats anyway. */
 const retriedLater = (): void => {};
 
-function syncSchedule(): void {
-  if (!notifier.schedule) return;
-  const { courseIds } = useFollows.getState();
-  const listed = queryClient.getQueryData(coursesQuery.queryKey)?.courses;
-  // With no list there are no dates to go by, and what is pending is the best there is.
-  if (!listed && courseIds.length > 0) return;
-  // A course opened from a link may be newer than the saved list.
-  const followed = queryClient.getQueryData(followsQuery.queryKey)?.map(({ course }) => course);
-  const courses = courseIds.flatMap(
-    (courseId) =>
-      listed?.find(({ id }) => id === courseId) ??
-      followed?.find(({ id }) => id === courseId) ??
-      [],
+const cachedList = (): CourseCatalogue | undefined =>
+  queryClient.getQueryData(coursesQuery.queryKey);
+
+function matchKeywords(): void {
+  const list = cachedList();
+  if (!list || !notifier.schedule) return;
+  noteFirstLists(list);
+  // Signed in, the inbox brings them, and the server knows when a sweep is whole.
+  if (!useSession.getState().session) ringForNewCourses(list).catch(retriedLater);
+}
+
+function watchList(): Stop {
+  function read(): void {
+    const list = cachedList();
+    if (list) saveFromList(list.courses).catch(retriedLater);
+    matchKeywords();
+  }
+  read();
+  const list = new QueryObserver(queryClient, { ...coursesQuery, notifyOnChangeProps: ["data"] });
+  return stopAll(
+    list.subscribe(read),
+    useFollows.subscribe(() => saveCourses(cachedList()?.courses ?? [])),
+    useKeywords.subscribe(({ alerts }, before) => alerts !== before.alerts && matchKeywords()),
   );
-  scheduleAlerts(courses).catch(retriedLater);
 }
 
 function watchSchedule(): Stop {
-  syncSchedule();
-  const list = new QueryObserver(queryClient, { ...coursesQuery, notifyOnChangeProps: ["data"] });
-  const appState = AppState.addEventListener(
-    "change",
-    (state) => state === "active" && syncSchedule(),
-  );
-  i18n.on("languageChanged", syncSchedule);
-  return stopAll(
-    list.subscribe(syncSchedule),
-    useFollows.subscribe(syncSchedule),
-    useClockOffset.subscribe(syncSchedule),
-    () => appState.remove(),
-    () => i18n.off("languageChanged", syncSchedule),
+  function sync(): void {
+    syncSchedule().catch(retriedLater);
+    syncBackgroundCheck().catch(retriedLater);
+  }
+  sync();
+  i18n.on("languageChanged", sync);
+  const inputs = [
+    useFollows,
+    useSavedCourses,
+    useApplications,
+    useKeywords,
+    useAlertSettings,
+    useClockOffset,
+  ];
+  return stopAll(...inputs.map((store) => store.subscribe(sync)), onReturnToApp(sync), () =>
+    i18n.off("languageChanged", sync),
   );
 }
 
@@ -65,19 +82,21 @@ function watchAccount(): Stop {
     .permissionStatus()
     .then((status) => status === "granted" && registerDevice())
     .catch(retriedLater);
-  const follows = new QueryObserver(queryClient, {
-    ...followsQuery,
-    notifyOnChangeProps: ["data"],
-  });
   const inbox = new QueryObserver(queryClient, {
     ...inboxQuery,
     refetchInterval: INBOX_INTERVAL,
     refetchIntervalInBackground: true,
     notifyOnChangeProps: ["dataUpdatedAt"],
   });
+  // Each of these two copies itself to the device whenever it is fetched.
+  const keepFresh = (): void => {};
   return stopAll(
-    follows.subscribe(syncSchedule),
+    new QueryObserver(queryClient, followsQuery).subscribe(keepFresh),
+    new QueryObserver(queryClient, keywordAlertsQuery).subscribe(keepFresh),
     inbox.subscribe(({ data = [] }) => void deliverNew(data).catch(retriedLater)),
+    useApplications.subscribe(({ byCourse }, before) => {
+      if (byCourse !== before.byCourse) void refreshFollows();
+    }),
   );
 }
 
@@ -86,6 +105,7 @@ export function watchAlerts(): Stop {
   let stopAccount = useSession.getState().session ? watchAccount() : undefined;
   return stopAll(
     pushGateway.onReceive(openPush),
+    watchList(),
     watchSchedule(),
     useSession.subscribe(({ session }, before) => {
       if (session?.token === before.session?.token) return;

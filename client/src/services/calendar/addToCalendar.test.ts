@@ -6,7 +6,7 @@ import { isoAt, storedCourse } from "../../../../server/src/testing/fixedRecords
 import { i18n } from "../../translations";
 import { showToast } from "../toast";
 import { addToCalendar } from "./addToCalendar";
-import { deadlineEvents, sessionEvents } from "./courseEvents";
+import { deadlineEvents, openingEvents, sessionEvents } from "./courseEvents";
 
 jest.mock("../toast");
 jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
@@ -69,6 +69,29 @@ describe.each(["ios", "android"])("on %s", (os) => {
     await add({ sessions: [{ ...first, start: "11:00" }] });
     expect(starts()).toEqual([isoAt("2027-02-02 11:00")]);
     expect(toast()[0]).toBe("Your calendar now has the latest dates.");
+  });
+
+  test("when the first class is dropped, the others stay as the resident left them", async () => {
+    await add();
+    phone.events.get("2").title = "준비물 챙기기";
+    await add({ sessions: [second] });
+    expect(events()).toMatchObject([{ id: "2", title: "준비물 챙기기" }]);
+    await add();
+    expect(starts().sort()).toEqual([isoAt("2027-02-02 10:00"), isoAt("2027-02-09 10:00")]);
+  });
+
+  test("knows the events that release 0.1.0 stored", async () => {
+    phone.events.set("41", { id: "41", startDate: new Date("2027-02-02T01:00Z") });
+    const time = JSON.stringify({ start: 1801530000000, end: 1801537200000 });
+    values.set(`calendar.${course.id}.sessions.0`, JSON.stringify({ id: "41", time }));
+    await add({ sessions: [first] });
+    expect(toast()[0]).toBe("This is already in your calendar.");
+  });
+
+  test("an opening is one event with a reminder", async () => {
+    await addToCalendar(openingEvents(course), "");
+    expect(starts()).toEqual([course.applyStart]);
+    expect(events()[0].alarms).toMatchObject([{ relativeOffset: -10 }]);
   });
 
   test("a session with no time fills its own day", async () => {

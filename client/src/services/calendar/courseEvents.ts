@@ -1,4 +1,11 @@
-import { DAY, HOUR, koreaDay, koreaInstant, MINUTE } from "@local-courses/core/rules/koreaTime";
+import {
+  DAY,
+  HOUR,
+  koreaDay,
+  koreaInstant,
+  MINUTE,
+  SECOND,
+} from "@local-courses/core/rules/koreaTime";
 import type { ClassSession, Course } from "@local-courses/core/schemas/course";
 import { t } from "i18next";
 
@@ -6,6 +13,8 @@ import { t } from "i18next";
 export type EventTime = { day: string } | { start: number; end: number };
 
 export interface CalendarEvent {
+  /** Unique in its set, and the same however the other events change. */
+  id: string;
   title: string;
   location: string;
   notes: string;
@@ -13,10 +22,12 @@ export interface CalendarEvent {
   remindMinutesBefore?: number;
 }
 
-/** Events that are added together. An event's identity is the set's key and its place in the set. */
+/** Events that are added together. */
 export interface EventSet {
   key: string;
   name: string;
+  /** Grows whenever the source changes the course. */
+  revision: number;
   events: CalendarEvent[];
 }
 
@@ -29,19 +40,46 @@ function sessionTime({ date, start: from, end: until }: ClassSession): EventTime
   return { start, end: end < start ? end + DAY : end };
 }
 
-export function sessionEvents({ id, title, venue, applyUrl, sessions }: Course): EventSet {
+const revisionOf = ({ firstSeenAt, updatedAt }: Course): number =>
+  Math.floor((Date.parse(updatedAt) - Date.parse(firstSeenAt)) / SECOND);
+
+export function sessionEvents(course: Course): EventSet {
+  const { title, venue, applyUrl, sessions } = course;
   const shared = { title, location: venue ?? "", notes: applyUrl };
-  const events = sessions.map((session) => ({ ...shared, time: sessionTime(session) }));
-  return { key: `${id}.sessions`, name: title, events };
+  const events = sessions.map((session, index) => {
+    const earlierThatDay = sessions.slice(0, index).filter(({ date }) => date === session.date);
+    return {
+      ...shared,
+      id: `${session.date}.${earlierThatDay.length}`,
+      time: sessionTime(session),
+    };
+  });
+  return { key: `${course.id}.sessions`, name: title, revision: revisionOf(course), events };
 }
 
-export function deadlineEvents(course: Course): EventSet {
-  const name = t("calendar.deadlineTitle", { title: course.title });
-  const set = { key: `${course.id}.deadline`, name };
-  if (!course.applyEnd) return { ...set, events: [] };
-  const at = Math.floor(Date.parse(course.applyEnd) / MINUTE) * MINUTE;
-  const when = course.applyEndHasTime
-    ? { time: { start: at, end: at }, remindMinutesBefore: 60 }
+const MINUTES_OF_WARNING = { opening: 10, deadline: 60 };
+
+function momentEvents(
+  course: Course,
+  kind: "opening" | "deadline",
+  moment: string | null,
+  hasTime: boolean,
+): EventSet {
+  const name = t(`calendar.${kind}Title`, { title: course.title });
+  const set = { key: `${course.id}.${kind}`, name, revision: revisionOf(course) };
+  if (!moment) return { ...set, events: [] };
+  const at = Math.floor(Date.parse(moment) / MINUTE) * MINUTE;
+  const when = hasTime
+    ? { time: { start: at, end: at }, remindMinutesBefore: MINUTES_OF_WARNING[kind] }
     : { time: { day: koreaDay(at) } };
-  return { ...set, events: [{ title: name, location: "", notes: course.applyUrl, ...when }] };
+  return {
+    ...set,
+    events: [{ id: "0", title: name, location: "", notes: course.applyUrl, ...when }],
+  };
 }
+
+export const openingEvents = (course: Course): EventSet =>
+  momentEvents(course, "opening", course.applyStart, course.applyStartHasTime);
+
+export const deadlineEvents = (course: Course): EventSet =>
+  momentEvents(course, "deadline", course.applyEnd, course.applyEndHasTime);

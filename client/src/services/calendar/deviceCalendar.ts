@@ -9,8 +9,8 @@ import type { CalendarEvent, CalendarOutcome, EventSet, EventTime } from "./cour
 
 /** What was written, so that a date that the source moved can be told from the resident's own edit. */
 interface StoredEvent {
-  id: string;
-  time: string;
+  id?: string;
+  time?: string;
 }
 
 const NOT_FOUND_CODES = ["ERR_EVENT_NOT_FOUND", "E_EVENT_NOT_FOUND"];
@@ -30,11 +30,17 @@ function timeDetails(time: EventTime): Partial<Calendar.Event> {
   return { allDay: true, startDate, endDate, timeZone: "UTC", endTimeZone: "UTC" };
 }
 
-function details({ time, remindMinutesBefore, ...text }: CalendarEvent): Partial<Calendar.Event> {
+function details({
+  title,
+  location,
+  notes,
+  time,
+  remindMinutesBefore,
+}: CalendarEvent): Partial<Calendar.Event> {
   const alarms = remindMinutesBefore
     ? [{ relativeOffset: -remindMinutesBefore, method: Calendar.AlarmMethod.ALERT }]
     : [];
-  return { ...text, ...timeDetails(time), alarms };
+  return { title, location, notes, ...timeDetails(time), alarms };
 }
 
 async function writableCalendarId(): Promise<string> {
@@ -58,7 +64,8 @@ async function writableCalendarId(): Promise<string> {
   });
 }
 
-async function exists(id: string): Promise<boolean> {
+async function exists(id: string | undefined): Promise<boolean> {
+  if (!id) return false;
   try {
     await Calendar.getEventAsync(id);
     return true;
@@ -68,39 +75,49 @@ async function exists(id: string): Promise<boolean> {
   }
 }
 
-// One entry per event: a long course's ids would not fit in one value.
-const slotOf = ({ key }: EventSet, index: number): string => `calendar.${key}.${index}`;
-const readSlot = async (slot: string): Promise<StoredEvent | null> =>
-  JSON.parse((await SecureStore.getItemAsync(slot)) ?? "null");
+// One numbered slot per event: a long course's ids would not fit in one value.
+const slotKey = ({ key }: EventSet, slot: number): string => `calendar.${key}.${slot}`;
+const writeSlot = (set: EventSet, slot: number, stored: StoredEvent): Promise<void> =>
+  SecureStore.setItemAsync(slotKey(set, slot), JSON.stringify(stored));
 
-/** Deletes the events of sessions that the source has dropped, and says whether there were any. */
-async function dropSurplus(set: EventSet, index = set.events.length): Promise<boolean> {
-  const stored = await readSlot(slotOf(set, index));
-  if (!stored) return false;
-  await dropSurplus(set, index + 1);
-  if (await exists(stored.id)) await Calendar.deleteEventAsync(stored.id);
-  await SecureStore.deleteItemAsync(slotOf(set, index));
-  return true;
+async function readSlots(set: EventSet): Promise<StoredEvent[]> {
+  const slots: StoredEvent[] = [];
+  for (let text; (text = await SecureStore.getItemAsync(slotKey(set, slots.length)));) {
+    slots.push(JSON.parse(text));
+  }
+  return slots;
 }
 
-/** Adds the events that are missing, and moves those whose time the source has changed. */
+const timeOf = ({ time }: CalendarEvent): string => JSON.stringify(time);
+
+/** An event keeps the slot that has its time. The rest take the slots left over, then new ones. */
+function assignSlots(events: CalendarEvent[], slots: StoredEvent[]): (CalendarEvent | undefined)[] {
+  const unplaced = [...events];
+  const kept = slots.map(({ time }) => {
+    const index = unplaced.findIndex((event) => timeOf(event) === time);
+    return index < 0 ? undefined : unplaced.splice(index, 1)[0];
+  });
+  return [...kept.map((event) => event ?? unplaced.shift()), ...unplaced];
+}
+
+/** Adds the events that are missing, and moves or deletes those that the source has changed. */
 export async function writeEvents(set: EventSet): Promise<CalendarOutcome> {
   if (!(await Calendar.requestCalendarPermissionsAsync()).granted) return "denied";
+  const slots = await readSlots(set);
   let calendarId: string | undefined;
-  let updated = await dropSurplus(set);
-  for (const [index, event] of set.events.entries()) {
-    const stored = await readSlot(slotOf(set, index));
-    const time = JSON.stringify(event.time);
-    let id = stored && (await exists(stored.id)) ? stored.id : undefined;
-    if (id && stored?.time === time) continue;
+  let updated = false;
+  for (const [slot, event] of assignSlots(set.events, slots).entries()) {
+    const stored = slots[slot] ?? {};
+    let id = (await exists(stored.id)) ? stored.id : undefined;
+    if (id && event && stored.time === timeOf(event)) continue;
     if (id) {
-      await Calendar.updateEventAsync(id, details(event));
+      await (event ? Calendar.updateEventAsync(id, details(event)) : Calendar.deleteEventAsync(id));
       updated = true;
-    } else {
+    } else if (event) {
       calendarId ??= await writableCalendarId();
       id = await Calendar.createEventAsync(calendarId, details(event));
     }
-    await SecureStore.setItemAsync(slotOf(set, index), JSON.stringify({ id, time }));
+    await writeSlot(set, slot, event ? { id, time: timeOf(event) } : {});
   }
   if (updated) return "updated";
   return calendarId ? "added" : "unchanged";

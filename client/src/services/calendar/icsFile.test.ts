@@ -26,3 +26,19 @@ test("a deadline with a time is a moment with a reminder", () => {
   expect(lines).toEqual(expect.arrayContaining(["DTSTART:20270108T090000Z", "TRIGGER:-PT1H"]));
   expect(lines.join()).not.toContain("DTEND");
 });
+
+test("a class keeps its id when an earlier one is dropped, in a later revision", () => {
+  const course = storedCourse();
+  const [, second] = course.sessions;
+  const fields = (changes, name) =>
+    linesOf(sessionEvents({ ...course, ...changes })).filter((line) => line.startsWith(name));
+  const later = { sessions: [{ ...second, start: "11:00" }], updatedAt: isoAt("2027-01-04 06:01") };
+  expect(fields(later, "UID")).toEqual([fields({}, "UID")[1]]);
+  expect([fields({}, "SEQUENCE")[1], ...fields(later, "SEQUENCE")]).toEqual([
+    "SEQUENCE:0",
+    "SEQUENCE:60",
+  ]);
+  expect(new Set(fields({ sessions: [second, { ...second, start: "14:00" }] }, "UID")).size).toBe(
+    2,
+  );
+});

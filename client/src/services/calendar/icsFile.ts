@@ -4,11 +4,12 @@ import type { EventSet } from "./courseEvents";
 // The library draws a default id even when given one, and over plain HTTP a browser has no randomUUID.
 crypto.randomUUID ??= () => "0-0-0-0-0";
 
-export function icsFile({ key, events }: EventSet): string {
+export function icsFile({ key, revision, events }: EventSet): string {
   return ical({
     prodId: { company: "local-courses", product: "calendar" },
-    events: events.map(({ title, location, notes, time, remindMinutesBefore }, index) => ({
-      id: `${key}.${index}@local-courses`,
+    events: events.map(({ id, title, location, notes, time, remindMinutesBefore }) => ({
+      id: `${key}.${id}@local-courses`,
+      sequence: revision,
       summary: title,
       location: location || null,
       description: notes,

@@ -27,60 +27,6 @@ export const account = {
   forgetFollowsDetail: "They return when you sign in",
 };
 
-export const alerts = {
-  permission: "Notifications",
-  permissions: { granted: "Allowed", denied: "Blocked", undetermined: "Not allowed yet" },
-  allow: "Allow notifications",
-  enableTitle: "Turn on notifications",
-  enableBody:
-    "Notifications are off for this app, so alerts cannot reach you. Allow them, then try again.",
-  permissionOff: "Notifications are off, so alerts show only inside the app.",
-  openSettings: "Open settings",
-  browserSettings: "Allow notifications in the site settings, beside the browser's address bar.",
-  followed: "Alerts are on for this course.",
-  unfollowed: "Alerts are off for this course.",
-  open: "Open",
-  inbox: "Inbox",
-  inboxEmpty: "Your alerts will appear here.",
-  received: "Received {{time}}",
-  showAll: "Show all {{total}}",
-  keywords: "Keyword alerts",
-  keywordsEmpty: "Add a word, and hear when a new course has it in its title.",
-  keywordsHeld: "{{held}} of {{max}} used. They arrive while the app is open and signed in.",
-  addKeyword: "Add keyword alert",
-  keyword: "Keyword",
-  keywordHint: "{{min}} to {{max}} characters, found anywhere in a new course's title",
-  audience: "Audience",
-  anyAudience: "Any audience",
-  institution: "Institution",
-  anyInstitution: "Any institution",
-  deleteKeyword: "Delete the alert for {{keyword}}",
-  follows: "Followed courses",
-  followsEmpty: "Tap “Notify me” on a course to hear when registration opens and closes.",
-  unfollow: "Stop following {{title}}",
-  ended: "Registration has ended",
-  noDeadline: "No dates stated",
-  matches: "New courses",
-  openNow: "Registration is open",
-  oneMatch: "New course for “{{keyword}}”",
-  manyMatches: "{{total}} new courses for “{{keyword}}”",
-  andOthers: "{{title}} and {{others}} more",
-  several: "{{total}} new alerts",
-  orderUpdate: "Order update",
-};
-
-export const calendar = {
-  deadlineTitle: "Registration closes: {{title}}",
-  added: "Added to your calendar.",
-  updated: "Your calendar now has the latest dates.",
-  unchanged: "This is already in your calendar.",
-  downloaded: "Calendar file downloaded. Open it to add the dates.",
-  denied: "Allow calendar access to add this.",
-  failed: "This could not be added to your calendar. Please try again.",
-  noSessions: "The institution has not given class dates, so there is nothing to add yet.",
-  noDeadline: "The institution has not given a deadline, so there is nothing to add.",
-};
-
 export const accountProblems = {
   tooManyAttempts: "Too many wrong passwords. Please try again in 15 minutes.",
   ordersUnderWay:

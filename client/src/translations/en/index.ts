@@ -1,5 +1,6 @@
-import { account, accountFieldProblems, accountProblems, alerts, calendar } from "./accounts";
+import { account, accountFieldProblems, accountProblems } from "./accounts";
 import { admin } from "./admin";
+import { alerts, calendar } from "./alerts";
 import { common, dates, fieldProblems, problems } from "./common";
 import { courses } from "./courses";
 import { feedback } from "./feedback";

@@ -55,7 +55,10 @@ test("groups a keyword's matches across institutions and filters, once", async (
     "코딩 2",
   ]);
 
-  const { id } = inbox.find(({ count }) => count === 2);
+  const { id, courseIds } = inbox.find(({ count }) => count === 2);
+  expect(courseIds).toHaveLength(2);
+  await server.call("POST", "/api/notifications/delivered", { ...account, body: { ids: [id] } });
+  expect((await announce()).find((one) => one.id === id)).not.toHaveProperty("courseIds");
   const { body } = await server.call("GET", `/api/notifications/${id}/courses`, account);
   expect(body.courses.map(({ title }) => title).sort()).toEqual(["주말 코딩", "청소년 코딩"]);
 });

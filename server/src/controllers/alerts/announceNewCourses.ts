@@ -1,12 +1,11 @@
-import { canFollow } from "@local-courses/core/rules/courseAlerts";
+import { keywordNotices } from "@local-courses/core/rules/keywordMatch";
 import { MINUTE, toIso } from "@local-courses/core/rules/koreaTime";
 import type { Context } from "../../context";
 import { allKeywordAlerts } from "../../models/accounts/keywordAlerts";
 import { claimUnannounced, unannouncedSince } from "../../models/accounts/newCourses";
 import { notifyAll } from "../../models/accounts/notifications";
 import { allSources } from "../../models/sources/sources";
-import { inAlertTurn } from "./inAlertTurn";
-import { keywordNotices } from "./keywordNotices";
+import { withAlertLock } from "./withAlertLock";
 
 /** A sweep that never ends may hold new courses back for this long. */
 export const LONGEST_HOLD = 30 * MINUTE;
@@ -28,9 +27,9 @@ export async function announceNewCourses(context: Context): Promise<void> {
   const since = await unannouncedSince(context.db);
   if (since === undefined) return;
   if (now < since + LONGEST_HOLD && (await isSweeping(context))) return;
-  await inAlertTurn(context.db, async (trx) => {
-    const courses = (await claimUnannounced(trx)).filter((course) => canFollow(course, now));
+  await withAlertLock(context.db, async (trx) => {
+    const courses = await claimUnannounced(trx);
     if (courses.length === 0) return;
-    await notifyAll(trx, keywordNotices(await allKeywordAlerts(trx), courses), now);
+    await notifyAll(trx, keywordNotices(await allKeywordAlerts(trx), courses, now), now);
   });
 }

@@ -10,8 +10,11 @@ import {
 import { publicCourse } from "../courses/courseList";
 import { notFound } from "../Refusal";
 
-export function readInbox({ db }: Context, userId: string): Promise<InboxNotification[]> {
-  return notificationsOf(db, userId);
+/** A phone needs a keyword's matches only to decide whether to ring, and the inbox is polled. */
+export async function readInbox({ db }: Context, userId: string): Promise<InboxNotification[]> {
+  return (await notificationsOf(db, userId)).map((notification) =>
+    notification.delivered ? { ...notification, courseIds: undefined } : notification,
+  );
 }
 
 export function claimDelivery({ db }: Context, userId: string, ids: string[]): Promise<string[]> {
@@ -25,7 +28,9 @@ export async function keywordMatches(
 ): Promise<KeywordMatches> {
   const notification = await findNotification(context.db, { id, userId });
   if (notification?.kind !== "keyword") throw notFound("keyword notification");
-  const courses = await findCourses(context.db, notification.courseIds ?? []);
+  const { courseIds = [] } = notification;
+  const found = await findCourses(context.db, courseIds);
+  const courses = courseIds.flatMap((courseId) => found.get(courseId) ?? []);
   return {
     keyword: notification.keyword,
     courses: courses.map((course) => publicCourse(context, course, context.now())),

@@ -1,3 +1,4 @@
+import { inRounds, round } from "@local-courses/core/testing/courses";
 import { expect, test } from "vitest";
 import { updateCourses } from "../../models/courses/courses";
 import { inboxOf, signedIn } from "../../testing/accounts";
@@ -6,6 +7,7 @@ import { serverForTest } from "../../testing/serverForTest";
 import { sendCourseAlerts } from "./sendCourseAlerts";
 
 const WINDOW = { applyStart: isoAt("2027-01-11 10:00"), applyEnd: isoAt("2027-01-15 18:00") };
+const OPEN_ALREADY = { applyStart: isoAt("2027-01-04 10:00") };
 
 async function following(overrides = {}) {
   const server = await serverForTest();
@@ -67,20 +69,99 @@ test("catches up after an outage, but not once registration has ended", async ()
   expect(await (await following()).runAt("15 18:01")).toBe(0);
 });
 
-test("sends nothing for a removed course, and refuses to follow one", async () => {
-  const { runAt, revise, setFollow } = await following();
-  await revise({ removedAt: isoAt("2027-01-06 12:00") });
+test.each([
+  [{ removedAt: isoAt("2027-01-06 14:00") }, "withdrawn"],
+  [{ sourceState: "cancelled" }, "cancelled"],
+])("tells once of %o, sends nothing more, and refuses a follow", async (changes, reason) => {
+  const { server, account, course, runAt, revise, setFollow } = await following();
+  await revise(changes);
   expect((await setFollow("PUT")).body.code).toBe("courseClosed");
-  expect(await runAt("11 10:00")).toBe(0);
+  expect([await runAt("06 14:41"), await runAt("06 14:42"), await runAt("11 10:00")]).toEqual([
+    1, 0, 0,
+  ]);
+  expect(await inboxOf(server, account)).toMatchObject([
+    { kind: "courseCancelled", refId: course.id, title: course.title, reason },
+  ]);
 });
 
-test("a deadline re-arms when it moves to another day, not to another hour", async () => {
-  const { runAt, revise } = await following({ applyStart: isoAt("2027-01-04 10:00") });
+test("a deadline that moves within its day is corrected, and one on another day alerts anew", async () => {
+  const { server, account, runAt, revise } = await following(OPEN_ALREADY);
   expect(await runAt("15 09:00")).toBe(1);
-  await revise({ applyEnd: isoAt("2027-01-15 21:00") });
-  expect(await runAt("15 10:00")).toBe(0);
+  await revise({ applyEnd: isoAt("2027-01-15 13:00") });
+  expect([await runAt("15 10:00"), await runAt("15 10:01"), await runAt("15 12:00")]).toEqual([
+    1, 0, 0,
+  ]);
+  expect((await inboxOf(server, account))[0]).toMatchObject({
+    moment: isoAt("2027-01-15 13:00"),
+    corrected: true,
+  });
   await revise({ applyEnd: isoAt("2027-01-18 18:00") });
   expect([await runAt("18 08:59"), await runAt("18 09:00")]).toEqual([0, 1]);
+});
+
+test("on the closing day each follower gets one alert, by when they followed", async () => {
+  const { server, course, runAt } = await following(OPEN_ALREADY);
+  const followers = [];
+  for (const time of ["09:00:30", "17:30"]) {
+    server.clock.now = at(`2027-01-15 ${time}`);
+    followers.push(await signedIn(server));
+    await server.call("PUT", `/api/courses/${course.id}/follow`, followers.at(-1));
+  }
+  const sent = [];
+  for (const time of ["09:01", "16:59", "17:00", "17:31"]) sent.push(await runAt(`15 ${time}`));
+  expect(sent).toEqual([1, 0, 1, 0]);
+  expect(await inboxOf(server, followers[0])).toMatchObject([
+    { sentAt: isoAt("2027-01-15 17:00") },
+  ]);
+});
+
+test("every round has its two alerts, even where rounds overlap", async () => {
+  const { server, account, runAt } = await following(
+    inRounds(
+      round("우선", "2027-01-07 10:00", "2027-01-12 18:00"),
+      round("일반", "2027-01-08 10:00", "2027-01-14 18:00"),
+    ),
+  );
+  for (const time of ["07 10:00", "08 10:00", "08 10:01", "12 09:00", "14 09:00", "14 17:00"]) {
+    await runAt(time);
+  }
+  expect((await inboxOf(server, account)).map(({ round, kind }) => `${round} ${kind}`)).toEqual([
+    "일반 courseClose",
+    "우선 courseClose",
+    "일반 courseOpen",
+    "우선 courseOpen",
+  ]);
+});
+
+test("an application stops that resident's closing alert until it is taken back", async () => {
+  const { server, account, course, runAt, setFollow } = await following(OPEN_ALREADY);
+  await server.call("PUT", `/api/courses/${course.id}/follow`, await signedIn(server));
+  const say = (application) =>
+    server.call("PUT", `/api/courses/${course.id}/follow/application`, {
+      ...account,
+      body: { application },
+    });
+  await say("applied");
+  expect((await server.call("GET", "/api/follows", account)).body.follows).toMatchObject([
+    { application: "applied" },
+  ]);
+  expect([await runAt("15 09:00"), await inboxOf(server, account)]).toEqual([1, []]);
+  await say(null);
+  expect(await runAt("15 09:01")).toBe(1);
+  await setFollow("DELETE");
+  expect((await say("waiting")).status).toBe(404);
+});
+
+test("a follow that release 0.1.0 marked by the day does not alert again", async () => {
+  const { server, account, runAt } = await following();
+  await server.context.db
+    .updateTable("follows")
+    .set({ notifiedOpenFor: "2027-01-11", notifiedCloseFor: "2027-01-15" })
+    .execute();
+  expect([await runAt("15 09:01"), await runAt("15 17:00")]).toEqual([0, 0]);
+  expect((await server.call("GET", "/api/follows", account)).body.follows).toMatchObject([
+    { notifiedOpen: true, notifiedClose: true },
+  ]);
 });
 
 test("an undated course alerts when its source opens it, unless it was open at the follow", async () => {

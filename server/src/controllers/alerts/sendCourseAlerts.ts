@@ -1,54 +1,56 @@
-import { courseAlerts, type CourseAlert } from "@local-courses/core/rules/courseAlerts";
+import { isDue, occasionOf, owedAlerts } from "@local-courses/core/rules/courseAlerts";
 import type { CourseNotice } from "@local-courses/core/schemas/notification";
 import type { Context } from "../../context";
 import {
   claimFollows,
-  followedCourses,
-  NOTIFIED_COLUMN,
-  type FollowedCourse,
+  followGroups,
+  occasionsTold,
+  type FollowClaim,
+  type FollowGroup,
 } from "../../models/accounts/follows";
 import { notifyAll } from "../../models/accounts/notifications";
-import { inAlertTurn } from "./inAlertTurn";
+import { withAlertLock } from "./withAlertLock";
 
-/** Alerts of one kind and moment, which one statement can claim together. */
-interface Wave extends Pick<CourseAlert, "at" | "occasion">, Pick<CourseNotice, "kind"> {
+/** Alerts of several courses that one statement can claim together. */
+interface AlertBatch {
+  claim: FollowClaim;
   noticeByCourse: Map<string, CourseNotice>;
 }
 
-function isDue(
-  course: FollowedCourse,
-  { at, occasion, notice }: CourseAlert,
-  now: number,
-): boolean {
-  const notifiedFor = course[NOTIFIED_COLUMN[notice.kind]];
-  if (at === null) return notifiedFor === null;
-  return at <= now && notifiedFor !== occasion && Date.parse(course.firstFollowedAt) < at;
-}
-
-function dueWaves(courses: FollowedCourse[], now: number): Wave[] {
-  const waves = new Map<string, Wave>();
-  for (const course of courses) {
-    for (const alert of courseAlerts(course, now)) {
-      if (!isDue(course, alert, now)) continue;
-      const { at, occasion, notice } = alert;
-      const key = `${notice.kind} ${at} ${occasion}`;
-      const wave = waves.get(key) ?? { kind: notice.kind, at, occasion, noticeByCourse: new Map() };
-      wave.noticeByCourse.set(course.id, notice);
-      waves.set(key, wave);
+/** A group is judged by its first follow. Those too recent for its alert form a group next time. */
+function dueBatches(groups: FollowGroup[], now: number): AlertBatch[] {
+  const batches = new Map<string, AlertBatch>();
+  for (const group of groups) {
+    const { id, application, firstFollowedAt } = group;
+    const follower = {
+      followedAt: Date.parse(firstFollowedAt),
+      applied: application !== null,
+      told: occasionsTold.bind(null, group),
+    };
+    for (const alert of owedAlerts(group, follower, now)) {
+      if (!isDue(alert, now)) continue;
+      const { at, notice } = alert;
+      const { kind } = notice;
+      const told = follower.told(kind);
+      const claim = { kind, occasion: occasionOf(notice), told, application, followedBefore: at };
+      const key = JSON.stringify(claim);
+      const batch = batches.get(key) ?? { claim, noticeByCourse: new Map() };
+      batch.noticeByCourse.set(id, notice);
+      batches.set(key, batch);
     }
   }
-  return [...waves.values()];
+  return [...batches.values()];
 }
 
-/** Sends the opening and closing alerts that are due, and returns how many. */
+/** Sends the course alerts that are due, and returns how many. */
 export async function sendCourseAlerts(context: Context): Promise<number> {
   const now = context.now();
-  const waves = dueWaves(await followedCourses(context.db, now), now);
-  if (waves.length === 0) return 0;
-  return inAlertTurn(context.db, async (trx) => {
+  const batches = dueBatches(await followGroups(context.db, now), now);
+  if (batches.length === 0) return 0;
+  return withAlertLock(context.db, async (trx) => {
     let sent = 0;
-    for (const { noticeByCourse, ...alert } of waves) {
-      const follows = await claimFollows(trx, [...noticeByCourse.keys()], alert);
+    for (const { claim, noticeByCourse } of batches) {
+      const follows = await claimFollows(trx, [...noticeByCourse.keys()], claim);
       const notices = follows.map(({ userId, courseId }) => ({
         ...noticeByCourse.get(courseId)!,
         userId,

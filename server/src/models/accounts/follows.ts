@@ -1,16 +1,22 @@
-import type { AlertedCourse } from "@local-courses/core/rules/courseAlerts";
+import type { AlertedCourse, AlertKind } from "@local-courses/core/rules/courseAlerts";
 import { LINGER } from "@local-courses/core/rules/courseStatus";
 import { toIso } from "@local-courses/core/rules/koreaTime";
-import type { CourseNotice } from "@local-courses/core/schemas/notification";
-import { courseFromRow } from "../courses/courses";
+import type { Application } from "@local-courses/core/schemas/alert";
 import type { StoredCourse } from "../courses/tables";
 import { batches, type Db } from "../database";
+import { findCourses } from "./newCourses";
 import type { FollowRow } from "./tables";
 
-export const NOTIFIED_COLUMN = {
+const NOTIFIED_COLUMN = {
   courseOpen: "notifiedOpenFor",
   courseClose: "notifiedCloseFor",
+  courseCancelled: "notifiedCancelFor",
 } as const;
+const NOTIFIED_COLUMNS = Object.values(NOTIFIED_COLUMN);
+type Notified = Pick<FollowRow, (typeof NOTIFIED_COLUMNS)[number]>;
+
+export const occasionsTold = (follow: Notified, kind: AlertKind): string[] =>
+  follow[NOTIFIED_COLUMN[kind]]?.split(" ") ?? [];
 
 /** Follows with their courses, leaving out courses that were over or removed by `cutoff`. */
 const followsAliveAt = (db: Db, cutoff: number) =>
@@ -21,7 +27,10 @@ const followsAliveAt = (db: Db, cutoff: number) =>
     .where((row) => row.or([row("removedAt", "is", null), row("removedAt", ">", toIso(cutoff))]));
 
 /** Following twice changes nothing. */
-export async function insertFollow(db: Db, follow: FollowRow): Promise<void> {
+export async function insertFollow(
+  db: Db,
+  follow: Pick<FollowRow, "userId" | "courseId" | "createdAt" | "notifiedOpenFor">,
+): Promise<void> {
   await db
     .insertInto("follows")
     .values(follow)
@@ -36,39 +45,51 @@ export async function deleteFollow(db: Db, userId: string, courseId: string): Pr
     .execute();
 }
 
-export async function recentFollowsOf(
+export async function updateApplication(
   db: Db,
-  ownerId: string,
-  now: number,
-): Promise<(FollowRow & { course: StoredCourse })[]> {
-  const rows = await followsAliveAt(db, now - LINGER)
-    .selectAll()
-    .where("userId", "=", ownerId)
-    .orderBy("createdAt", "desc")
-    .execute();
-  return rows.map(({ userId, courseId, createdAt, notifiedOpenFor, notifiedCloseFor, ...row }) => ({
-    userId,
-    courseId,
-    createdAt,
-    notifiedOpenFor,
-    notifiedCloseFor,
-    course: courseFromRow(row),
-  }));
+  key: Pick<FollowRow, "userId" | "courseId">,
+  application: Application | null,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable("follows")
+    .set({ application })
+    .where((row) => row.and(key))
+    .executeTakeFirst();
+  return numUpdatedRows > 0n;
 }
 
-export interface FollowedCourse
-  extends AlertedCourse, Pick<FollowRow, "notifiedOpenFor" | "notifiedCloseFor"> {
+export async function recentFollowsOf(
+  db: Db,
+  userId: string,
+  now: number,
+): Promise<(FollowRow & { course: StoredCourse })[]> {
+  const follows = await followsAliveAt(db, now - LINGER)
+    .selectAll("follows")
+    .where("userId", "=", userId)
+    .orderBy("createdAt", "desc")
+    .execute();
+  const courses = await findCourses(
+    db,
+    follows.map(({ courseId }) => courseId),
+  );
+  return follows.flatMap((follow) => {
+    const course = courses.get(follow.courseId);
+    return course ? { ...follow, course } : [];
+  });
+}
+
+/** A course with the follows that share one state, however many they are. */
+export interface FollowGroup extends AlertedCourse, Notified, Pick<FollowRow, "application"> {
   firstFollowedAt: string;
 }
 
-/** One row per course and state of its follows, however many followers share that state. */
-export async function followedCourses(db: Db, now: number): Promise<FollowedCourse[]> {
-  const rows = await followsAliveAt(db, now)
+export async function followGroups(db: Db, now: number): Promise<FollowGroup[]> {
+  const rows = await followsAliveAt(db, now - LINGER)
     .select(["id", "title", "sourceState", "closedAt", "removedAt"])
     .select(["applyStart", "applyStartHasTime", "applyEnd", "applyEndHasTime", "rounds"])
-    .select(["notifiedOpenFor", "notifiedCloseFor"])
+    .select(["application", ...NOTIFIED_COLUMNS])
     .select((row) => row.fn.min("createdAt").as("firstFollowedAt"))
-    .groupBy(["id", "notifiedOpenFor", "notifiedCloseFor"])
+    .groupBy(["id", "application", ...NOTIFIED_COLUMNS])
     .execute();
   return rows.map((row) => ({
     ...row,
@@ -78,25 +99,34 @@ export async function followedCourses(db: Db, now: number): Promise<FollowedCour
   }));
 }
 
-/** Marks the follows that this alert has yet to reach, and returns them. */
+/** Which follows an alert is for, and the occasion to record on them. */
+export interface FollowClaim {
+  kind: AlertKind;
+  occasion: string;
+  told: string[];
+  application: Application | null;
+  followedBefore: number | null;
+}
+
+/** Marks the follows that are still in the claimed state, and returns them. */
 export async function claimFollows(
   trx: Db,
   courseIds: string[],
-  { kind, at, occasion }: { kind: CourseNotice["kind"]; at: number | null; occasion: string },
+  { kind, occasion, told, application, followedBefore }: FollowClaim,
 ): Promise<Pick<FollowRow, "userId" | "courseId">[]> {
   const column = NOTIFIED_COLUMN[kind];
   const claimed = [];
   for (const batch of batches(courseIds)) {
     const update = trx
       .updateTable("follows")
-      .set(column, occasion)
+      .set(column, [...told.filter((earlier) => earlier !== occasion), occasion].join(" "))
       .where("courseId", "in", batch)
+      .where(column, "is not distinct from", told.join(" ") || null)
+      .where("application", "is not distinct from", application)
       .returning(["userId", "courseId"]);
-    const waiting =
-      at === null
-        ? update.where(column, "is", null)
-        : update.where(column, "is distinct from", occasion).where("createdAt", "<", toIso(at));
-    claimed.push(await waiting.execute());
+    const inTime =
+      followedBefore === null ? update : update.where("createdAt", "<", toIso(followedBefore));
+    claimed.push(await inTime.execute());
   }
   return claimed.flat();
 }

@@ -22,11 +22,11 @@ export async function claimUnannounced(trx: Db): Promise<StoredCourse[]> {
   return rows.map(courseFromRow);
 }
 
-export async function findCourses(db: Db, ids: string[]): Promise<StoredCourse[]> {
+export async function findCourses(db: Db, ids: string[]): Promise<Map<string, StoredCourse>> {
   const found = new Map<string, StoredCourse>();
   for (const batch of batches(ids)) {
     const rows = await db.selectFrom("courses").selectAll().where("id", "in", batch).execute();
     for (const row of rows) found.set(row.id, courseFromRow(row));
   }
-  return ids.flatMap((id) => found.get(id) ?? []);
+  return found;
 }

@@ -8,8 +8,7 @@ import {
 import { batches, type Db } from "../database";
 import type { NotificationRow } from "./tables";
 
-/** `courseIds` lists a keyword notice's matches, which the inbox leaves out to stay small. */
-export type AddressedNotice = Notice & { userId: string; courseIds?: string[] };
+export type AddressedNotice = Notice & { userId: string };
 type StoredNotification = InboxNotification & AddressedNotice;
 
 function fromRow({ detail, delivered, ...row }: NotificationRow): StoredNotification {

@@ -1,4 +1,4 @@
-import type { KeywordAlert } from "@local-courses/core/schemas/alert";
+import type { Application, KeywordAlert } from "@local-courses/core/schemas/alert";
 import type { Notice } from "@local-courses/core/schemas/notification";
 import type { User } from "@local-courses/core/schemas/user";
 
@@ -8,9 +8,11 @@ export interface FollowRow {
   userId: string;
   courseId: string;
   createdAt: string;
-  /** The `occasion` that was announced. Holding it, not a yes or no, lets a moved date re-arm. */
+  application: Application | null;
+  /** The occasions announced, oldest first and parted by spaces. A moved date is a new one. */
   notifiedOpenFor: string | null;
   notifiedCloseFor: string | null;
+  notifiedCancelFor: string | null;
 }
 
 export type KeywordAlertRow = KeywordAlert & { userId: string };

@@ -8,6 +8,7 @@ import * as courseDetails from "./006-course-details";
 import * as newsStories from "./007-news-stories";
 import * as receiptsAndDevices from "./008-receipts-and-devices";
 import * as paymentReturn from "./009-payment-return";
+import * as followStates from "./010-follow-states";
 
 /** A released migration never changes: a new format is a new entry at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "007-news-stories": newsStories,
   "008-receipts-and-devices": receiptsAndDevices,
   "009-payment-return": paymentReturn,
+  "010-follow-states": followStates,
 };

@@ -1,6 +1,6 @@
-import { followListSchema } from "@local-courses/core/schemas/alert";
+import { applicationSchema, followListSchema } from "@local-courses/core/schemas/alert";
 import { idParamsSchema } from "@local-courses/core/schemas/common";
-import { follow, listFollows, unfollow } from "../../controllers/alerts/follows";
+import { follow, listFollows, recordApplication, unfollow } from "../../controllers/alerts/follows";
 import type { FeatureRoutes } from "../routeTypes";
 import { NO_CONTENT } from "../noContent";
 
@@ -17,6 +17,22 @@ export const followRoutes: FeatureRoutes = {
       { schema: { summary: "Follow a course", params: idParamsSchema, response: NO_CONTENT } },
       async ({ user, params }, reply) =>
         reply.code(204).send(await follow(context, user.id, params.id)),
+    );
+
+    api.put(
+      "/courses/:id/follow/application",
+      {
+        schema: {
+          summary: "Say whether you have applied for a course that you follow",
+          params: idParamsSchema,
+          body: applicationSchema,
+          response: NO_CONTENT,
+        },
+      },
+      async ({ user, params, body }, reply) =>
+        reply
+          .code(204)
+          .send(await recordApplication(context, user.id, params.id, body.application)),
     );
 
     api.delete(

@@ -8,6 +8,7 @@ import { ScrollPage } from "../../../components/layout/ScrollPage";
 import { Notice } from "../../../components/messages/Notice";
 import { followsQuery, setFollowing } from "../../../services/alerts/follows";
 import { useConnected } from "../../../stores/connection";
+import { useSavedCourses } from "../../../stores/follows";
 import { AlertGroup } from "./AlertGroup";
 import { CourseRow } from "./CourseRow";
 import { Inbox } from "./Inbox";
@@ -17,6 +18,8 @@ import { usePushPermission } from "./usePushPermission";
 function FollowedCourses(): ReactNode {
   const { t } = useTranslation();
   const connected = useConnected();
+  // Renewed with each list, where the follows themselves are fetched seldom.
+  const { byId } = useSavedCourses();
   return (
     <AlertGroup
       title={t("alerts.follows")}
@@ -26,7 +29,7 @@ function FollowedCourses(): ReactNode {
         follows.map(({ course }) => (
           <View key={course.id} className="flex-row items-center pr-2">
             <View className="flex-1">
-              <CourseRow course={course} endIcon={null} />
+              <CourseRow course={byId[course.id] ?? course} endIcon={null} />
             </View>
             <Button
               kind="bare"

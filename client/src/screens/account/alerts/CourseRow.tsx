@@ -1,5 +1,10 @@
-import { canFollow, courseAlerts } from "@local-courses/core/rules/courseAlerts";
-import { courseStatus, nextStatusChange } from "@local-courses/core/rules/courseStatus";
+import { cancellationOf, canFollow } from "@local-courses/core/rules/courseAlerts";
+import {
+  courseStatus,
+  isEndedBySource,
+  nextStatusChange,
+} from "@local-courses/core/rules/courseStatus";
+import { inCurrentRound } from "@local-courses/core/rules/rounds";
 import type { Course } from "@local-courses/core/schemas/course";
 import { useNavigation } from "@react-navigation/native";
 import type { TFunction } from "i18next";
@@ -11,10 +16,16 @@ import { useNow } from "../../../hooks/useNow";
 import { courseNoticeText } from "../../../services/alerts/describeNotice";
 
 function nextStep(t: TFunction, course: Course, now: number): string {
-  if (!canFollow(course, now)) return t("alerts.ended");
-  const kind = courseStatus(course, now) === "upcoming" ? "courseOpen" : "courseClose";
-  const alert = courseAlerts(course, now).find(({ notice }) => notice.kind === kind);
-  return alert ? courseNoticeText(t, alert.notice) : t("alerts.noDeadline");
+  const cancellation = cancellationOf(course);
+  if (cancellation) return t(`alerts.${cancellation}`);
+  const round = inCurrentRound(course, now);
+  const upcoming = courseStatus(course, now) === "upcoming";
+  if (!canFollow(course, now) || (!upcoming && isEndedBySource(round))) return t("alerts.ended");
+  const [kind, moment, hasTime] = upcoming
+    ? (["courseOpen", round.applyStart, round.applyStartHasTime] as const)
+    : (["courseClose", round.applyEnd, round.applyEndHasTime] as const);
+  if (!moment) return t("alerts.noDeadline");
+  return courseNoticeText(t, { kind, refId: course.id, title: course.title, moment, hasTime });
 }
 
 type Props = { course: Course } & Pick<ComponentProps<typeof Row>, "endIcon">;

@@ -11,6 +11,7 @@ import { Button } from "../../../components/controls/Button";
 import { AppText } from "../../../components/text/AppText";
 import { useInstitutions } from "../../../hooks/useCity";
 import { useWrite } from "../../../hooks/useWrite";
+import { canCheckInBackground } from "../../../services/alerts/backgroundCheck";
 import { deleteKeywordAlert, keywordAlertsQuery } from "../../../services/alerts/keywordAlerts";
 import { useConnected } from "../../../stores/connection";
 import { joinFacts } from "../../../translations/formats";
@@ -49,6 +50,10 @@ export function KeywordAlerts(): ReactNode {
   const { navigate } = useNavigation();
   const connected = useConnected();
   const query = useQuery(keywordAlertsQuery);
+  const inBackground = useQuery({
+    queryKey: ["backgroundCheck"],
+    queryFn: canCheckInBackground,
+  }).data;
   const held = query.data?.length ?? 0;
   return (
     <AlertGroup
@@ -59,7 +64,8 @@ export function KeywordAlerts(): ReactNode {
     >
       {held > 0 && (
         <AppText size={14} tone="inkSoft">
-          {t("alerts.keywordsHeld", { held, max: MAX_KEYWORD_ALERTS })}
+          {t("alerts.keywordsHeld", { held, max: MAX_KEYWORD_ALERTS })}{" "}
+          {t(inBackground ? "alerts.inBackground" : "alerts.whileOpen")}
         </AppText>
       )}
       <Button

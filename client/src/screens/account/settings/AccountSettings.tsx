@@ -10,10 +10,10 @@ import { FactRow } from "../../../components/layout/FactRow";
 import { Row } from "../../../components/layout/Row";
 import { RowGroup } from "../../../components/layout/RowGroup";
 import { useWrite } from "../../../hooks/useWrite";
-import { deleteAccount, forgetFollows, signOut } from "../../../services/account";
+import { deleteAccount, signOut } from "../../../services/account";
 import { askToSignIn } from "../../../services/signInFlow";
 import { showToast } from "../../../services/toast";
-import { useFollows } from "../../../stores/follows";
+import { forgetFollows, useFollows } from "../../../stores/follows";
 import { useUser } from "../../../stores/session";
 
 export function AccountSettings(): ReactNode {
