@@ -28,7 +28,12 @@ export const account = {
 };
 
 export const accountProblems = {
-  tooManyAttempts: "Too many wrong passwords. Please try again in 15 minutes.",
+  tooManyAttempts: "Too many wrong passwords. Please try again in a minute.",
+  onlyStaff: "This is the only staff account. Make another one before deleting it.",
+  postChanged: "The author has just changed this post. Read it again, then save.",
+  removalChanged: "The source's list has changed since. Look at the log again.",
+  keyReused:
+    "Your earlier try was saved, without your latest changes. Check it before sending again.",
   ordersUnderWay:
     "An order is still on its way. Cancel it in Orders or wait until you have it, then delete your account.",
   staffOnly: "Only staff can do this.",

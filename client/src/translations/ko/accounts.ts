@@ -28,7 +28,11 @@ export const account = {
 };
 
 export const accountProblems = {
-  tooManyAttempts: "비밀번호를 여러 번 틀렸어요. 15분 뒤에 다시 시도해 주세요.",
+  tooManyAttempts: "비밀번호를 여러 번 틀렸어요. 1분 뒤에 다시 시도해 주세요.",
+  onlyStaff: "하나뿐인 운영자 계정이에요. 다른 운영자 계정을 만든 뒤에 삭제해 주세요.",
+  postChanged: "글쓴이가 방금 글을 고쳤어요. 다시 읽어 보고 저장해 주세요.",
+  removalChanged: "그사이 목록이 바뀌었어요. 수집 기록을 다시 확인해 주세요.",
+  keyReused: "고치기 전에 보낸 내용이 이미 저장됐어요. 확인한 뒤에 다시 보내 주세요.",
   ordersUnderWay:
     "아직 받지 않은 주문이 있어요. 주문 내역에서 취소하거나 상품을 받은 뒤에 삭제해 주세요.",
   staffOnly: "운영자만 할 수 있어요.",
