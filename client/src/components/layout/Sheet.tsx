@@ -1,8 +1,9 @@
 import Close from "@material-design-icons/svg/filled/close.svg";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { shieldFromSecondTap } from "../../stores/closings";
 import { Button } from "../controls/Button";
 import { SectionTitle } from "../text/Titles";
 import { DoubleTapShield } from "./DoubleTapShield";
@@ -22,6 +23,7 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   // A keyboard left open by the screen beneath would cover the panel.
   useEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => shieldFromSecondTap, []);
   return (
     <Modal
       transparent
