@@ -50,6 +50,7 @@ export const problems = {
   invalid: "Please check what you entered.",
   notFound: "This is no longer there.",
   tooLarge: "That is too large.",
+  unavailable: "The server is having trouble. Please try again in a moment.",
   tooManyRequests: "Too many attempts. Please wait a little.",
   signInRequired: "Please sign in again.",
 };

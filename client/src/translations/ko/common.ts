@@ -51,6 +51,7 @@ export const problems = {
   invalid: "입력한 내용을 확인해 주세요.",
   notFound: "더 이상 찾을 수 없어요.",
   tooLarge: "크기가 너무 커요.",
+  unavailable: "서버에 문제가 생겼어요. 잠시 뒤에 다시 시도해 주세요.",
   tooManyRequests: "요청이 너무 많아요. 잠시 뒤에 다시 시도해 주세요.",
   signInRequired: "다시 로그인해 주세요.",
 };
