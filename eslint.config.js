@@ -27,12 +27,19 @@ const layer = (files, forbidden, others = []) => ({
     ],
   },
 });
-const serverLayer = (folder, forbidden) =>
-  layer(`server/src/${folder}/**`, [...folders("client"), ...forbidden]);
+const serverLayer = (files, forbidden) =>
+  layer(`server/src/${files}`, [...folders("client", "testing"), ...forbidden]);
 const clientLayer = (folder, above, others = DEVICE) =>
   layer(`client/src/${folder}/**`, folders("server", ...above), others);
 const QUERIES = ["kysely", "libsql", "pg"];
-const ENTRY_LAYERS = folders("routes", "jobs", "cli");
+const ADAPTERS = folders("models", "scraper", "gateways");
+const OUTERMOST = folders("cli", "sample");
+const ENTRY_LAYERS = [
+  ...OUTERMOST,
+  ...folders("routes", "jobs"),
+  "**/startServer",
+  "**/openContext",
+];
 const UI_LAYERS = ["routes", "screens", "components", "hooks"];
 
 export default defineConfig(
@@ -58,14 +65,18 @@ export default defineConfig(
     },
   },
   layer("core/src/**", [...folders("client", "server"), "node:*", "react", "react-native"]),
-  ...["routes", "jobs", "cli", "chores"].map((name) =>
-    serverLayer(name, [...QUERIES, ...folders("models", "scraper", "gateways")]),
-  ),
-  serverLayer("controllers", [...QUERIES, ...ENTRY_LAYERS]),
-  serverLayer("models", [...ENTRY_LAYERS, ...folders("controllers", "scraper", "gateways")]),
-  ...["scraper", "gateways"].map((name) =>
-    serverLayer(name, [...QUERIES, ...ENTRY_LAYERS, ...folders("controllers", "models")]),
-  ),
+  serverLayer("cli/**", [...QUERIES, ...ADAPTERS]),
+  serverLayer("sample/**", [...QUERIES, ...folders("cli")]),
+  serverLayer("*.ts", [...QUERIES, ...OUTERMOST]),
+  serverLayer("{routes,jobs}/**", [...QUERIES, ...ADAPTERS, ...OUTERMOST]),
+  serverLayer("controllers/**", [...QUERIES, ...ENTRY_LAYERS]),
+  serverLayer("models/**", [...ENTRY_LAYERS, ...folders("controllers", "scraper", "gateways")]),
+  serverLayer("{scraper,gateways}/**", [
+    ...QUERIES,
+    ...ENTRY_LAYERS,
+    ...folders("controllers", "models"),
+  ]),
+  serverLayer("config/**", [...QUERIES, "../*"]),
   clientLayer("routes", []),
   clientLayer("screens", ["routes"]),
   ...["components", "hooks"].map((name) => clientLayer(name, ["routes", "screens"])),

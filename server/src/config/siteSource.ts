@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { isKnownEncoding } from "../scraper/fetching/decode";
+import { isKnownEncoding } from "./encodingLabels";
 
 /** The keys that every source in a city file has, whatever is read from it. */
 export const siteSourceSchema = z.strictObject({

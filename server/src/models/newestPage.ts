@@ -4,7 +4,7 @@ import type { Tables } from "./database";
 export const PAGE_SIZE = 30;
 
 /** One page of `query`, newest first, starting after the row that `cursor` names. */
-export async function newestFirst<
+export async function newestPage<
   Table extends keyof Tables,
   Row extends { id: string; createdAt: string },
 >(

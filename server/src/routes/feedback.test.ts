@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { PAGE_SIZE } from "../models/newestFirst";
+import { PAGE_SIZE } from "../models/newestPage";
 import { signedIn } from "../testing/accounts";
 import { serverForTest } from "../testing/serverForTest";
 

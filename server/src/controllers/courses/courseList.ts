@@ -1,4 +1,3 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { courseStatus, isListed, nextStatusChange } from "@local-courses/core/rules/courseStatus";
 import { inCurrentRound } from "@local-courses/core/rules/rounds";
 import type {
@@ -12,6 +11,7 @@ import type { Context } from "../../context";
 import { findCourseDetail } from "../../models/courses/courseDetails";
 import { findCourse, recentCoursesOf } from "../../models/courses/courses";
 import type { StoredCourse } from "../../models/courses/tables";
+import { yieldToRequests } from "../../yieldToRequests";
 import { notFound } from "../Refusal";
 import { sourceHealth } from "../sources/cityStatus";
 import { notesOf } from "./courseNotes";

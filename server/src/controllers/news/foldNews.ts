@@ -1,4 +1,3 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { REPRINT_WINDOW, storyFolder } from "@local-courses/core/rules/newsFolding";
 import { positionOfKey } from "@local-courses/core/rules/newsOrder";
 import type { Context } from "../../context";
@@ -12,6 +11,7 @@ import {
   type Move,
   type Span,
 } from "../../models/news/newsStories";
+import { yieldToRequests } from "../../yieldToRequests";
 import { revisionOf } from "../changes";
 
 /** A due item reaches one window to its reprints, and they one more to the stories they leave. */

@@ -3,7 +3,6 @@
  * a few megabytes, and this way every list and search is one rule for both databases. Loading and
  * indexing go in small steps, so that other requests are answered in between.
  */
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { toIso } from "@local-courses/core/rules/koreaTime";
 import { saysMore } from "@local-courses/core/rules/newsReprints";
 import { searchableText } from "@local-courses/core/rules/newsSearch";
@@ -12,6 +11,7 @@ import type { Context } from "../../context";
 import { batches } from "../../models/database";
 import { listedNews } from "../../models/news/newsList";
 import { latestListedAt } from "../../models/news/newsStories";
+import { yieldToRequests } from "../../yieldToRequests";
 import { revisionOf } from "../changes";
 import { textIndex, type TextIndex } from "./textIndex";
 

@@ -1,4 +1,3 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { searchWords } from "@local-courses/core/rules/newsSearch";
 import type {
   NewsPage,
@@ -11,6 +10,7 @@ import type { Context } from "../../context";
 import { inTransaction } from "../../models/database";
 import { markChanged } from "../../models/marks";
 import { updateStoryHidden } from "../../models/news/newsList";
+import { yieldToRequests } from "../../yieldToRequests";
 import { notFound } from "../Refusal";
 import { newsCatalogue, type NewsCatalogue } from "./newsCatalogue";
 

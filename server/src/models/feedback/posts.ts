@@ -1,6 +1,6 @@
 import type { FeedbackQuery } from "@local-courses/core/schemas/feedback";
 import type { Db } from "../database";
-import { newestFirst } from "../newestFirst";
+import { newestPage } from "../newestPage";
 import type { FeedbackRow } from "./tables";
 
 /** A post matches only if every column given does. */
@@ -19,7 +19,7 @@ export function latestPosts(
   { cursor, status }: FeedbackQuery,
 ): Promise<{ rows: FeedbackRow[]; nextCursor: string | null }> {
   const posts = db.selectFrom("feedback").selectAll();
-  return newestFirst(status ? posts.where("status", "=", status) : posts, cursor);
+  return newestPage(status ? posts.where("status", "=", status) : posts, cursor);
 }
 
 export function updatePost(

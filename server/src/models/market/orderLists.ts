@@ -2,14 +2,14 @@ import { UNDER_WAY, UNSENT } from "@local-courses/core/rules/orderSteps";
 import type { OrderPage, PackingDay, PackingList } from "@local-courses/core/schemas/order";
 import type { SelectQueryBuilder } from "kysely";
 import type { Db, Tables } from "../database";
-import { newestFirst } from "../newestFirst";
+import { newestPage } from "../newestPage";
 import { ordersFromRows } from "./orders";
 import type { OrderRow } from "./tables";
 
 type OrderQuery = SelectQueryBuilder<Tables, "orders", object>;
 
 async function pageOf(db: Db, query: OrderQuery, cursor?: string): Promise<OrderPage> {
-  const { rows, nextCursor } = await newestFirst(query.selectAll(), cursor);
+  const { rows, nextCursor } = await newestPage(query.selectAll(), cursor);
   return { orders: await ordersFromRows(db, rows), nextCursor };
 }
 

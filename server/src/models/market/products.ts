@@ -2,7 +2,7 @@ import { toIso } from "@local-courses/core/rules/koreaTime";
 import type { OrderItem } from "@local-courses/core/schemas/order";
 import type { Product, ProductPage } from "@local-courses/core/schemas/product";
 import type { Db } from "../database";
-import { newestFirst } from "../newestFirst";
+import { newestPage } from "../newestPage";
 import type { ProductRow } from "./tables";
 
 export function productFromRow(row: ProductRow): Product {
@@ -62,7 +62,7 @@ export async function productsOnSale(db: Db, now: number): Promise<Product[]> {
 }
 
 export async function productPage(db: Db, cursor?: string): Promise<ProductPage> {
-  const { rows, nextCursor } = await newestFirst(db.selectFrom("products").selectAll(), cursor);
+  const { rows, nextCursor } = await newestPage(db.selectFrom("products").selectAll(), cursor);
   return { products: rows.map(productFromRow), nextCursor };
 }
 

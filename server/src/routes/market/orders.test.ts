@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import { PAGE_SIZE } from "../../models/newestFirst";
+import { PAGE_SIZE } from "../../models/newestPage";
 import { at, isoAt } from "../../testing/fixedRecords";
 import { addProduct, ADDRESS, editAs, shopper, stockOf } from "../../testing/marketRecords";
 import { openMarket } from "../../testing/openMarket";

@@ -1,6 +1,6 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import type { CourseFacts } from "@local-courses/core/schemas/course";
 import type { InstitutionSource } from "../../config/institutionSource";
+import { yieldToRequests } from "../../yieldToRequests";
 import type { Page, PageRequest } from "../fetching/page";
 import { reachList } from "../html/reachList";
 import { SourceFailure } from "../SourceFailure";

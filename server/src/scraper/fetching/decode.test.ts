@@ -2,7 +2,8 @@ import iconv from "iconv-lite";
 import { expect, test } from "vitest";
 import { fetcherForTest } from "../../testing/fetcherForTest";
 import { siteForTest } from "../../testing/siteForTest";
-import { decodePage, isKnownEncoding } from "./decode";
+import { isKnownEncoding } from "../../config/encodingLabels";
+import { decodePage } from "./decode";
 
 // 똠 is in CP949 but not in strict EUC-KR.
 const WORDS = "똠얌꿍 만들기";

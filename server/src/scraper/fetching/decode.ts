@@ -1,4 +1,5 @@
 import { decodeBuffer, getEncoding } from "encoding-sniffer";
+import { isKnownEncoding, standardLabel, UNDECODABLE } from "../../config/encodingLabels";
 import { SourceFailure } from "../SourceFailure";
 
 export interface EncodingHints {
@@ -8,23 +9,10 @@ export interface EncodingHints {
   encoding?: string;
 }
 
-/** Korean servers and people write these for what the Encoding Standard calls windows-949. */
-const standardLabel = (label?: string): string | undefined =>
-  label?.replace(/^\s*(cp-?949|ms949|uhc)\s*$/i, "windows-949");
-
-/** The Encoding Standard's name for the encodings that it refuses to decode. */
-const UNDECODABLE = "replacement";
-
 /** Half a letter, where a site shortened a text by counting bytes. */
 const CUT_LETTER = /(?<=[가-힣] ?)\uFFFD(?=\.\.|…|<|\]\]>)/g;
 /** Every byte fits Latin-1, but no Western word is a run of accents and signs, as Korean bytes are. */
 const KOREAN_AS_LATIN = /([^\s -~])(?!\1)[^\s -~]{3}/;
-
-export const isKnownEncoding = (label: string): boolean =>
-  getEncoding(new Uint8Array(), {
-    userEncoding: standardLabel(label),
-    defaultEncoding: UNDECODABLE,
-  }) !== UNDECODABLE;
 
 /** Turns HTML, XML, JSON or CSV bytes into text, or fails. What declares nothing is UTF-8. */
 export function decodePage(

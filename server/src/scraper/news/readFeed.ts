@@ -1,5 +1,5 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { detectFeed, parseFeed, type AnyFeed, type AtomFeed } from "feedsmith";
+import { yieldToRequests } from "../../yieldToRequests";
 import type { Page } from "../fetching/page";
 import { resolveLink } from "../html/links";
 import { SourceFailure } from "../SourceFailure";

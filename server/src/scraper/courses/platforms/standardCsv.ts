@@ -1,8 +1,8 @@
 import { Readable } from "node:stream";
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { foldText } from "@local-courses/core/rules/searchText";
 import { CsvError, parse } from "csv-parse";
 import { homepageOf, type InstitutionSource } from "../../../config/institutionSource";
+import { yieldToRequests } from "../../../yieldToRequests";
 import type { Page } from "../../fetching/page";
 import { firstFullDay } from "../../fields/calendarDays";
 import { span } from "../../fields/courseFacts";
