@@ -15,7 +15,7 @@ export const common = {
   loadFailed: "This could not be loaded",
   refresh: "Refresh",
   lastUpdated: "Last updated {{time}}",
-  offline: "Offline. Showing what was saved; alerts, orders and feedback wait until you are back.",
+  offline: "Offline. Showing what was saved; alerts, orders and feedback need a connection.",
   sample: "Sample",
   sampleData: "Sample data: this city is made up.",
   staleSources: "Some sources may be out of date",
@@ -45,7 +45,7 @@ export const dates = {
 };
 
 export const problems = {
-  unreachable: "The server cannot be reached. Saved lists stay; changes wait until it is back.",
+  unreachable: "The server cannot be reached. Saved lists stay; try changes again when it is back.",
   internal: "Something went wrong. Please try again.",
   invalid: "Please check what you entered.",
   notFound: "This is no longer there.",

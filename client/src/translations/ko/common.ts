@@ -46,7 +46,7 @@ export const dates = {
 
 export const problems = {
   unreachable:
-    "서버에 연결할 수 없어요. 저장된 목록은 볼 수 있고, 변경은 연결된 뒤에 할 수 있어요.",
+    "서버에 연결할 수 없어요. 저장된 목록은 볼 수 있고, 변경은 연결된 뒤에 다시 시도해 주세요.",
   internal: "문제가 생겼어요. 다시 시도해 주세요.",
   invalid: "입력한 내용을 확인해 주세요.",
   notFound: "더 이상 찾을 수 없어요.",
