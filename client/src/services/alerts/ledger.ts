@@ -7,9 +7,10 @@ import {
   type Follower,
 } from "@local-courses/core/rules/courseAlerts";
 import { foldKeyword } from "@local-courses/core/rules/keywordMatch";
-import { DAY } from "@local-courses/core/rules/koreaTime";
+import { DAY, SECOND } from "@local-courses/core/rules/koreaTime";
 import type { Notice } from "@local-courses/core/schemas/notification";
 import { useAlertLedger, useApplications, useFollows } from "../../stores/follows";
+import { trueNow } from "../clock";
 import { oneAtATime } from "../oneAtATime";
 
 /** As long as the server keeps a notification. */
@@ -23,7 +24,10 @@ export const courseIdOf = (key: string): string => key.split(".")[1]!;
 export const keywordKey = (keyword: string, courseId: string): string =>
   `keyword.${courseId}.${foldKeyword(keyword)}`;
 
-export const isRecorded = (key: string): boolean => key in useAlertLedger.getState().dueAt;
+const isRecorded = (key: string): boolean => key in useAlertLedger.getState().dueAt;
+
+export const hasRung = (key: string, now: number): boolean =>
+  (useAlertLedger.getState().dueAt[key] ?? Infinity) <= now;
 
 function occasionsIn(keys: string[], kind: AlertKind, courseId: string): string[] {
   const prefix = `${kind}.${courseId}.`;
@@ -34,7 +38,7 @@ function occasionsIn(keys: string[], kind: AlertKind, courseId: string): string[
 export function followerOf(courseId: string, now: number): Follower {
   const { dueAt, pastAtStart } = useAlertLedger.getState();
   const rung = Object.keys(dueAt)
-    .filter((key) => key.includes(courseId) && dueAt[key]! <= now)
+    .filter((key) => key.includes(courseId) && hasRung(key, now))
     .sort((a, b) => dueAt[a]! - dueAt[b]!);
   return {
     followedAt: useFollows.getState().followedAt[courseId] ?? 0,
@@ -63,16 +67,24 @@ export function record(keys: string[], at: number): void {
   useAlertLedger.setState(({ dueAt }) => ({ dueAt: { ...dueAt, ...added } }));
 }
 
-export const recordNotice = (notice: Notice, at: number): void => record(keysOf(notice), at);
+export const recordNotice = (notice: Notice, at: number): void =>
+  record(keysOf(notice), Math.min(at, trueNow()));
 
-/** Leaves only what has rung: an alert that is due and still pending never did. */
-export function forgetUnrung(pending: string[], now: number): void {
+/**
+ * Brings the ledger in line with the phone's pending list. An alert that has left the list at its
+ * time has rung; one that is due and still there never did, and is owed again.
+ */
+export function settleLedger(pending: string[], now: number): void {
   const { courseIds } = useFollows.getState();
-  const stays = ([key, at]: [string, number]): boolean =>
-    at <= now &&
-    !pending.includes(key) &&
-    (at > now - KEPT_FOR || courseIds.includes(courseIdOf(key)));
-  useAlertLedger.setState(({ dueAt }) => ({
-    dueAt: Object.fromEntries(Object.entries(dueAt).filter(stays)),
-  }));
+  const entries = Object.entries(useAlertLedger.getState().dueAt).flatMap(([key, at]) => {
+    if (pending.includes(key)) return at > now ? [[key, at]] : [];
+    const matters = at > now - KEPT_FOR || courseIds.includes(courseIdOf(key));
+    // iOS rounds an alarm down to its second.
+    return matters && at <= now + SECOND ? [[key, Math.min(at, now)]] : [];
+  });
+  useAlertLedger.setState({ dueAt: Object.fromEntries(entries) });
+}
+
+export function forget(key: string): void {
+  useAlertLedger.setState(({ dueAt: { [key]: _at, ...dueAt } }) => ({ dueAt }));
 }

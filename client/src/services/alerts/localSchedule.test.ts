@@ -55,6 +55,16 @@ describe.each(["android", "ios"])("on %s", (os) => {
   });
 });
 
+test("an alarm that could not be set again still rings only once", async () => {
+  await following();
+  phone.system.refusesToSchedule = true;
+  await phone.comeBack();
+  phone.kill();
+  phone.goTo("11 10:00");
+  await phone.open();
+  expect(phone.shown()).toEqual([OPENS]);
+});
+
 test("later rounds are set ahead, and named", async () => {
   const rounds = [
     round("1차", "2027-01-07 10:00", "2027-01-08 18:00"),

@@ -16,7 +16,15 @@ import { useAlertLedger, useFollows, useSavedCourses } from "../../stores/follow
 import { joinFacts } from "../../translations/formats";
 import { trueNow } from "../clock";
 import { describeNotice } from "./describeNotice";
-import { courseIdOf, followerOf, forgetUnrung, isRecorded, record, withLedger } from "./ledger";
+import {
+  courseIdOf,
+  followerOf,
+  forget,
+  hasRung,
+  record,
+  settleLedger,
+  withLedger,
+} from "./ledger";
 import { notifier } from "./notifier";
 import type { Push, Schedule } from "./push";
 import { followedCourses } from "./savedCourses";
@@ -39,7 +47,7 @@ function earlyReminder(
   if (notice.kind !== "courseOpen" || !notice.hasTime || opens === null || opens <= now) return [];
   const key = `earlyReminder.${notice.refId}.${occasionOf(notice)}`;
   const at = opens - EARLY_BY;
-  if (at <= followedAt || isRecorded(key)) return [];
+  if (at <= followedAt || hasRung(key, now)) return [];
   const push = describeNotice(t, notice);
   return [{ key, at, push: { ...push, body: joinFacts(t("alerts.getReady"), push.body) } }];
 }
@@ -78,11 +86,10 @@ async function reschedule(schedule: Schedule): Promise<void> {
   const { courseIds } = useFollows.getState();
   // With no copy of a course there are no dates to go by, and what is pending is the best there is.
   if (courseIds.length > 0 && Object.keys(useSavedCourses.getState().byId).length === 0) return;
-  // The clock is read first, so that an alarm that rings meanwhile is not taken for a lost one.
-  const now = trueNow();
   const pending = await schedule.pending();
+  const now = trueNow();
   const courses = followedCourses();
-  forgetUnrung(pending, now);
+  settleLedger(pending, now);
   notePastAlerts(courses, now);
   const owed = courses.flatMap((course) => alarmsOf(course, now)).sort((a, b) => a.at - b.at);
   const overdue = owed.filter(({ at }) => at <= now).length;
@@ -90,7 +97,10 @@ async function reschedule(schedule: Schedule): Promise<void> {
   const refused = allowed ? [] : [...owed];
 
   const wanted = new Set(alarms.map(({ key }) => key));
-  for (const key of pending) if (!wanted.has(key)) await schedule.cancel(key);
+  for (const key of pending.filter((one) => !wanted.has(one))) {
+    await schedule.cancel(key);
+    forget(key);
+  }
   // A refused alarm stays out of the ledger, so the next run or the server's copy brings it.
   for (const alarm of alarms) await setAlarm(schedule, alarm).catch(() => refused.push(alarm));
   useUnscheduled.setState({ courseIds: refused.map(({ key }) => courseIdOf(key)) });

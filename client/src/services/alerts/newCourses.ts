@@ -5,7 +5,7 @@ import { t } from "i18next";
 import { useKeywords } from "../../stores/follows";
 import { trueNow } from "../clock";
 import { describeNotice } from "./describeNotice";
-import { isRecorded, keywordKey, recordNotice, withLedger } from "./ledger";
+import { hasRung, keywordKey, recordNotice, withLedger } from "./ledger";
 import { notifier } from "./notifier";
 
 /** Well inside the time for which the ledger remembers a match. */
@@ -40,7 +40,7 @@ export const ringForNewCourses = ({ courses }: CourseList): Promise<void> =>
       recent,
       now,
       ({ keyword, createdAt }, { id, firstSeenAt }) =>
-        firstSeenAt >= createdAt && !isRecorded(keywordKey(keyword, id)),
+        firstSeenAt >= createdAt && !hasRung(keywordKey(keyword, id), now),
     );
     for (const notice of notices) {
       await notifier.show(describeNotice(t, notice));

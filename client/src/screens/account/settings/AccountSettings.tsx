@@ -13,7 +13,7 @@ import { useWrite } from "../../../hooks/useWrite";
 import { deleteAccount, signOut } from "../../../services/account";
 import { askToSignIn } from "../../../services/signInFlow";
 import { showToast } from "../../../services/toast";
-import { forgetFollows, useFollows } from "../../../stores/follows";
+import { forgetFollows, useFollows, useKeywords } from "../../../stores/follows";
 import { useUser } from "../../../stores/session";
 
 export function AccountSettings(): ReactNode {
@@ -21,6 +21,7 @@ export function AccountSettings(): ReactNode {
   const { navigate } = useNavigation();
   const user = useUser();
   const keepsFollows = useFollows(({ courseIds }) => courseIds.length > 0);
+  const keepsKeywords = useKeywords(({ alerts }) => alerts.length > 0);
   const deletion = useWrite(() => deleteAccount().then(() => showToast(t("account.deleted"))), {
     title: t("account.deleteQuestion"),
     body: t("account.deleteBody"),
@@ -31,7 +32,7 @@ export function AccountSettings(): ReactNode {
     return (
       <RowGroup title={t("account.title")}>
         <Row icon={Login} label={t("common.signIn")} onPress={() => askToSignIn()} />
-        {keepsFollows && (
+        {(keepsFollows || keepsKeywords) && (
           <Row
             icon={BellOff}
             label={t("account.forgetFollows")}
