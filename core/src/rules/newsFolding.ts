@@ -1,19 +1,18 @@
 /**
- * Groups articles into stories. Each article is compared with the few earlier ones that share most of
- * its keys (see `newsReprints.ts` for the comparison). Matches then join stories, the surest first,
- * as long as no two members contradict each other or come from one publisher.
+ * Groups articles into stories. Each is compared (`newsReprints.ts`) with its closest earlier
+ * neighbours (`newsNeighbours.ts`). Matches then join stories, the surest first, as long as no two
+ * members contradict each other or come from one publisher.
  */
 import { DAY } from "./koreaTime";
-import { contradict, fingerprintOf, reprintScore, type Fingerprint } from "./newsReprints";
+import { claimsOf, type Claims } from "./newsClaims";
+import { neighbourFinder } from "./newsNeighbours";
+import { contradict, reprintScore } from "./newsReprints";
 import type { NewsText } from "./newsSearch";
 
 /** How far apart the reprints of one story may be published: a Friday release runs on Monday. */
 export const REPRINT_WINDOW = 4 * DAY;
 
-// These bound the work for each item, however many others share its days.
-const LATEST_PER_KEY = 48;
 const CLOSEST_COMPARED = 12;
-const LEAST_SHARED_KEYS = 0.22;
 
 export interface Foldable extends NewsText {
   publisherId: string;
@@ -23,11 +22,12 @@ export interface Foldable extends NewsText {
 
 interface Entry<Item> {
   item: Item;
-  print: Fingerprint;
   story: Entry<Item>[];
-  /** Keys in common with the item that is being added. */
-  shared: number;
+  claims?: Claims;
 }
+
+/** Worked out on first use, since most articles resemble no other. */
+const claims = (entry: Entry<Foldable>): Claims => (entry.claims ??= claimsOf(entry.item));
 
 export interface StoryFolder<Item> {
   /** Takes the items oldest first. */
@@ -42,50 +42,32 @@ const mayShareStory = (a: Foldable, b: Foldable): boolean =>
 /** Groups reprints. The result follows from the items alone, not from which source was read first. */
 export function storyFolder<Item extends Foldable>(): StoryFolder<Item> {
   const entries: Entry<Item>[] = [];
-  const byKey = new Map<number, Entry<Item>[]>();
   const matches: { score: number; a: Entry<Item>; b: Entry<Item> }[] = [];
-
-  function closestEarlier({ item, print }: Entry<Item>): Entry<Item>[] {
-    const met: Entry<Item>[] = [];
-    for (const key of print.keys) {
-      const holders = byKey.get(key) ?? [];
-      const oldest = Math.max(holders.length - LATEST_PER_KEY, 0);
-      for (let at = holders.length - 1; at >= oldest; at--) {
-        const other = holders[at]!;
-        if (item.position - other.item.position > REPRINT_WINDOW) break;
-        if (other.shared++ === 0) met.push(other);
-      }
-    }
-    const closest = met
-      .filter(
-        (other) =>
-          other.shared >= LEAST_SHARED_KEYS * Math.min(print.keys.size, other.print.keys.size) &&
-          mayShareStory(item, other.item),
-      )
-      .sort((a, b) => b.shared - a.shared)
-      .slice(0, CLOSEST_COMPARED);
-    for (const other of met) other.shared = 0;
-    return closest;
-  }
+  const neighboursOf = neighbourFinder();
+  let oldestInWindow = 0;
 
   // A vague headline may match two that contradict each other; it must not join them.
   const agree = (a: Entry<Item>[], b: Entry<Item>[]): boolean =>
-    a.every((x) => b.every((y) => mayShareStory(x.item, y.item) && !contradict(x.print, y.print)));
+    a.every((x) =>
+      b.every((y) => mayShareStory(x.item, y.item) && !contradict(claims(x), claims(y))),
+    );
 
   return {
     add(item) {
-      const entry: Entry<Item> = { item, print: fingerprintOf(item), story: [], shared: 0 };
+      const entry: Entry<Item> = { item, story: [] };
       entry.story.push(entry);
-      for (const other of closestEarlier(entry)) {
-        const score = reprintScore(entry.print, other.print);
+      entries.push(entry);
+      while (item.position - entries[oldestInWindow]!.item.position > REPRINT_WINDOW) {
+        oldestInWindow += 1;
+      }
+      const closest = neighboursOf(item, oldestInWindow)
+        .map((number) => entries[number]!)
+        .filter((other) => mayShareStory(item, other.item))
+        .slice(0, CLOSEST_COMPARED);
+      for (const other of closest) {
+        const score = reprintScore(claims(entry), claims(other));
         if (score > 0) matches.push({ score, a: other, b: entry });
       }
-      for (const key of entry.print.keys) {
-        const holders = byKey.get(key);
-        if (holders) holders.push(entry);
-        else byKey.set(key, [entry]);
-      }
-      entries.push(entry);
     },
 
     stories() {

@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { HEADLINE_PAIRS } from "../testing/reprintPairs";
 import { DAY } from "./koreaTime";
@@ -117,4 +118,20 @@ test.each([
   ["한빛시, 복합쇼핑몰 유치 안 해", true],
 ])("whether %s says more than the release's headline: %s", (headline, more) => {
   expect(saysMore(headline, RELEASE.headline)).toBe(more);
+});
+
+test("the order of two articles never matters, whatever they hold", () => {
+  const unit = fc.constantFrom(
+    ..."다|다.|했| |안|1|.|만|일|(|[|오는 |한빛시가 |복합쇼핑몰|🎉".split("|"),
+  );
+  const text = fc.string({ unit, maxLength: 15, size: "max" });
+  fc.assert(
+    fc.property(text, text, text, (headline, a, b) => {
+      folds(
+        { headline: RELEASE.headline, summary: a },
+        { headline: RELEASE.headline + headline, summary: b },
+      );
+    }),
+    { seed: 3 },
+  );
 });

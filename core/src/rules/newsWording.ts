@@ -94,7 +94,7 @@ export const subjectsIn = (sentence: string): string[] =>
 
 /** Korean marks the past with ㅆ under the verb's last syllable: 열었다, 개최됐다. */
 export const isInPastTense = (statement: string): boolean =>
-  /(?<![있겠])다$/.test(statement) && statement.at(-2)!.normalize("NFD").endsWith("\u11bb");
+  /[가-힣](?<![있겠])다$/.test(statement) && statement.at(-2)!.normalize("NFD").endsWith("\u11bb");
 
 /** The value of `3000`, `3천` or `1조 200억`. */
 function valueOf(written: string): number {

@@ -1,5 +1,6 @@
 import { searchWords } from "@local-courses/core/rules/newsSearch";
 import type {
+  NewsItem,
   NewsPage,
   NewsQuery,
   StaffNewsPage,
@@ -24,13 +25,19 @@ interface Selection extends NewsCatalogue {
   passes(place: number): boolean;
 }
 
+async function search(catalogue: NewsCatalogue, q = ""): Promise<Selection["passes"]> {
+  const words = searchWords(q);
+  if (words.length === 0) return () => true;
+  const index = await catalogue.index();
+  await oneSearchAtATime(() => yieldToRequests());
+  return index.holding(words);
+}
+
 async function select(context: Context, query: NewsQuery): Promise<Selection> {
-  const words = searchWords(query.q ?? "");
-  if (words.length > 0) await oneSearchAtATime(() => yieldToRequests());
   const catalogue = await newsCatalogue(context);
-  const holdsWords = words.length > 0 ? (await catalogue.index()).holding(words) : () => true;
+  const holdsWords = await search(catalogue, query.q);
   const chosen = query.publisher ? query.publisher.split(",").map((id) => id.trim()) : undefined;
-  const isFromChosen = ({ source, publisherId }: NewsCatalogue["articles"][number]): boolean =>
+  const isFromChosen = ({ source, publisherId }: NewsItem): boolean =>
     (!query.kind || source === query.kind) && (!chosen || chosen.includes(publisherId));
   return {
     ...catalogue,
