@@ -43,6 +43,16 @@ function codeOf(error: unknown): string | number {
 
 export const isLocked = (error: unknown): boolean => codeOf(error) === BUSY;
 
+/** Turns a failure of the file or its disk into a sentence for the operator. */
+export function explained<Result>(path: string, work: () => Result): Result {
+  try {
+    return work();
+  } catch (error) {
+    const cause = CAUSES[codeOf(error)];
+    throw cause ? new StorageError(`Cannot use ${path}: ${cause}.`, { cause: error }) : error;
+  }
+}
+
 /** Sole use of the connection, until `end` is called. */
 export interface Turn {
   run<Row>(query: CompiledQuery): QueryResult<Row>;
@@ -80,15 +90,6 @@ export function sqliteConnection(path: string): SqliteConnection {
   });
   const [turns, writers] = [pLimit(1), pLimit(1)];
 
-  function explained<Result>(work: () => Result): Result {
-    try {
-      return work();
-    } catch (error) {
-      const cause = CAUSES[codeOf(error)];
-      throw cause ? new StorageError(`Cannot use ${path}: ${cause}.`, { cause: error }) : error;
-    }
-  }
-
   function execute<Row>({ sql, parameters }: CompiledQuery): QueryResult<Row> {
     const statement = statements.memo(sql);
     if (statement.reader) return { rows: statement.all(parameters) as Row[] };
@@ -102,7 +103,7 @@ export function sqliteConnection(path: string): SqliteConnection {
     function whileOpen<Result>(work: () => Result): Result {
       // SQLite rolls back by itself on a full disk, and what followed would be committed alone.
       if (begin && !database.inTransaction) throw new Error("The transaction was rolled back");
-      return explained(work);
+      return explained(path, work);
     }
     function end(outcome: "commit" | "rollback"): void {
       if (!release) return;
@@ -116,7 +117,7 @@ export function sqliteConnection(path: string): SqliteConnection {
     }
     try {
       if (!database.open) throw new Error("The database is closed");
-      if (begin) explained(begin);
+      if (begin) explained(path, begin);
     } catch (error) {
       release();
       throw error;

@@ -1,3 +1,7 @@
+/**
+ * A backup is a SQLite file, whichever database it is of. Its tables are built by the migrations,
+ * up to the source's own format, and filled row by row.
+ */
 import { chmodSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
@@ -7,7 +11,7 @@ import { SetupError } from "../../config/SetupError";
 import { withConnection } from "../connect";
 import { inTransaction, type Db } from "../database";
 import { formatOf, migrate } from "../migrate";
-import { isLocked } from "../sqliteConnection";
+import { explained, isLocked } from "../sqliteConnection";
 import { copyTables } from "./copyTables";
 
 /** Lends the path of a file in a folder that only this user can read. */
@@ -43,7 +47,7 @@ export function writeBackupFile(source: Db, file: string): Promise<number> {
 }
 
 function copyIfSound(file: string, copy: string): void {
-  let original;
+  let original: Database.Database | undefined;
   try {
     original = new Database(file);
     original.exec("pragma busy_timeout = 10000");
@@ -53,8 +57,9 @@ function copyIfSound(file: string, copy: string): void {
       throw new Error("some rows refer to rows that are missing");
     }
     original.prepare("select name from kysely_migration").all();
-    original.prepare("vacuum into ?").run([copy]);
+    explained(copy, () => original!.prepare("vacuum into ?").run([copy]));
   } catch (error) {
+    if (error instanceof SetupError) throw error;
     throw new SetupError(`${file} is damaged or is not a backup: ${(error as Error).message}`);
   } finally {
     original?.close();
