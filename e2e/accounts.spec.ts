@@ -1,3 +1,4 @@
+import { PER_CALLER } from "../server/src/controllers/accounts/guessLimits";
 import { TOKEN_LIFETIME } from "../server/src/controllers/accounts/tokens";
 import { announceNewCourses } from "../server/src/controllers/alerts/announceNewCourses";
 import { signedIn } from "../server/src/testing/accounts";
@@ -124,4 +125,28 @@ test("a resident changes their password, then deletes the account once no order 
   await expect(button(page, "Sign in")).toBeVisible();
   expect(await server.context.db.selectFrom("users").selectAll().execute()).toEqual([]);
   expect(await stored(page)).not.toContain(buyer.username);
+});
+
+test("a stranger's wrong passwords do not keep out a device that has signed in", async ({
+  page,
+  server,
+}) => {
+  const owner = await signedIn(server);
+  await openSignedIn(page, "/feedback", owner);
+  const guess = () =>
+    server.call("POST", "/api/auth/sign-in", {
+      body: { username: owner.username, password: "a guess" },
+    });
+  for (let count = 0; count < PER_CALLER.allowed; count++) await guess();
+  expect((await guess()).status).toBe(429);
+
+  await openSignedIn(page, "/feedback", owner);
+  await expect(button(page, "Write feedback")).toBeVisible();
+});
+
+test("the only staff account is told why it cannot be deleted", async ({ page, server }) => {
+  await openSignedIn(page, "/settings", await signedIn(server, { role: "staff" }));
+  await button(page, "Delete account").click();
+  await confirm(page, "Delete");
+  await expect(page.getByRole("alert")).toContainText("only staff account");
 });

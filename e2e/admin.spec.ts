@@ -1,4 +1,7 @@
+import { sweep } from "../server/src/controllers/sources/sweep";
 import { signedIn } from "../server/src/testing/accounts";
+import { listedCourses, startCourseSite } from "../server/src/testing/courseSite";
+import { shopper } from "../server/src/testing/marketRecords";
 import { addNews } from "../server/src/testing/newsRecords";
 import { expect, test } from "./support/fixtures";
 import { openSignedIn } from "./support/signIn";
@@ -26,6 +29,66 @@ test("staff reply to a post and set its status", async ({ page, server }) => {
   const { posts } = (await server.call("GET", "/api/feedback", author)).body;
   expect(posts).toMatchObject([{ status: "done", reply: "Corrected today" }]);
 });
+
+test("a post rewritten during the answer is shown afresh, marked, and the reply is kept", async ({
+  page,
+  server,
+}) => {
+  const author = await shopper(server);
+  const { id } = (
+    await author.call("POST", "/feedback", { category: "bug", body: "A date is wrong" })
+  ).body;
+  await openSignedIn(page, "/admin/feedback", await signedIn(server, { role: "staff" }));
+  await page.getByRole("button", { name: "Reply", exact: true }).click();
+  await page.getByRole("textbox", { name: "Operator's reply" }).fill("Corrected today");
+  await author.call("PUT", `/feedback/${id}`, { category: "bug", body: "A fee is wrong" });
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toContainText("has just changed this post");
+  await expect(page.getByText("A fee is wrong").last()).toBeVisible();
+  await expect(page.getByText(/Edited/).last()).toBeVisible();
+  await button(page, "Save").click();
+  await expect(page).toHaveURL("/admin/feedback");
+  expect((await author.call("GET", `/feedback/${id}`)).body.reply).toBe("Corrected today");
+});
+
+const withLibrary = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern
+  async site({}, use) {
+    const site = await startCourseSite("central", 8);
+    await use(site);
+    await site.close();
+  },
+  serverOptions: ({ site }, use) => use({ city: { institutions: [site.institution], news: [] } }),
+});
+
+withLibrary(
+  "a mass removal waits for a confirmation that names the count",
+  async ({ page, server, site }) => {
+    await sweep(server.context);
+    site.courses = listedCourses(1);
+    const listed = async () =>
+      (
+        await server.context.db
+          .selectFrom("courses")
+          .select("id")
+          .where("removedAt", "is", null)
+          .execute()
+      ).length;
+    await openSignedIn(page, "/admin/scrape-log", await signedIn(server, { role: "staff" }));
+    for (const failures of [1, 2]) {
+      await button(page, "Run now").click();
+      await expect(page.getByText("7 of 8 current courses are missing")).toHaveCount(failures);
+    }
+    expect(await listed()).toBe(8);
+
+    await button(page, "Remove now").click();
+    const question = page.getByRole("dialog");
+    await expect(question).toContainText("Remove 7 courses");
+    await button(question, "Remove").click();
+    await expect.poll(listed).toBe(1);
+    await expect(button(page, "Remove now")).toHaveCount(0);
+  },
+);
 
 test("staff find a story, hide it and show it again", async ({ page, server }) => {
   await addNews(server, { headline: "축제 취소" }, { headline: "도로 공사" });

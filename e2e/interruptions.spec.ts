@@ -131,6 +131,106 @@ test("a double tap does not answer the question that it opened", async ({ page, 
   await expect(step).toBeEnabled();
 });
 
+/** The server gets the next write to `path`, and the app never hears back. */
+async function loseReply(page, path) {
+  let lost = false;
+  await page.route(`**/api${path}`, async (route) => {
+    if (lost || route.request().method() === "GET") return route.continue();
+    lost = true;
+    await route.fetch();
+    await route.abort();
+  });
+}
+
+const rowsIn = (server, table) => server.context.db.selectFrom(table).selectAll().execute();
+
+async function pressUnanswered(page, path, name) {
+  await loseReply(page, path);
+  await button(page, name).click();
+  await expect(page.getByRole("alert")).toContainText("cannot be reached");
+}
+
+test("a post whose reply was lost is not posted twice", async ({ page, server }) => {
+  await startPost({ page, server });
+  await pressUnanswered(page, "/feedback", "Post");
+  await button(page, "Post").click();
+  await expect(page).toHaveURL("/feedback");
+  expect(await rowsIn(server, "feedback")).toHaveLength(1);
+});
+
+test("a post reworded after a lost reply says that the first was saved, and keeps the draft", async ({
+  page,
+  server,
+}) => {
+  await startPost({ page, server });
+  await pressUnanswered(page, "/feedback", "Post");
+  await field(page, "Your feedback").fill("Other words");
+  await button(page, "Post").click();
+  await expect(page.getByRole("alert")).toContainText("Your earlier try was saved");
+  expect(await rowsIn(server, "feedback")).toHaveLength(1);
+  await button(page, "Post").click();
+  await expect(page).toHaveURL("/feedback");
+  await expect(shown(page, "A few words")).toBeVisible();
+  expect(await rowsIn(server, "feedback")).toHaveLength(2);
+});
+
+test("a sign-up and a password change whose replies were lost succeed on the next try", async ({
+  page,
+}) => {
+  await page.goto("/settings");
+  await button(page, /^Sign in/).click();
+  await button(page, /Create an account/).click();
+  await expect(heading(page, "Sign in")).toHaveCount(0);
+  await field(page, "Username").fill("newcomer");
+  await field(page, "Password").fill("long enough");
+  await pressUnanswered(page, "/auth/sign-up", "Create account");
+  await button(page, "Create account").click();
+
+  await button(page, /^Change password/).click();
+  await field(page, "Current password").fill("long enough");
+  await field(page, "New password").fill("a new password");
+  await pressUnanswered(page, "/account/password", "Save");
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toContainText("Password changed");
+});
+
+test("an order changed after a lost reply goes on to payment as the only open one", async ({
+  page,
+  server,
+}) => {
+  await openSignedIn(page, "/checkout", await residentWith(server, await addProduct(server), 1));
+  await pressUnanswered(page, "/orders", /^Pay/);
+  await field(page, "Recipient").fill("경비실");
+  await button(page, /^Pay/).click();
+  await answerCardPage(page, "Pay");
+  await expect(shown(page, /^경비실 · /)).toBeVisible();
+  const statuses = (await rowsIn(server, "orders")).map(({ status }) => status);
+  expect(statuses.sort()).toEqual(["failed", "paid"]);
+});
+
+test("a double tap on Post does not open a blank form", async ({ page, server }) => {
+  await page.clock.install({ time: server.clock.now });
+  await startPost({ page, server });
+  await button(page, "Post").click({ trial: true });
+  const { x, y, width, height } = await button(page, "Post").boundingBox();
+  const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await tap();
+  await expect(field(page, "Your feedback")).toHaveCount(0);
+  await tap();
+  await page.clock.resume();
+  await button(page, "Edit").click();
+  await expect(field(page, "Your feedback")).toHaveValue("A few words");
+});
+
+test("a post of invisible characters is refused beside its field", async ({ page, server }) => {
+  await startPost({ page, server });
+  await field(page, "Your feedback").fill("\u3164\u200b".repeat(4));
+  await button(page, "Post").click();
+  await expect(shown(page, "Please fill this in.")).toBeVisible();
+  expect(await rowsIn(server, "feedback")).toEqual([]);
+});
+
 for (const link of ["/courses/cut-short", "/products/11111111-1111-4111-8111-111111111111"]) {
   test(`${link} says that nothing is there, and offers no retry`, async ({ page }) => {
     await page.goto(link);
