@@ -25,6 +25,8 @@ export interface SampleCourse extends Registration, Pick<WeeklyDeadline, "wordin
   fee: number;
   capacity: number;
   venue: string;
+  about: string;
+  materials?: string;
   /** Classes are weekly, from the first day to the last. */
   firstDay: string;
   lastDay: string;
@@ -64,7 +66,11 @@ function courseAt(kind: Kind, id: number, now: number): SampleCourse {
   const { title, group } = cycle(PROGRAMMES[kind], id);
   const pick = <Entry>(what: string, list: Entry[]): Entry => choose(list, `${kind}${id}${what}`);
   const capacity = pick("capacity", [10, 12, 15, 16, 20, 24, 30]);
-  const demand = pattern.lottery ? 1.6 : pick("demand", [0.4, 0.55, 0.7, 0.85, 0.95]);
+  const demand = pattern.lottery
+    ? 1.6
+    : pattern.outcome === "cancelled"
+      ? 0.2
+      : pick("demand", [0.4, 0.55, 0.7, 0.85, 0.95]);
   const earliest = koreaDay(closesAt + 4 * DAY);
   const firstDay = addDays(earliest, (pick("day", group.weekdays) + 7 - weekdayOf(earliest)) % 7);
   const weeks = kind === "foundation" ? 1 : pick("weeks", [2, 4, 4, 6, 8]);
@@ -79,6 +85,8 @@ function courseAt(kind: Kind, id: number, now: number): SampleCourse {
     audience: pick("audience", group.audiences),
     fee: pick("fee", group.fees),
     venue: pick("venue", group.venues),
+    about: group.about,
+    materials: group.materials,
     capacity,
     firstDay,
     lastDay: addDays(firstDay, (weeks - 1) * 7),

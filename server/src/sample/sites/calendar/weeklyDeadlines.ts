@@ -11,7 +11,9 @@ export interface WeeklyDeadline {
   openHours?: number;
   /** The days by which the deadline moves, a week before it. */
   movedBy?: number;
-  outcome?: "full" | "waitlist" | "closedEarly";
+  outcome?: "full" | "waitlist" | "closedEarly" | "cancelled";
+  /** A first round closes a week before this deadline, and a second opens three days before it. */
+  inRounds?: boolean;
   lottery?: boolean;
 }
 
@@ -22,9 +24,9 @@ export interface WeeklyDeadline {
 export const WEEKLY_DEADLINES: Record<Institution["kind"], WeeklyDeadline[]> = {
   library: [
     { day: 0, hour: 24 },
-    { day: 0, hour: 10 },
+    { day: 0, hour: 10, outcome: "cancelled" },
     { day: 1, hour: 24, lottery: true },
-    { day: 2, hour: 24 },
+    { day: 2, hour: 24, inRounds: true },
     { day: 2, hour: 18, outcome: "full" },
     { day: 4, hour: 18, movedBy: 3 },
     { day: 4, hour: 24, outcome: "closedEarly" },

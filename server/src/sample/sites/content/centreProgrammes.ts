@@ -7,6 +7,9 @@ export const PORTAL_PROGRAMMES: ProgrammeGroup[] = [
     hours: ["10:00~12:00", "14:00~16:00", "19:00~21:00"],
     venues: ["평생학습관 301호", "평생학습관 실습실", "솔빛동 학습센터"],
     fees: [0, 20000, 30000, 45000],
+    about:
+      "생활에 바로 쓸 수 있는 내용을 실습 위주로 배웁니다. 70% 이상 출석하면 수료로 인정됩니다.",
+    materials: "첫 시간에 안내",
     titles: [
       "바리스타 2급 자격 과정",
       "집밥이 쉬워지는 한식 요리",
@@ -37,6 +40,9 @@ export const PORTAL_PROGRAMMES: ProgrammeGroup[] = [
     hours: ["10:00~11:30", "13:30~15:00"],
     venues: ["평생학습관 대강당", "노을동 학습센터"],
     fees: [0, 0, 10000],
+    about:
+      "이웃과 어울려 배우는 어르신 과정입니다. 처음 오시는 분도 부담 없이 참여하실 수 있습니다.",
+    materials: "편한 복장, 마실 물",
     titles: [
       "활력 라인댄스",
       "은퇴 후 자산 관리",
@@ -55,6 +61,7 @@ export const FOUNDATION_PROGRAMMES: ProgrammeGroup[] = [
     hours: ["10:00~12:00"],
     venues: ["재단 미래교실", "한빛과학관"],
     fees: [0, 0, 5000],
+    about: "현장 전문가와 함께 하루 동안 직업을 체험합니다.",
     titles: [
       "드론 조종사 직업 체험",
       "일일 소방관 안전 교실",
@@ -73,6 +80,7 @@ export const FOUNDATION_PROGRAMMES: ProgrammeGroup[] = [
     hours: ["14:00~17:00"],
     venues: ["진로체험센터", "재단 대강의실"],
     fees: [0],
+    about: "관심 있는 진로를 직접 겪어 보고 궁금한 점을 묻는 시간입니다.",
     titles: [
       "대학생 선배와 전공 탐색",
       "고교학점제 과목 설계 상담",
@@ -94,6 +102,8 @@ export const YOUTH_PROGRAMMES: ProgrammeGroup[] = [
     hours: ["16:00~16:50", "17:00~17:50"],
     venues: ["체육관"],
     fees: [24000, 30000, 36000],
+    about: "수준별로 반을 나누어 기본 동작부터 익힙니다.",
+    materials: "운동복, 실내 운동화",
     titles: [
       "음악 줄넘기",
       "어린이 농구 교실",
@@ -112,6 +122,7 @@ export const YOUTH_PROGRAMMES: ProgrammeGroup[] = [
     hours: ["18:00~19:30", "19:00~20:30"],
     venues: ["동아리실"],
     fees: [0, 30000, 40000],
+    about: "동아리처럼 함께 연습하고 학기 말 발표회에 섭니다.",
     titles: [
       "K-POP 커버 댄스",
       "밴드 드럼 기초",

@@ -7,6 +7,9 @@ export const LIBRARY_PROGRAMMES_FOR_ADULTS: ProgrammeGroup[] = [
     hours: ["10:00~12:00", "19:00~21:00"],
     venues: ["문화교실", "지하 1층 다목적실", "세미나실"],
     fees: [0, 0, 0, 10000, 20000],
+    about:
+      "기초부터 시작하는 성인 과정입니다. 강의와 실습을 반씩 진행하고, 함께 읽을 책은 도서관에서 빌려 드립니다.",
+    materials: "필기도구, 개인 컵",
     titles: [
       "퇴근길 인문학: 도시의 역사",
       "나를 돌보는 에세이 쓰기",
@@ -46,6 +49,8 @@ export const LIBRARY_PROGRAMMES_FOR_ADULTS: ProgrammeGroup[] = [
     hours: ["10:00~11:30", "14:00~15:30"],
     venues: ["1층 어울림방", "정보화 교육장"],
     fees: [0],
+    about: "큰 글씨 교재로 천천히 되풀이하며 배웁니다. 보조 강사가 곁에서 도와드립니다.",
+    materials: "돋보기(필요하신 분)",
     titles: [
       "어르신 스마트폰 첫걸음",
       "키오스크, 이제 어렵지 않아요",

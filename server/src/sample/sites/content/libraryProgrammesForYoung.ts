@@ -3,10 +3,13 @@ import type { ProgrammeGroup } from "./programmeGroup";
 export const LIBRARY_PROGRAMMES_FOR_YOUNG: ProgrammeGroup[] = [
   {
     audiences: ["5~7세", "6~7세 유아", "유아(4~6세)와 보호자", "만 3~5세"],
-    weekdays: [2, 3, 4, 6],
+    weekdays: [6, 3, 4, 6],
     hours: ["16:00~16:50", "11:00~11:50"],
     venues: ["1층 이야기방", "유아자료실"],
     fees: [0, 0, 0, 0, 5000],
+    about:
+      "보고 듣고 움직이며 노는 유아 수업입니다. 보호자는 교실 밖에서 기다리실 수 있고, 처음이라 낯설어하면 함께 들어와도 됩니다.",
+    materials: "물통, 더러워져도 되는 옷",
     titles: [
       "엄마랑 아빠랑 그림책 놀이",
       "조물조물 클레이 동화",
@@ -34,6 +37,9 @@ export const LIBRARY_PROGRAMMES_FOR_YOUNG: ProgrammeGroup[] = [
     hours: ["15:00~16:30", "16:00~17:30"],
     venues: ["어린이 문화교실", "2층 배움터"],
     fees: [0, 0, 0, 0, 10000],
+    about:
+      "저학년 눈높이에 맞춰 한 가지 주제를 차근차근 익힙니다. 마지막 시간에는 그동안 만든 것을 가족에게 소개합니다.",
+    materials: "필기도구, 색연필",
     titles: [
       "어린이 코딩 교실",
       "생각이 자라는 독서 논술",
@@ -61,6 +67,8 @@ export const LIBRARY_PROGRAMMES_FOR_YOUNG: ProgrammeGroup[] = [
     hours: ["10:00~12:00", "14:00~16:00"],
     venues: ["메이커 공간", "3층 강의실"],
     fees: [0, 0, 0, 15000],
+    about: "모둠을 이루어 직접 해 보고 결과를 발표합니다. 처음 배우는 어린이도 따라올 수 있습니다.",
+    materials: "필기도구",
     titles: [
       "엔트리로 만드는 코딩 게임",
       "인물로 읽는 한국사",
@@ -86,6 +94,8 @@ export const LIBRARY_PROGRAMMES_FOR_YOUNG: ProgrammeGroup[] = [
     hours: ["10:00~12:00", "14:00~16:00"],
     venues: ["청소년 자료실", "미디어 창작실"],
     fees: [0],
+    about:
+      "또래와 함께 관심 분야를 깊이 다뤄 보는 청소년 과정입니다. 80% 이상 출석하면 수료증을 드립니다.",
     titles: [
       "파이썬 코딩 입문",
       "청소년 북튜버 되기",

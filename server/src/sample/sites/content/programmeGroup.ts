@@ -8,5 +8,7 @@ export interface ProgrammeGroup {
   venues: string[];
   /** In won. */
   fees: number[];
+  about: string;
+  materials?: string;
   titles: string[];
 }

@@ -1,4 +1,5 @@
 import { koreaClock, koreaDay } from "@local-courses/core/rules/koreaTime";
+import { scatter } from "../calendar/choice";
 import type { SampleCourse } from "../calendar/courses";
 import { dayAndTime, weekdayName } from "../calendar/days";
 import { markup, type Markup } from "../markup";
@@ -9,12 +10,16 @@ export const dotted = (text: string): string => text.replaceAll("-", ".");
 
 export const lastApplyDay = ({ closesAt }: SampleCourse): string => koreaDay(closesAt - 1);
 
+const closing = (closesAt: number): string =>
+  `${koreaDay(closesAt - 1)} ${koreaClock(closesAt).replace("00:00", "24:00")}`;
+
 export function applyPeriod(course: SampleCourse): string {
-  const { opensAt, closesAt, wording } = course;
+  const { opensAt, closesAt, pause, wording } = course;
   if (wording === "상시") return wording;
   if (wording === "dayOnly") return `${koreaDay(opensAt)} ~ ${lastApplyDay(course)}`;
-  const end = `${lastApplyDay(course)} ${koreaClock(closesAt).replace("00:00", "24:00")}`;
-  return `${dayAndTime(opensAt)} ~ ${wording ?? end}`;
+  if (!pause) return `${dayAndTime(opensAt)} ~ ${wording ?? closing(closesAt)}`;
+  const first = `1차 ${dayAndTime(opensAt)} ~ ${closing(pause.from)}`;
+  return `${first} / 추가접수 ${dayAndTime(pause.until)} ~ ${closing(closesAt)}`;
 }
 
 export const classPeriod = ({ firstDay, lastDay }: SampleCourse): string =>
@@ -28,6 +33,14 @@ export const feeText = ({ fee }: SampleCourse): string =>
 
 export const selectionText = ({ lottery }: SampleCourse): string => (lottery ? "추첨" : "선착순");
 
+/** No Korean exchange is 000, so the number reaches nobody. */
+export const courseNotes = ({ about, materials, institution }: SampleCourse): Facts => ({
+  강좌소개: about,
+  ...(materials && { 준비물: materials }),
+  신청자격: institution.kind === "library" ? "도서관 회원(본인 이름으로 신청)" : "한빛시민",
+  문의전화: `031-000-${1000 + (scatter(institution.id) % 9000)}`,
+});
+
 /** What a course's page tells people, under the labels that most sites use. */
 export const courseFacts = (course: SampleCourse): Facts => ({
   신청기간: dotted(applyPeriod(course)),
@@ -37,6 +50,7 @@ export const courseFacts = (course: SampleCourse): Facts => ({
   모집인원: `${course.capacity}명`,
   수강료: feeText(course),
   교육장소: course.venue,
+  ...courseNotes(course),
 });
 
 export const definitionList = (facts: Facts): Markup =>

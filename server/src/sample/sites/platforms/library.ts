@@ -4,7 +4,7 @@ import { weekdayName } from "../calendar/days";
 import { page, paged } from "../layout";
 import { markup, type Markup } from "../markup";
 import type { Platform } from "../site";
-import { applyPeriod, classPeriod, feeText, selectionText } from "./courseWording";
+import { applyPeriod, classPeriod, courseNotes, feeText, selectionText } from "./courseWording";
 
 const HEADERS = ["번호", "대상", "강좌명", "교육기간", "접수기간", "신청/정원/대기", "상태"];
 const STATES = {
@@ -51,6 +51,7 @@ function view(course: SampleCourse): Markup {
     // Some pages leave the fee out, as real ones do.
     ...(course.id % 7 !== 0 && { 수강료: feeText(course) }),
     상태: STATES[course.state],
+    ...courseNotes(course),
   };
   const rows = Object.entries(facts).map(
     ([label, value]) => markup`<tr><th scope="row">${label}</th><td>${value}</td></tr>`,
