@@ -1,7 +1,5 @@
-import { getISODay } from "date-fns/getISODay";
-import { parseISO } from "date-fns/parseISO";
 import type { Course } from "../schemas/course";
-import { DAY, fromIso, koreaDay, startOfKoreaDay } from "./koreaTime";
+import { DAY, fromIso, koreaDay, startOfKoreaDay, weekdayOf } from "./koreaTime";
 
 /** Monday 00:00 up to, but not including, the next Monday 00:00, in Korea. */
 export interface Week {
@@ -10,8 +8,7 @@ export interface Week {
 }
 
 export function weekOf(now: number): Week {
-  // A calendar date has the same weekday in every zone, so the device's own never enters.
-  const daysSinceMonday = getISODay(parseISO(koreaDay(now))) - 1;
+  const daysSinceMonday = (weekdayOf(koreaDay(now)) + 6) % 7;
   const start = startOfKoreaDay(now) - daysSinceMonday * DAY;
   return { start, end: start + 7 * DAY };
 }

@@ -1,3 +1,12 @@
+/**
+ * Instants become Korean days and clocks by a fixed offset, and date-fns does the calendar, where no
+ * zone enters. Its time zone package needs `Intl` polyfills on a phone, and is ten times slower.
+ */
+import { addDays as addCalendarDays } from "date-fns/addDays";
+import { formatISO } from "date-fns/formatISO";
+import { getDay } from "date-fns/getDay";
+import { parseISO } from "date-fns/parseISO";
+
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
@@ -42,7 +51,7 @@ export const deadlineClock = (instant: number): string =>
   instant === endOfKoreaDay(instant) ? "24:00" : koreaClock(instant);
 
 export const addDays = (day: string, days: number): string =>
-  koreaDay(koreaInstant(day) + days * DAY);
+  formatISO(addCalendarDays(parseISO(day), days), { representation: "date" });
 
 /** 0 for Sunday to 6 for Saturday. */
-export const weekdayOf = (day: string): number => new Date(day).getUTCDay();
+export const weekdayOf = (day: string): number => getDay(parseISO(day));

@@ -32,6 +32,12 @@ function missingKinds(courses: Course[], now: number): string[] {
     waitingList: open((c) => c.sourceState === "waitlist"),
     full: open((c) => c.sourceState === "open" && c.capacity && c.applied === c.capacity),
     closedByInstitution: open((c) => c.sourceState === "closed"),
+    cancelled: (c) => c.sourceState === "cancelled",
+    firstRound: open((c) => c.rounds.length === 2 && c.applyEnd === c.rounds[0]!.applyEnd),
+    laterRound: (c) => c.rounds.length === 2 && c.applyEnd === c.rounds[1]!.applyEnd,
+    saturdayForSmallChildren: open(
+      (c) => c.audiences[0] === "toddler" && c.birthYears && c.scheduleText?.includes("토"),
+    ),
     lottery: (c) => pinned(c) && c.selection === "lottery",
     noDeadline: open((c) => !c.applyEnd),
     openingSoon: (c) => c.status === "upcoming" && !pinned(c),

@@ -31,7 +31,7 @@ test("text stays text in a page", () => {
 test("a course keeps its id as days pass, and its seats only fill", () => {
   const listed = (now: number) => INSTITUTIONS.flatMap((source) => coursesAt(source, now));
   const later = listed(TEST_NOW + 5 * 86_400_000);
-  const current = listed(TEST_NOW).filter(({ state }) => state !== "closed");
+  const current = listed(TEST_NOW).filter(({ closesAt }) => closesAt > TEST_NOW);
   const gains = current.map(({ id, institution, title, applied }) => {
     const same = later.find((course) => course.id === id && course.institution === institution);
     expect(same?.title).toBe(title);

@@ -1,3 +1,4 @@
+import { isEndedBySource } from "@local-courses/core/rules/courseStatus";
 import { nextTimeLeftChange, timeLeft } from "@local-courses/core/rules/deadline";
 import { addDays, koreaDay } from "@local-courses/core/rules/koreaTime";
 import type { Course, CourseStatus } from "@local-courses/core/schemas/course";
@@ -49,7 +50,7 @@ export function CourseBadges({ course, status, pinned, today }: CourseState): Re
   const closesTomorrow =
     course.applyEnd && koreaDay(Date.parse(course.applyEnd)) === addDays(today, 1);
   const counting = !over && (pinned || closesTomorrow);
-  const openGoesUnsaid = status === "open" && (counting || course.sourceState === "closed");
+  const openGoesUnsaid = status === "open" && (counting || isEndedBySource(course));
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -1,3 +1,4 @@
+import { isEndedBySource } from "@local-courses/core/rules/courseStatus";
 import type { Course } from "@local-courses/core/schemas/course";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
@@ -51,7 +52,7 @@ const CardActions = memo(function CardActions({
         )}
         <NotifyToggle course={course} kind={upcoming ? "main" : "onCard"} iconOnly={!upcoming} />
         {!upcoming && (
-          <ApplyButton course={course} kind={course.sourceState === "closed" ? "onCard" : "main"} />
+          <ApplyButton course={course} kind={isEndedBySource(course) ? "onCard" : "main"} />
         )}
       </View>
     </View>

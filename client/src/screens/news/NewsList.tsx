@@ -1,4 +1,4 @@
-import { courseStatus } from "@local-courses/core/rules/courseStatus";
+import { isCurrent } from "@local-courses/core/rules/courseStatus";
 import { courseFinder, type CourseFinder } from "@local-courses/core/rules/newsCourseLinks";
 import { isFiltered } from "@local-courses/core/rules/newsStories";
 import type { BottomTabNavigationProp } from "@react-navigation/bottom-tabs";
@@ -29,10 +29,7 @@ function useNewsCourses(): CourseFinder {
   const courses = useQuery(coursesQuery).data?.courses;
   const now = useNow(noSetTime);
   return useMemo(
-    () =>
-      courseFinder(
-        courses?.filter((course) => ["open", "upcoming"].includes(courseStatus(course, now))) ?? [],
-      ),
+    () => courseFinder(courses?.filter((course) => isCurrent(course, now)) ?? []),
     [courses, now],
   );
 }

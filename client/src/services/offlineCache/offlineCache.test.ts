@@ -1,4 +1,12 @@
-import { listedCourse } from "@local-courses/core/testing/courses";
+import { buildSections } from "@local-courses/core/rules/courseSections";
+import { courseSchema } from "@local-courses/core/schemas/course";
+import {
+  inRounds,
+  isoAt,
+  listedCourse,
+  round,
+  TEST_NOW,
+} from "@local-courses/core/testing/courses";
 import { dehydrate, QueryClient } from "@tanstack/react-query";
 import { deviceStorage } from "../deviceStorage";
 import { deserializeCache, serializeCache } from "./cacheFormat";
@@ -17,6 +25,12 @@ test("the saved lists open whole", () => {
   const courses = [
     listedCourse({ title: '줄\n바꿈 "1" 😀', fee: null }),
     listedCourse({ title: "1", fee: 1, sessions: [], audiences: [] }),
+    listedCourse(
+      inRounds(
+        round("1차", "2027-01-04 10:00", "2027-01-08 18:00"),
+        round(null, "2027-01-11 10:00", "2027-01-12 18:00"),
+      ),
+    ),
   ];
   const { queries } = deserializeCache(serializeCache(cacheOf(courses))).clientState;
   expect(queries.map(({ state }) => state.data)).toEqual([
@@ -40,6 +54,15 @@ test("the first format stays readable", () => {
       sessions: [{ date: "2027-02-02", start: "10:00", end: null }],
     },
   ]);
+});
+
+test("a list saved before courses had rounds opens whole, and sorts into sections", () => {
+  const course = listedCourse({ applyEnd: isoAt("2027-01-08 18:00"), birthYears: null });
+  const { rounds: _rounds, applyText: _text, birthYears: _years, ...released } = course;
+  const saved = serializeCache(cacheOf([released]));
+  const { courses } = deserializeCache(saved).clientState.queries[0].state.data;
+  expect(courseSchema.array().parse(courses)).toEqual([course]);
+  expect(buildSections(courses, TEST_NOW).closingThisWeek).toEqual([course]);
 });
 
 test("a long value goes into rows that Android can read, and no character is cut in two", async () => {

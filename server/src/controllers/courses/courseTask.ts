@@ -41,6 +41,7 @@ export function courseTask(context: Context, institution: InstitutionSource): So
       const records = courses
         .filter(({ applyEnd, externalId }) => applyEnd && !known.has(externalId))
         .map((course) => newRecord(institution.id, withoutNotes(course), start.startedAt));
+      if (records.length === 0) return;
       await start.storeEarly((trx) => insertCourses(trx, records, { announced: true }));
       stored.courses = stored.courses.concat(records);
       records.forEach(remember);

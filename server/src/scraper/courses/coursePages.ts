@@ -3,7 +3,7 @@
  * changed, when only the page has a deadline that is near, and otherwise about daily.
  */
 import { isEndedBySource } from "@local-courses/core/rules/courseStatus";
-import { DAY, HOUR, koreaDay } from "@local-courses/core/rules/koreaTime";
+import { DAY, koreaDay, MINUTE } from "@local-courses/core/rules/koreaTime";
 import { closesAt, inCurrentRound } from "@local-courses/core/rules/rounds";
 import type { CourseFacts } from "@local-courses/core/schemas/course";
 import type { CourseTexts } from "../fields/courseFacts";
@@ -13,7 +13,7 @@ import type { ListEntry } from "./listEntry";
 import type { ReadOptions } from "./readOptions";
 
 /** Short of a day, so that the same run of each day finds the page due. */
-const PAGE_LASTS = 22 * HOUR;
+const PAGE_LASTS = DAY - 30 * MINUTE;
 /** Past this the site's pages are taken to be down, and each would cost its timeouts. */
 const FAILURES_IN_A_ROW = 5;
 

@@ -3,7 +3,7 @@ import { closesAt, opensAt } from "@local-courses/core/rules/rounds";
 import type { CourseFacts, Round } from "@local-courses/core/schemas/course";
 import { NO_DEADLINE, windowsIn, type Mention, type Window } from "./applyWindows";
 import { dayOf, type YearHints } from "./calendarDays";
-import { roundLabels } from "./roundLabels";
+import { onlyRounds, roundLabels } from "./roundLabels";
 import { plainSpelling } from "./spelling";
 import { endMinutes } from "./timeTokens";
 
@@ -89,7 +89,7 @@ const isImpossible = (moment?: Moment): boolean => Number.isNaN(moment?.at);
 /** Reads a registration period, with each of its rounds. */
 export function parseApplyPeriod(written: string | undefined, hints: YearHints): ApplyPeriod {
   const text = plainSpelling(written).replace(FAR_FUTURE, "상시").replace(BREAK, "");
-  const windows = windowsIn(text, hints);
+  const windows = onlyRounds(windowsIn(text, hints));
   const spans = spansOf(windows);
   const backwards = spans.some(({ start, end }) => start && end && start.at > end.at);
   const lostStart = backwards || spans.some(({ start }) => isImpossible(start));

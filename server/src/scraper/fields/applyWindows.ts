@@ -25,7 +25,10 @@ const OTHER_EVENT =
   /발표|추첨일|추첨 ?:|결제|납부|입금|취소|환불|개강|휴관|제외|(교육|운영|행사|수업|강의)( ?(기간|일)|[ :\]]*$)/;
 const ENDS_HERE = /^[^가-힣]*(오[전후]|낮|저녁|밤|정오|자정)?[\d :시분]*(까지|마감(?! ?시)|한$)/;
 const RANGE_MARK = /(~|-|부터|에서)[ ([]*$/;
-const WORD_BETWEEN = /[가-힣]{2}|\d ?[차기]/;
+
+/** Whether the text between two dates makes them the ends of one window. */
+const joins = (between: string): boolean =>
+  !/\d[차기](?!간)/.test(between) && (RANGE_MARK.test(between) || !/[가-힣]{2}/.test(between));
 
 function mentionsIn(text: string, hints: YearHints): Mention[] {
   const tokens = timeTokens(text);
@@ -98,7 +101,7 @@ export function windowsIn(text: string, hints: YearHints): Window[] {
   for (let index = 0; index < mentions.length; index += 1) {
     const mention = mentions[index]!;
     const next = mentions[index + 1];
-    const paired = next && (RANGE_MARK.test(next.before) || !WORD_BETWEEN.test(next.before));
+    const paired = next && joins(next.before);
     if (paired) index += 1;
     if (OTHER_EVENT.test(mention.before)) continue;
     const namedAfter = OTHER_EVENT.test(mention.after) || /^[^가-힣]*추첨/.test(mention.after);

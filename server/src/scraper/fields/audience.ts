@@ -22,7 +22,7 @@ const PARENTS_ONLY =
   /(자녀|아이)[를가] ?(둔|있는|키우는)|^[^,·/+및와과(]*\(?(학부모|양육자)\)?( ?\d+ ?명)?$/;
 /** What may follow the last age in a phrase that names people. */
 const NAMES_PEOPLE =
-  /^(?:이상|이하|미만|부터|까지|누구나|모두|어린이|아동|학생|가능|전?학년|\d+ ?명|[^\p{L}])*$/u;
+  /^(?:이상|이하|미만|부터|까지|누구나|모두|어린이|아동|학생|가능|전?학년|명|[^\p{L}])*$/u;
 
 /** The oldest stage that `이상` can reach: `청소년(초4 이상)` stops at teens. */
 function ceilingOf(textBefore: string): number {

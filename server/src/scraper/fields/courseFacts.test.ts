@@ -30,7 +30,10 @@ it("reports a day that does not exist", () => {
 });
 
 it("gives valid facts for any wording", () => {
-  const parts = "2027|02|30|1|12|24|00|.|-|/|~|:| |,|(|)|월|일|시|오후|만|원|세|명|주".split("|");
+  const parts =
+    "2027|02|30|1|12|24|00|.|-|/|~|:| |,|(|)|월|일|시|오후|만|원|세|명|주|차|추가|초|학년|이상|년생|누구나".split(
+      "|",
+    );
   const text = fc.string({ unit: fc.constantFrom(...parts), maxLength: 30, size: "max" });
   const columns = ["applyPeriod", "classPeriod", "schedule", "audience", "fee", "seats"];
   const texts = fc.record(Object.fromEntries(columns.map((column) => [column, text])));

@@ -12,7 +12,7 @@ const EXTRA_COST = new RegExp(
 );
 /** The word before a price that is everyone's: a name for the fee, a unit, or "all". */
 const FOR_ALL =
-  /(?:[료비금액당]|비용|가격|수강|참[가여]|교육|강좌|과정|프로그램|일반인?|기본|누구나|모두|전체|월|분기|학기|\d ?[회인주명기])[은는]?$/;
+  /(?:[료비금액당]|비용|가격|수강|참[가여]|교육|강좌|과정|프로그램|일반인?|기본|선착순|누구나|모두|전체|월|분기|학기|\d ?[회인주명기])[은는]?$/;
 const PRICE = new RegExp(
   String.raw`무 ?료(?! ?아[님닙])|무상|free|(?:수강료|참가비|비용)[ :]*없음|${AMOUNT}|₩ ?[\d,]+`,
   "gi",
