@@ -7,7 +7,7 @@ const COUNT = String.raw`(?:\d[\d,.]{0,12}|[${NUMERALS}])`;
 const AMOUNT = String.raw`(?<![\d,.])(?=\d|(?<![가-힣])[${NUMERALS}]?[만천])(?:${COUNT}? ?만 ?)?(?:${COUNT}? ?천 ?)?(?:\d[\d,.]{0,12} ?)?원`;
 const EXTRA = "(?:(?:재료|교구|실습|대여|답사|입장|보증|부담)[비료금]|교재[비료]?)";
 const EXTRA_COST = new RegExp(
-  String.raw`${EXTRA}[^\d(),/]{0,8}?(?:${AMOUNT}|무료|없음)|${AMOUNT} ?\(${EXTRA}\)`,
+  String.raw`(?<!수강료 ?[및·,] ?)${EXTRA}[^\d(),/]{0,8}?(?:${AMOUNT}|무료|없음)|${AMOUNT} ?\(${EXTRA}\)`,
   "g",
 );
 /** The word before a price that is everyone's: a name for the fee, a unit, or "all". */
