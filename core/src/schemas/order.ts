@@ -37,7 +37,15 @@ export const orderSchema = z.object({
   cancelUntil: instantSchema,
   status: statusSchema,
   failure: z
-    .enum(["declined", "abandoned", "expired", "saleEnded", "outOfStock", "priceChanged"])
+    .enum([
+      "declined",
+      "abandoned",
+      "expired",
+      "saleEnded",
+      "outOfStock",
+      "priceChanged",
+      "termsChanged",
+    ])
     .nullable(),
   timeline: z.array(z.object({ status: statusSchema, at: instantSchema })),
   paymentRef: z.string().nullable(),

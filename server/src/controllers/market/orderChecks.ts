@@ -37,10 +37,10 @@ export function repricedLine(items: OrderItem[], products: Product[]): BadLine |
 }
 
 /** Whether the products have stopped offering the date or the pickup that the order promises. */
-export function brokenTerms(order: Order, products: Product[]): "saleEnded" | undefined {
+export function brokenTerms(order: Order, products: Product[]): "termsChanged" | undefined {
   const { deliveryDate, pickupAllowed } = orderTerms(products);
   const hold = deliveryDate === order.deliveryDate && (pickupAllowed || order.method !== "pickup");
-  return hold ? undefined : "saleEnded";
+  return hold ? undefined : "termsChanged";
 }
 
 export const termsRefusal = (fields?: Record<string, string>): Refusal =>

@@ -154,8 +154,8 @@ test.each([
 test.each([
   ["outOfStock", async ({ server, product }) => (await shopper(server)).buy([[product, 10]])],
   ["saleEnded", ({ server }) => (server.clock.now = at("2027-01-08 18:00"))],
-  ["saleEnded", ({ staff, product }) => editAs(staff, product, { deliveryDate: "2027-01-20" })],
-  ["saleEnded", ({ staff, product }) => editAs(staff, product, { pickupAllowed: false })],
+  ["termsChanged", ({ staff, product }) => editAs(staff, product, { deliveryDate: "2027-01-20" })],
+  ["termsChanged", ({ staff, product }) => editAs(staff, product, { pickupAllowed: false })],
   ["abandoned", ({ buyer, product }) => buyer.order([[product, 1]])],
   ["abandoned", ({ buyer }, { id }) => buyer.call("POST", `/orders/${id}/abandon`)],
   [
