@@ -1,18 +1,17 @@
 import { addProduct, ADDRESS, shopper, stockOf } from "../server/src/testing/marketRecords";
 import { expect, test } from "./support/fixtures";
 import { clippedText, setTextScale } from "./support/layout";
-import { answerCardPage, button, expectFact, field, residentWith, shown } from "./support/market";
+import {
+  answerCardPage,
+  button,
+  expectFact,
+  field,
+  openCheckout,
+  ordersOf,
+  residentWith,
+  shown,
+} from "./support/market";
 import { fillSignIn, openSignedIn } from "./support/signIn";
-
-const ordersOf = async (buyer) => (await buyer.call("GET", "/orders")).body.orders;
-
-async function openCheckout({ page, server }) {
-  const product = await addProduct(server);
-  const buyer = await residentWith(server, product, 2);
-  await openSignedIn(page, "/checkout", buyer);
-  await expect(button(page, "Pay ₩28,000 by card")).toBeVisible();
-  return { product, buyer };
-}
 
 test("a price that changes during checkout is shown before anything is paid", async ({
   page,
@@ -114,6 +113,18 @@ test("a shared link opens its product, and says when the sale has ended", async 
   await page.goto(link);
   await expect(shown(page, "The pre-order for this product has ended.")).toBeVisible();
   await expect(button(page, "Add to cart")).toHaveCount(0);
+});
+
+test("adding to a line at its limit says how many went in", async ({ page, server }) => {
+  const product = await addProduct(server, { stock: 500 });
+  await openSignedIn(page, "/more", await residentWith(server, product, 98));
+  await page.getByRole("tab", { name: "Market" }).click();
+  await button(page, /^아침 딸기/).click();
+  await button(page, /^One more/).click();
+  await button(page, "Add to cart").click();
+  await expect(shown(page, /^Added only 1:/)).toBeVisible();
+  await button(page, "Add to cart").click();
+  await expect(shown(page, /^Nothing was added/)).toBeVisible();
 });
 
 test("the buyer cancels a paid order and is refunded", async ({ page, server }) => {

@@ -1,7 +1,9 @@
 import { expect, type Locator, type Page } from "@playwright/test";
+import type { Order } from "../../core/src/schemas/order";
 import type { Product } from "../../core/src/schemas/product";
-import { ADDRESS, shopper, type Shopper } from "../../server/src/testing/marketRecords";
+import { addProduct, ADDRESS, shopper, type Shopper } from "../../server/src/testing/marketRecords";
 import type { TestServer } from "../../server/src/testing/testServer";
+import { openSignedIn } from "./signIn";
 
 export const button = (page: Page, name: string | RegExp): Locator =>
   page.getByRole("button", { name, exact: true });
@@ -32,4 +34,19 @@ export async function residentWith(
   await buyer.call("POST", "/addresses", ADDRESS);
   await buyer.call("PUT", `/cart/${id}`, { qty });
   return buyer;
+}
+
+export const ordersOf = async (buyer: Shopper): Promise<Order[]> =>
+  (await buyer.call("GET", "/orders")).body.orders;
+
+/** Checkout, for a resident with two of the product in the cart. */
+export async function openCheckout(
+  { page, server }: { page: Page; server: TestServer },
+  chosen?: Product,
+): Promise<{ product: Product; buyer: Shopper }> {
+  const product = chosen ?? (await addProduct(server));
+  const buyer = await residentWith(server, product, 2);
+  await openSignedIn(page, "/checkout", buyer);
+  await expect(button(page, /^Pay ₩/)).toBeVisible();
+  return { product, buyer };
 }

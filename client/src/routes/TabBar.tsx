@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { AppText } from "../components/text/AppText";
 import { Icon } from "../components/text/Icon";
+import { useMarketInUse } from "../screens/market/useMarketInUse";
 import { useNewsDot } from "../screens/news/useNewsDot";
 
 const GLYPHS = { Courses: School, News: Article, Market: Storefront, More: Menu };
@@ -16,6 +17,7 @@ const GLYPHS = { Courses: School, News: Article, Market: Storefront, More: Menu 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const hasUnseenNews = useNewsDot();
+  const marketInUse = useMarketInUse();
   return (
     <View
       role="tablist"
@@ -27,6 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         const title = t(`shell.tabs.${tab}`);
         const dot = tab === "News" && hasUnseenNews;
         const selected = index === state.index;
+        if (tab === "Market" && !marketInUse && !selected) return null;
         const tone = selected ? "accent" : "inkSoft";
         const onPress = (): void => {
           navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });

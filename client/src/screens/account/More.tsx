@@ -18,11 +18,13 @@ import { AppText } from "../../components/text/AppText";
 import { APP_VERSION } from "../../services/appVersion";
 import { askToSignIn, signInFirst } from "../../services/signInFlow";
 import { useUser } from "../../stores/session";
+import { useMarketRows } from "../market/useMarketInUse";
 
 export function More(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const user = useUser();
+  const marketRows = useMarketRows();
   const openOwn = (screen: "Alerts" | "Orders" | "Addresses" | "Feedback") => () =>
     signInFirst(() => navigate(screen));
 
@@ -41,8 +43,12 @@ export function More(): ReactNode {
         )}
         <RowGroup title={t("shell.myActivity")}>
           <Row icon={Bell} label={t("shell.alerts")} onPress={openOwn("Alerts")} />
-          <Row icon={Receipt} label={t("shell.orders")} onPress={openOwn("Orders")} />
-          <Row icon={Place} label={t("shell.addresses")} onPress={openOwn("Addresses")} />
+          {marketRows.orders && (
+            <Row icon={Receipt} label={t("shell.orders")} onPress={openOwn("Orders")} />
+          )}
+          {marketRows.addresses && (
+            <Row icon={Place} label={t("shell.addresses")} onPress={openOwn("Addresses")} />
+          )}
         </RowGroup>
         <RowGroup title={t("shell.together")}>
           <Row icon={Forum} label={t("shell.feedback")} onPress={openOwn("Feedback")} />

@@ -10,6 +10,7 @@ import { Card } from "../../components/layout/Card";
 import { ScrollPage } from "../../components/layout/ScrollPage";
 import { Loaded } from "../../components/messages/Loaded";
 import { Notice } from "../../components/messages/Notice";
+import { useKeptFresh } from "../../hooks/useKeptFresh";
 import { useWrite } from "../../hooks/useWrite";
 import { staffOrderQuery, stepOrder } from "../../services/market/staffMarket";
 import { CancelOrder } from "../market/orders/CancelOrder";
@@ -45,6 +46,6 @@ function StaffOrder({ order }: { order: Order }): ReactNode {
 }
 
 export function AdminOrder({ route }: StaticScreenProps<{ id: string }>): ReactNode {
-  const query = useQuery(staffOrderQuery(route.params.id));
+  const query = useQuery({ ...staffOrderQuery(route.params.id), ...useKeptFresh() });
   return <Loaded query={query}>{(order) => <StaffOrder order={order} />}</Loaded>;
 }

@@ -12,6 +12,7 @@ import { ScrollPage } from "../../components/layout/ScrollPage";
 import { EmptyState } from "../../components/messages/EmptyState";
 import { Loaded } from "../../components/messages/Loaded";
 import { SectionTitle } from "../../components/text/Titles";
+import { useKeptFresh } from "../../hooks/useKeptFresh";
 import { ORDERS_KEY } from "../../services/market/orders";
 import { fetchPackingList, packingDaysQuery } from "../../services/market/staffMarket";
 import { shortDate } from "../../translations/formats";
@@ -45,6 +46,7 @@ function cards({ totals, orders }: PackingList, pageIndex: number): ReactNode[] 
 export function AdminPacking(): ReactNode {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<string>();
+  const query = useQuery({ ...packingDaysQuery, ...useKeptFresh() });
   const empty = <EmptyState icon={Packing} title={t("shop.nothingToPack")} />;
 
   function page(days: PackingDay[]): ReactNode {
@@ -67,10 +69,11 @@ export function AdminPacking(): ReactNode {
           fetchPage={(cursor) => fetchPackingList(shown, cursor)}
           cards={cards}
           empty={empty}
+          onRefresh={query.refetch}
         />
       </ScrollPage>
     );
   }
 
-  return <Loaded query={useQuery(packingDaysQuery)}>{page}</Loaded>;
+  return <Loaded query={query}>{page}</Loaded>;
 }

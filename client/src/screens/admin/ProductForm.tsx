@@ -1,8 +1,9 @@
 import { PRICE } from "@local-courses/core/rules/marketLimits";
 import type { Product } from "@local-courses/core/schemas/product";
+import Warning from "@material-design-icons/svg/filled/warning.svg";
 import { type StaticScreenProps } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useController, type FieldError } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/controls/Button";
@@ -11,39 +12,42 @@ import { FieldMistake, FormField } from "../../components/forms/FormField";
 import { RowGroup } from "../../components/layout/RowGroup";
 import { ScrollPage } from "../../components/layout/ScrollPage";
 import { Loaded } from "../../components/messages/Loaded";
+import { Notice } from "../../components/messages/Notice";
 import { AppText } from "../../components/text/AppText";
 import { useFirstLoaded } from "../../hooks/useFirstLoaded";
-import { useToday } from "../../hooks/useNow";
-import { useServerForm } from "../../hooks/useServerForm";
-import { problemOf } from "../../services/api";
-import { fetchProduct, productQuery } from "../../services/market/products";
-import { saveProduct, uploadChosenImage } from "../../services/market/staffMarket";
+import { productQuery } from "../../services/market/products";
+import { uploadChosenImage } from "../../services/market/staffMarket";
 import { showProblem } from "../../services/problemText";
-import { showToast } from "../../services/toast";
-import { won } from "../../translations/formats";
+import { dateTime, shortDate, won } from "../../translations/formats";
 import { DateField } from "./DateField";
 import { ImagesField } from "./ImagesField";
-import { blankDraft, draftOf, productDraftSchema } from "./productDraft";
+import { useProductForm } from "./useProductForm";
+
+/** What someone else saved in the fields that were also changed here. */
+function Clashes({ fields, stored }: { fields: string[]; stored: Product }): ReactNode {
+  const { t } = useTranslation();
+  const values = {
+    name: `${t("shop.name")}: ${stored.name}`,
+    region: `${t("market.region")}: ${stored.region}`,
+    description: `${t("shop.description")}: ${stored.description}`,
+    images: `${t("shop.pictures")}: ${stored.images.length}`,
+    price: `${t("shop.price")}: ${won(t, stored.price)}`,
+    saleDeadline: `${t("market.deadline")}: ${dateTime(t, stored.saleDeadline)}`,
+    deliveryDate: `${t("market.deliveryDate")}: ${shortDate(t, stored.deliveryDate)}`,
+  };
+  const lines = Object.entries(values).flatMap(([field, line]) =>
+    fields.includes(field) ? line : [],
+  );
+  return (
+    lines.length > 0 && (
+      <Notice icon={Warning} text={t("shop.savedMeanwhile")} detail={lines.join("\n")} />
+    )
+  );
+}
 
 function ProductForm({ product }: { product?: Product }): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
-  const [stockSeen, setStockSeen] = useState(product?.stock);
-
-  const { form, control, submit } = useServerForm({
-    schema: productDraftSchema,
-    defaults: product ? draftOf(product) : blankDraft(today),
-    async save(input) {
-      await saveProduct({ ...input, stockSeen }, product?.id).catch(async (error: unknown) => {
-        if (product && problemOf(error).code === "stockChanged") {
-          setStockSeen((await fetchProduct(product.id)).stock);
-          showToast(t("fieldProblems.stockChanged"));
-        }
-        throw error;
-      });
-      showToast(t("shop.saved"));
-    },
-  });
+  const { form, control, submit, seen, clashes } = useProductForm(product);
 
   const { field: images, fieldState } = useController({ control, name: "images" });
   const upload = useMutation({
@@ -55,6 +59,7 @@ function ProductForm({ product }: { product?: Product }): ReactNode {
   const disabled = submit.disabled || upload.isPending;
   return (
     <ScrollPage footer={<Button label={t("common.save")} {...submit} disabled={disabled} />}>
+      {seen && <Clashes fields={clashes} stored={seen} />}
       <FormField control={control} name="name" label={t("shop.name")} />
       <FormField control={control} name="region" label={t("market.region")} />
       <FormField control={control} name="description" label={t("shop.description")} multiline />
@@ -77,7 +82,7 @@ function ProductForm({ product }: { product?: Product }): ReactNode {
         name="stock"
         label={t("market.stock")}
         inputMode="numeric"
-        hint={product && t("shop.stockNow", { stock: stockSeen })}
+        hint={seen && t("shop.stockNow", { stock: seen.stock })}
       />
       <DateField control={control} name="saleDeadline" mode="date" label={t("shop.closingDay")} />
       <DateField control={control} name="closingTime" mode="time" label={t("shop.closingTime")} />

@@ -1,5 +1,15 @@
-import { addDays, KOREA_OFFSET, koreaClock, koreaDay } from "@local-courses/core/rules/koreaTime";
-import { productInputSchema, type Product } from "@local-courses/core/schemas/product";
+import {
+  addDays,
+  KOREA_OFFSET,
+  koreaClock,
+  koreaDay,
+  MINUTE,
+} from "@local-courses/core/rules/koreaTime";
+import {
+  productInputSchema,
+  type Product,
+  type ProductInput,
+} from "@local-courses/core/schemas/product";
 import { z } from "zod";
 
 /** A product as the form holds it. `saleDeadline` is the day, so that its mistakes show there. */
@@ -36,6 +46,15 @@ export function draftOf(product: Product): ProductDraft {
     saleDeadline: koreaDay(deadline),
     closingTime: koreaClock(deadline),
   };
+}
+
+/** The form shows whole minutes, which must not count as an edit of a deadline that has seconds. */
+export function keepExactDeadline(typed: ProductInput, seen?: Product): ProductInput {
+  const minuteOf = ({ saleDeadline }: ProductInput): number =>
+    Math.floor(Date.parse(saleDeadline) / MINUTE);
+  return seen && minuteOf(seen) === minuteOf(typed)
+    ? { ...typed, saleDeadline: seen.saleDeadline }
+    : typed;
 }
 
 export const blankDraft = (today: string): ProductDraft => ({

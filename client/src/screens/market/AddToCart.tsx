@@ -1,3 +1,4 @@
+import { MAX_QTY } from "@local-courses/core/rules/marketLimits";
 import type { Product } from "@local-courses/core/schemas/product";
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
@@ -25,8 +26,11 @@ export function AddToCart({ product, onRefused }: Props): ReactNode {
   const qty = Math.min(wanted, product.stock);
   const add = useMutation({
     mutationFn: () => addToCart(product.id, qty),
-    onSuccess: () =>
-      showToast(t("cart.added"), { label: t("cart.view"), run: () => navigate("Cart") }),
+    onSuccess(added) {
+      const atLimit = t(added > 0 ? "cart.addedSome" : "cart.addedNone", { added, max: MAX_QTY });
+      const view = { label: t("cart.view"), run: () => navigate("Cart") };
+      showToast(added === qty ? t("cart.added") : atLimit, view);
+    },
     onError(error) {
       resumeOrShowProblem(error, () => add.mutate());
       onRefused();

@@ -2,6 +2,7 @@ import type { CourseNotice, Notice } from "@local-courses/core/schemas/notificat
 import type { TFunction } from "i18next";
 import { momentText } from "../../translations/courseWording";
 import { joinFacts, shortDate } from "../../translations/formats";
+import { orderNoticeText } from "../../translations/orderWording";
 import type { Push } from "./push";
 
 /** Names the date in full, because a notice may be read days after it was sent. */
@@ -15,13 +16,7 @@ export function courseNoticeText(t: TFunction, notice: CourseNotice): string {
 
 export function describeNotice(t: TFunction, notice: Notice & { id?: string }): Push {
   const message = { kind: notice.kind, refId: notice.refId };
-  if (notice.kind === "order") {
-    return {
-      title: t("alerts.orderUpdate"),
-      body: t(`orders.headlines.${notice.status}`),
-      message,
-    };
-  }
+  if (notice.kind === "order") return { ...orderNoticeText(t, notice), message };
   if (notice.kind !== "keyword")
     return { title: notice.title, body: courseNoticeText(t, notice), message };
   const { id, keyword, title, count, courseIds = [] } = notice;

@@ -4,10 +4,12 @@ import { queryOptions } from "@tanstack/react-query";
 import { useCartStore } from "../../stores/cart";
 import { useSession } from "../../stores/session";
 import { call } from "../call";
+import { oneAtATime } from "../oneAtATime";
 
 const currentUserId = (): string | undefined => useSession.getState().session?.user.id;
 
-let lastInLine: Promise<unknown> = Promise.resolve();
+const inLine = oneAtATime();
+let turnsGiven = 0;
 
 /**
  * Sends cart calls one at a time, so that quick taps reach the server in order. Only the last
@@ -15,14 +17,12 @@ let lastInLine: Promise<unknown> = Promise.resolve();
  */
 function inTurn(send: () => Promise<Cart>): Promise<void> {
   const userId = currentUserId();
-  const done = lastInLine.then(async () => {
+  const turn = ++turnsGiven;
+  return inLine(async () => {
     if (currentUserId() !== userId) return;
     const { lines } = await send();
-    if (currentUserId() === userId && lastInLine === turn) useCartStore.setState({ lines });
+    if (currentUserId() === userId && turn === turnsGiven) useCartStore.setState({ lines });
   });
-  const turn: Promise<void> = done.catch(() => {});
-  lastInLine = turn;
-  return done;
 }
 
 /** Fills the cart store. The query itself holds only whether that worked. */
@@ -32,13 +32,17 @@ export const cartQuery = queryOptions({
   staleTime: 0,
 });
 
-export function addToCart(productId: string, qty: number): Promise<void> {
-  return inTurn(async () => {
-    const { lines } = await call("GET /cart");
-    const held = lines.find(({ product }) => product.id === productId)?.qty ?? 0;
-    const body = { qty: Math.min(held + qty, MAX_QTY) };
-    return call("PUT /cart/{id}", { path: { id: productId }, body });
+/** Returns how many were added, which is fewer than `qty` at the limit. */
+export async function addToCart(productId: string, qty: number): Promise<number> {
+  let added = 0;
+  await inTurn(async () => {
+    const cart = await call("GET /cart");
+    const held = cart.lines.find(({ product }) => product.id === productId)?.qty ?? 0;
+    added = Math.min(qty, MAX_QTY - held);
+    if (added === 0) return cart;
+    return call("PUT /cart/{id}", { path: { id: productId }, body: { qty: held + added } });
   });
+  return added;
 }
 
 /** Shows the change at once, and takes it back if it cannot be saved. 0 removes the line. */

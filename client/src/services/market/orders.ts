@@ -1,5 +1,11 @@
 import { SECOND } from "@local-courses/core/rules/koreaTime";
-import type { Order, OrderInput, OrderPage, PaymentPage } from "@local-courses/core/schemas/order";
+import type {
+  Order,
+  OrderInput,
+  OrderPage,
+  PaymentPage,
+  SettledOrder,
+} from "@local-courses/core/schemas/order";
 import type { UseQueryOptions } from "@tanstack/react-query";
 import { problemOf } from "../api";
 import { call } from "../call";
@@ -14,7 +20,7 @@ export const fetchOrders = (cursor: string | undefined): Promise<OrderPage> =>
   call("GET /orders", { query: { cursor } });
 
 /** Keeps asking while the order is pending. */
-export const orderQuery = (id: string): UseQueryOptions<Order> => ({
+export const orderQuery = (id: string): UseQueryOptions<SettledOrder> => ({
   queryKey: ["order", id],
   queryFn: () => call("GET /orders/{id}", { path: { id } }),
   refetchInterval: ({ state }) => state.data?.status === "pending" && 2 * SECOND,

@@ -7,7 +7,7 @@ import type {
   StaffOrderFilter,
   StaffOrderPage,
 } from "@local-courses/core/schemas/order";
-import type { ProductEdit, ProductInput, ProductPage } from "@local-courses/core/schemas/product";
+import type { Product, ProductInput, ProductPage } from "@local-courses/core/schemas/product";
 import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
 import {
   launchImageLibraryAsync,
@@ -18,16 +18,22 @@ import { call } from "../call";
 import { queryClient } from "../queryClient";
 import { showToast } from "../toast";
 import { ORDERS_KEY, refreshAfterOrderChange } from "./orders";
-import { PRODUCTS_KEY } from "./products";
+import { marketInfoQuery, PRODUCTS_KEY } from "./products";
 
 export const fetchAllProducts = (cursor?: string): Promise<ProductPage> =>
   call("GET /admin/products", { query: { cursor } });
 
-export async function saveProduct(body: ProductInput | ProductEdit, id?: string): Promise<void> {
-  await (id
-    ? call("PUT /admin/products/{id}", { path: { id }, body: body as ProductEdit })
-    : call("POST /admin/products", { body }));
-  void queryClient.invalidateQueries({ queryKey: [PRODUCTS_KEY] });
+/** Creates a product, or saves whatever differs from the `seen` one. */
+export async function saveProduct(input: ProductInput, seen?: Product): Promise<void> {
+  await (seen
+    ? call("PUT /admin/products/{id}", {
+        path: { id: seen.id },
+        body: { ...input, seen, stockSeen: seen.stock },
+      })
+    : call("POST /admin/products", { body: input }));
+  for (const queryKey of [[PRODUCTS_KEY], [ORDERS_KEY], marketInfoQuery.queryKey]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }
 
 /** Lets the operator choose a photo, uploads it and returns its path. */

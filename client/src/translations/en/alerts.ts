@@ -54,7 +54,6 @@ export const alerts = {
   manyMatches: "{{total}} new courses for “{{keyword}}”",
   andOthers: "{{title}} and {{others}} more",
   several: "{{total}} new alerts",
-  orderUpdate: "Order update",
 };
 
 export const calendar = {

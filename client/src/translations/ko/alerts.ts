@@ -52,7 +52,6 @@ export const alerts = {
   manyMatches: "‘{{keyword}}’ 새 강좌 {{total}}개",
   andOthers: "{{title}} 외 {{others}}개",
   several: "새 알림 {{total}}개",
-  orderUpdate: "주문 소식",
 };
 
 export const calendar = {

@@ -1,6 +1,7 @@
 import type { Address } from "@local-courses/core/schemas/address";
 import Plus from "@material-design-icons/svg/filled/add.svg";
 import Science from "@material-design-icons/svg/filled/science.svg";
+import Warning from "@material-design-icons/svg/filled/warning.svg";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -55,7 +56,7 @@ function AddressChoice({ addresses, chosen }: Props): ReactNode {
 
 export function Checkout(): ReactNode {
   const { t } = useTranslation();
-  const { cart: query, addresses, address, control, submit } = useCheckout();
+  const { cart: query, addresses, address, changedTerms, control, submit } = useCheckout();
 
   function page(cart: PricedCart): ReactNode {
     const { method, market, price, lines } = cart;
@@ -67,8 +68,15 @@ export function Checkout(): ReactNode {
       const { id, name, price: each } = line.product;
       return { productId: id, name, price: each, qty: line.qty, note: priceChange(t, line) };
     });
+    const changes = changedTerms.map((term) => t(`checkout.terms.${term}`)).join(", ");
+    const footer = (
+      <View aria-live="polite" className="gap-2">
+        {changes !== "" && <Notice icon={Warning} text={t("checkout.changed", { changes })} />}
+        <CartAction cart={cart} obstacle={obstacle} label={label} {...submit} />
+      </View>
+    );
     return (
-      <ScrollPage footer={<CartAction cart={cart} obstacle={obstacle} label={label} {...submit} />}>
+      <ScrollPage footer={footer}>
         <MethodChoice cart={cart} />
         {method === "delivery" && (
           <Loaded query={addresses}>

@@ -1,18 +1,39 @@
 import { formatPhone } from "@local-courses/core/rules/typedDigits";
 import { contactSchema, type Address, type Contact } from "@local-courses/core/schemas/address";
+import type { ShownTerms } from "@local-courses/core/schemas/order";
 import { useNavigation } from "@react-navigation/native";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useServerForm, type ServerForm } from "../../../hooks/useServerForm";
+import { problemOf } from "../../../services/api";
 import { addressesQuery } from "../../../services/market/addresses";
 import { placeOrder } from "../../../services/market/orders";
 import { useCartStore } from "../../../stores/cart";
-import { useCart, type CartQuery } from "../cart/useCart";
+import { useCart, type CartQuery, type PricedCart } from "../cart/useCart";
 
 interface Checkout extends Omit<ServerForm<Contact, Contact>, "form"> {
   cart: CartQuery;
   addresses: UseQueryResult<Address[]>;
   address: Address | undefined;
+  /** The terms that were no longer those on the screen when Pay was last pressed. */
+  changedTerms: (keyof ShownTerms)[];
+}
+
+function termsShown(cart: PricedCart, address: Address | undefined): ShownTerms {
+  const { lines, method, price, deliveryDate, cancelUntil, market } = cart;
+  return {
+    items: lines.map(({ product: { id, name, price }, qty }) => ({
+      productId: id,
+      name,
+      price,
+      qty,
+    })),
+    shippingFee: price.shippingFee,
+    deliveryDate,
+    cancelUntil,
+    pickup: method === "pickup" ? market.pickup : null,
+    addressSnapshot: (method === "delivery" && address) || null,
+  };
 }
 
 export function useCheckout(): Checkout {
@@ -21,25 +42,39 @@ export function useCheckout(): Checkout {
   const addresses = useQuery(addressesQuery);
   const pickedId = useCartStore(({ addressId }) => addressId);
   const address = addresses.data?.find(({ id }) => id === pickedId) ?? addresses.data?.[0];
+  const [changedTerms, setChangedTerms] = useState<Checkout["changedTerms"]>([]);
+
+  /** Deals with the refusals that need more than a toast, and throws the others on. */
+  async function followRefusal(error: unknown): Promise<undefined> {
+    // The refusal may be about something that is not on the screen yet.
+    const reloaded = Promise.all([cart.refetch(), addresses.refetch()]);
+    const { code, fields = {} } = problemOf(error);
+    if (code === "alreadyPaid" || code === "resultUnknown") {
+      navigate("OrderResult", { id: Object.keys(fields)[0]! });
+    } else if (code === "termsChanged") {
+      await reloaded;
+      setChangedTerms(Object.keys(fields) as Checkout["changedTerms"]);
+      return;
+    }
+    throw error;
+  }
 
   const { form, control, submit } = useServerForm({
     schema: contactSchema,
     defaults: { recipient: "", phone: "" },
     async save(contact) {
       if (!cart.data) return undefined;
-      const { lines, method, price } = cart.data;
+      const { method } = cart.data;
+      const expectedTerms = termsShown(cart.data, address);
+      setChangedTerms([]);
       return placeOrder({
         ...contact,
-        items: lines.map(({ product, qty }) => ({ productId: product.id, qty })),
+        items: expectedTerms.items,
         method,
         addressId: method === "delivery" ? address?.id : undefined,
-        expectedTotal: price.total,
-      }).catch((error: unknown) => {
-        // The refusal may be about a price or stock that is not on the screen yet.
-        cart.refetch();
-        void addresses.refetch();
-        throw error;
-      });
+        expectedTerms,
+        fromCart: true,
+      }).catch(followRefusal);
     },
     onSaved: (order) => order && navigate("Payment", { id: order.id }),
   });
@@ -54,5 +89,5 @@ export function useCheckout(): Checkout {
     form.reset({ recipient, phone: formatPhone(phone) });
   }, [form, recipient, phone]);
 
-  return { cart, addresses, address, control, submit };
+  return { cart, addresses, address, changedTerms, control, submit };
 }

@@ -10,7 +10,10 @@ export function OrderBadges({ order: { status, payment, test } }: { order: Order
   const kind = status === "failed" ? "urgent" : UNDER_WAY.includes(status) ? "open" : "plain";
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      <Badge kind={kind} label={t(`orders.statuses.${status}`)} />
+      <Badge
+        kind={kind}
+        label={t(`orders.statuses.${payment === "capturing" ? payment : status}`)}
+      />
       {payment === "refundDue" && <Badge kind="urgent" label={t("orders.statuses.refundDue")} />}
       {payment === "refunded" && <Badge label={t("orders.refunded")} />}
       {test && <Badge kind="soon" label={t("orders.test")} />}

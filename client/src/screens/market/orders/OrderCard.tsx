@@ -6,9 +6,10 @@ import { Pressable } from "react-native";
 import { Card } from "../../../components/layout/Card";
 import { AppText } from "../../../components/text/AppText";
 import { dateTime, joinFacts, shortDate, won } from "../../../translations/formats";
+import { orderNumber } from "../../../translations/orderWording";
 import { placeText } from "../addresses/addressText";
 import { OrderBadges } from "./OrderBadges";
-import { buyerText, isStillComing, orderNumber } from "./orderText";
+import { buyerText, isStillComing } from "./orderText";
 
 /** Staff also see who gets the order and where, which is all that packing needs. */
 export function OrderCard({ order, staff }: { order: Order; staff?: boolean }): ReactNode {
@@ -33,7 +34,7 @@ export function OrderCard({ order, staff }: { order: Order; staff?: boolean }): 
         {staff && <AppText>{buyerText(order) ?? t("orders.buyerLeft")}</AppText>}
         {staff && addressSnapshot && <AppText>{placeText(addressSnapshot)}</AppText>}
         <AppText size={14} tone="inkSoft">
-          {joinFacts(orderNumber(order), dateTime(t, order.createdAt))}
+          {joinFacts(orderNumber(id), dateTime(t, order.createdAt))}
         </AppText>
       </Pressable>
     </Card>

@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { FactRow } from "../../../components/layout/FactRow";
 import { RowGroup } from "../../../components/layout/RowGroup";
 import { shortDate } from "../../../translations/formats";
+import { orderNumber } from "../../../translations/orderWording";
 import { placeText } from "../addresses/addressText";
 import { PriceSummary } from "../cart/PriceSummary";
-import { buyerText, isStillComing, orderNumber } from "./orderText";
+import { buyerText, isStillComing } from "./orderText";
 import { OrderTimeline } from "./OrderTimeline";
 
 /** What buyer and staff both see of an order. */
@@ -30,7 +31,7 @@ export function OrderFacts({ order }: { order: Order }): ReactNode {
           label={t("addresses.recipient")}
           value={buyerText(order) ?? t("orders.buyerLeft")}
         />
-        <FactRow label={t("orders.number")} value={orderNumber(order)} />
+        <FactRow label={t("orders.number")} value={orderNumber(order.id)} />
       </RowGroup>
       <PriceSummary price={order} items={order.items} />
     </>

@@ -19,17 +19,27 @@ import { CancelOrder } from "./CancelOrder";
 import { OrderBadges } from "./OrderBadges";
 import { OrderFacts } from "./OrderFacts";
 
+interface Props {
+  order: Order;
+  /** Its card may have been charged, and no read says otherwise. */
+  unknown: boolean;
+}
+
 /** Where the order and its money stand, in sentences. */
-function OrderHeadline({ order }: { order: Order }): ReactNode {
+function OrderHeadline({ order, unknown }: Props): ReactNode {
   const { t } = useTranslation();
   const { status, failure, payment, test } = order;
   const refund = payment === "refundDue" || payment === "refunded";
+  const uncharged = failure && (payment === "none" || payment === "declined");
+  const headline = failure ? t(`orders.failures.${failure}`) : t(`orders.headlines.${status}`);
   return (
     <Card aria-live="polite" className="gap-2 p-4">
       <OrderBadges order={order} />
       <AppText size={20} bold>
-        {failure ? t(`orders.failures.${failure}`) : t(`orders.headlines.${status}`)}
+        {unknown ? t("orders.unknown") : headline}
       </AppText>
+      {unknown && <AppText>{t("orders.unknownBody")}</AppText>}
+      {uncharged && <AppText>{t("orders.uncharged")}</AppText>}
       {refund && (
         <AppText>{t(`orders.refunds.${payment}`, { amount: won(t, order.total) })}</AppText>
       )}
@@ -42,12 +52,12 @@ function OrderHeadline({ order }: { order: Order }): ReactNode {
   );
 }
 
-function BuyerOrder({ order }: { order: Order }): ReactNode {
+function BuyerOrder({ order, unknown }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useSaleClock([order.cancelUntil]);
   return (
     <>
-      <OrderHeadline order={order} />
+      <OrderHeadline order={order} unknown={unknown} />
       <OrderFacts order={order} />
       {buyerMayCancel(order, now) && (
         <View className="gap-2">
@@ -67,7 +77,9 @@ export function OrderResult({ route }: StaticScreenProps<{ id: string }>): React
   const { id } = route.params;
   const query = useQuery(orderQuery(id));
   const { refreshing, onRefresh } = usePullToRefresh(query.refetch);
-  const { status, failure } = query.data ?? {};
+  const { status, failure, resultUnknown } = query.data ?? {};
+  const unknown =
+    status === "pending" && (resultUnknown || query.isError || !query.isFetchedAfterMount);
 
   useEffect(() => {
     if (status) refreshAfterOrderChange();
@@ -82,11 +94,10 @@ export function OrderResult({ route }: StaticScreenProps<{ id: string }>): React
       return <Button label={label} onPress={() => navigation.popTo(screen)} />;
     }
     if (status !== "pending") return undefined;
-    // The card may have been charged, so paying is offered only after a read that says otherwise.
-    return query.isFetchedAfterMount && !query.isError ? (
-      <Button label={t("orders.payAgain")} onPress={() => navigation.replace("Payment", { id })} />
-    ) : (
+    return unknown ? (
       <Button label={t("orders.checkAgain")} busy={refreshing} onPress={onRefresh} />
+    ) : (
+      <Button label={t("orders.payAgain")} onPress={() => navigation.replace("Payment", { id })} />
     );
   }
 
@@ -94,7 +105,7 @@ export function OrderResult({ route }: StaticScreenProps<{ id: string }>): React
     <Loaded query={query}>
       {(order) => (
         <ScrollPage footer={wayOn()}>
-          <BuyerOrder order={order} />
+          <BuyerOrder order={order} unknown={unknown} />
         </ScrollPage>
       )}
     </Loaded>

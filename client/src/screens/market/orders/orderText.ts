@@ -2,9 +2,6 @@ import { UNDER_WAY } from "@local-courses/core/rules/orderSteps";
 import type { Order } from "@local-courses/core/schemas/order";
 import { contactText } from "../addresses/addressText";
 
-/** Short enough to read out on the phone. */
-export const orderNumber = ({ id }: Order): string => id.slice(0, 8).toUpperCase();
-
 export const buyerText = ({ recipient, phone }: Order): string | undefined =>
   recipient && phone ? contactText({ recipient, phone }) : undefined;
 
