@@ -29,8 +29,7 @@ export function SearchBox({ label, value, onChange }: Props): ReactNode {
       before={
         value === "" && (
           <View className="-mr-1.5 pl-2">
-            {" "}
-            <Icon glyph={Search} size={20} tone="inkSoft" />{" "}
+            <Icon glyph={Search} size={20} tone="inkSoft" />
           </View>
         )
       }
