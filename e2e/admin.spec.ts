@@ -52,7 +52,6 @@ test("a post rewritten during the answer is shown afresh, marked, and the reply 
 });
 
 const withLibrary = test.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern
   async site({}, use) {
     const site = await startCourseSite("central", 8);
     await use(site);

@@ -10,7 +10,13 @@ import {
   PER_CALLER,
   PER_NAME,
 } from "../../controllers/accounts/guessLimits";
-import { HASHES_AT_ONCE, hashPassword, setPassword } from "../../controllers/accounts/passwords";
+import {
+  checkPassword,
+  HASHES_AT_ONCE,
+  HASHES_WAITING,
+  hashPassword,
+  setPassword,
+} from "../../controllers/accounts/passwords";
 import { signedIn } from "../../testing/accounts";
 import { serverForTest } from "../../testing/serverForTest";
 
@@ -131,4 +137,16 @@ test("a file is read ahead of the passwords that wait to be hashed", async () =>
   await stat(import.meta.dirname);
   expect(hashed).toBeLessThan(30);
   await Promise.all(hashes);
+});
+
+test("the line for hashing has an end", async () => {
+  const { server, owner, guess } = await cityWithOwner();
+  // A paused name waits in line like any other, and costs no hash.
+  await guess(PER_CALLER.allowed);
+  const codes = await Promise.all(
+    Array.from({ length: HASHES_AT_ONCE + HASHES_WAITING + 1 }, () =>
+      checkPassword(server.context, owner, { address: CARRIER }).catch(({ code }) => code),
+    ),
+  );
+  expect([codes[HASHES_WAITING - 1], codes.at(-1)]).toEqual(["tooManyAttempts", "tooManyRequests"]);
 });
