@@ -37,7 +37,8 @@ export interface CourseAlert {
   notice: CourseNotice;
 }
 
-type Window = Omit<Round, "previousApplyEnd">;
+/** A round, or the one registration period of a course that has no rounds. */
+type Period = Omit<Round, "previousApplyEnd">;
 type MomentNotice = Extract<CourseNotice, { moment: unknown }>;
 
 const UNDATED = "undated";
@@ -68,15 +69,15 @@ export function cancellationOf(course: CourseTimes): "cancelled" | "withdrawn" |
   return course.removedAt && course.sourceState !== "closed" ? "withdrawn" : undefined;
 }
 
-const windowsOf = (course: AlertedCourse): Window[] =>
+const periodsOf = (course: AlertedCourse): Period[] =>
   course.rounds.length > 0 ? course.rounds : [{ ...course, label: null }];
 
-function noticeOf(kind: MomentNotice["kind"], course: AlertedCourse, window: Window): MomentNotice {
+function noticeOf(kind: MomentNotice["kind"], course: AlertedCourse, period: Period): MomentNotice {
   const [moment, hasTime] =
     kind === "courseOpen"
-      ? [window.applyStart, window.applyStartHasTime]
-      : [window.applyEnd, window.applyEndHasTime];
-  const round = window.label ? { round: window.label } : {};
+      ? [period.applyStart, period.applyStartHasTime]
+      : [period.applyEnd, period.applyEndHasTime];
+  const round = period.label ? { round: period.label } : {};
   return { kind, refId: course.id, title: course.title, moment, hasTime, ...round };
 }
 
@@ -87,8 +88,8 @@ function heldOccasion(
   follower: Follower,
 ): string | undefined {
   const own = occasionOf(notice);
-  const others = windowsOf(course)
-    .map((window) => occasionOf(noticeOf(notice.kind, course, window)))
+  const others = periodsOf(course)
+    .map((period) => occasionOf(noticeOf(notice.kind, course, period)))
     .filter((occasion) => occasion !== own);
   return follower
     .told(notice.kind)
@@ -100,30 +101,30 @@ function heldOccasion(
 const corrects = ({ moment, hasTime }: MomentNotice, held: string): boolean =>
   hasTime && !wasToldOf([held], moment);
 
-const openingTime = (window: Window): number =>
-  window.applyStartHasTime || !window.applyStart ? opensAt(window) : morningOf(opensAt(window));
+const openingTime = (period: Period): number =>
+  period.applyStartHasTime || !period.applyStart ? opensAt(period) : morningOf(opensAt(period));
 
 /** The closing morning, or else an hour before: the first that comes after the opening and the follow. */
-function closingTime(window: Window, followedAt: number): number | undefined {
-  const closes = closesAt(window);
+function closingTime(period: Period, followedAt: number): number | undefined {
+  const closes = closesAt(period);
   const morning = closes > morningOf(closes) ? morningOf(closes) : morningOf(closes) - DAY;
   const lastHour = Math.ceil(closes / MINUTE) * MINUTE - HOUR;
-  return [morning, lastHour].find((time) => time > Math.max(followedAt, openingTime(window)));
+  return [morning, lastHour].find((time) => time > Math.max(followedAt, openingTime(period)));
 }
 
 function openingAlert(
   course: AlertedCourse,
-  window: Window,
+  period: Period,
   follower: Follower,
   now: number,
 ): CourseAlert[] {
-  if (now > closesAt(window)) return [];
-  const notice = noticeOf("courseOpen", course, window);
-  if (!window.applyStart) {
+  if (now > closesAt(period)) return [];
+  const notice = noticeOf("courseOpen", course, period);
+  if (!period.applyStart) {
     const opened = course.rounds.length === 0 && courseStatus(course, now) === "open";
     return opened && !wasToldOf(follower.told(notice.kind), null) ? [{ at: null, notice }] : [];
   }
-  const at = openingTime(window);
+  const at = openingTime(period);
   const held = heldOccasion(notice, course, follower);
   if (!held) return at > follower.followedAt ? [{ at, notice }] : [];
   // An opening that moved later is corrected when it comes, since that is when the race starts.
@@ -133,31 +134,31 @@ function openingAlert(
 
 function wantsClosing(
   course: AlertedCourse,
-  window: Window,
+  period: Period,
   follower: Follower,
   now: number,
 ): boolean {
-  const rounds = course.rounds.filter((round) => round === window);
+  const rounds = course.rounds.filter((round) => round === period);
   const closedEarly = inCurrentRound({ ...course, rounds }, now).sourceState === "closed";
-  return window.applyEnd !== null && !follower.applied && !closedEarly;
+  return period.applyEnd !== null && !follower.applied && !closedEarly;
 }
 
 function closingAlert(
   course: AlertedCourse,
-  window: Window,
+  period: Period,
   follower: Follower,
   now: number,
 ): CourseAlert[] {
-  if (!wantsClosing(course, window, follower, now)) return [];
-  const notice = noticeOf("courseClose", course, window);
+  if (!wantsClosing(course, period, follower, now)) return [];
+  const notice = noticeOf("courseClose", course, period);
   const held = heldOccasion(notice, course, follower);
   if (!held) {
-    const at = closingTime(window, follower.followedAt);
-    return at !== undefined && now <= closesAt(window) ? [{ at, notice }] : [];
+    const at = closingTime(period, follower.followedAt);
+    return at !== undefined && now <= closesAt(period) ? [{ at, notice }] : [];
   }
   if (!corrects(notice, held)) return [];
   // Worth sending even if registration has now ended, while they still count on the old hour.
-  const matters = now <= Math.max(closesAt(window), Date.parse(held + KOREA_OFFSET));
+  const matters = now <= Math.max(closesAt(period), Date.parse(held + KOREA_OFFSET));
   return matters ? [{ at: null, notice: { ...notice, corrected: true } }] : [];
 }
 
@@ -174,9 +175,9 @@ export function owedAlerts(course: AlertedCourse, follower: Follower, now: numbe
     return follower.told(notice.kind).length > 0 ? [] : [{ at: null, notice }];
   }
   if (course.removedAt || (!course.applyEnd && !isCurrent(course, now))) return [];
-  return windowsOf(course).flatMap((window) => [
-    ...openingAlert(course, window, follower, now),
-    ...closingAlert(course, window, follower, now),
+  return periodsOf(course).flatMap((period) => [
+    ...openingAlert(course, period, follower, now),
+    ...closingAlert(course, period, follower, now),
   ]);
 }
 
@@ -190,9 +191,9 @@ export function nextAlert(course: AlertedCourse, follower: Follower, now: number
   const [next] = owedAlerts(course, follower, now)
     .flatMap(({ at, notice }) => (at !== null && at > now ? { at, kind: notice.kind } : []))
     .sort((a, b) => a.at - b.at);
-  const missed = (window: Window): boolean =>
-    now <= closesAt(window) &&
-    wantsClosing(course, window, follower, now) &&
-    closingTime(window, follower.followedAt) === undefined;
-  return next ?? (windowsOf(course).some(missed) ? "tooLate" : undefined);
+  const missed = (period: Period): boolean =>
+    now <= closesAt(period) &&
+    wantsClosing(course, period, follower, now) &&
+    closingTime(period, follower.followedAt) === undefined;
+  return next ?? (periodsOf(course).some(missed) ? "tooLate" : undefined);
 }

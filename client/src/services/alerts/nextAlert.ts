@@ -7,16 +7,17 @@ import { useFollows } from "../../stores/follows";
 import { dateTime } from "../../translations/formats";
 import { followerOf } from "./ledger";
 
-export type Outlook = NextAlert | "unscheduled";
+/** "unscheduled": the phone would not take the alarm. */
+export type NextDeviceAlert = NextAlert | "unscheduled";
 
 /** What this device can promise for a course. Undefined when it is not followed or nothing is due. */
-export function nextAlertOf(course: Course, now: number): Outlook {
+export function nextAlertOf(course: Course, now: number): NextDeviceAlert {
   if (!useFollows.getState().courseIds.includes(course.id)) return undefined;
   if (useUnscheduled.getState().courseIds.includes(course.id)) return "unscheduled";
   return nextAlert(course, followerOf(course.id, now), now);
 }
 
-export function nextAlertText(t: TFunction, next: NonNullable<Outlook>): string {
+export function nextAlertText(t: TFunction, next: NonNullable<NextDeviceAlert>): string {
   if (typeof next === "string") return t(`alerts.${next}`);
   return t("alerts.next", { when: dateTime(t, toIso(next.at)) });
 }

@@ -1,10 +1,10 @@
 import { keywordNotices } from "@local-courses/core/rules/keywordMatch";
-import { MINUTE, toIso } from "@local-courses/core/rules/koreaTime";
+import { MINUTE } from "@local-courses/core/rules/koreaTime";
 import type { Context } from "../../context";
 import { allKeywordAlerts } from "../../models/accounts/keywordAlerts";
 import { claimUnannounced, unannouncedSince } from "../../models/accounts/newCourses";
 import { notifyAll } from "../../models/accounts/notifications";
-import { allSources } from "../../models/sources/sources";
+import { dueSources, heldSources } from "../../models/sources/sources";
 import { withAlertLock } from "./withAlertLock";
 
 /** A sweep that never ends may hold new courses back for this long. */
@@ -12,12 +12,9 @@ export const LONGEST_HOLD = 30 * MINUTE;
 
 /** A source that is due but not held belongs to a sweep that a restart cut short. */
 async function isSweeping({ db, city, now }: Context): Promise<boolean> {
-  const instant = toIso(now());
-  return (await allSources(db)).some(
-    ({ topic, id, nextRunAt, leaseUntil }) =>
-      topic === "courses" &&
-      city.institutions.some((institution) => institution.id === id) &&
-      (nextRunAt <= instant || (leaseUntil ?? "") >= instant),
+  const unread = [...(await heldSources(db, now())), ...(await dueSources(db, now()))];
+  return unread.some(
+    ({ topic, id }) => topic === "courses" && city.institutions.some((one) => one.id === id),
   );
 }
 
