@@ -6,6 +6,7 @@ function alertServer() {
     clockAhead: 0,
     offline: false,
     refusesTokens: false,
+    institutions: [{ id: "central", lastFetchedAt: "2027-01-06T03:00:00.000Z" }],
     courses: [],
     /** Courses that have left the list and still answer at their own address. */
     unlisted: [],
@@ -25,7 +26,6 @@ function alertServer() {
     answer,
   };
   const courseOf = (id) => [...server.courses, ...server.unlisted].find((one) => one.id === id);
-  const institutions = ["central", "lakeside"].map((id) => ({ id, lastFetchedAt: null }));
 
   const routes = {
     "post /auth/sign-in": () => ({
@@ -35,7 +35,7 @@ function alertServer() {
     "post /auth/sign-out": () => {},
     "put /account/push-token": (_id, { pushToken }) => void (server.pushToken = pushToken),
     "get /city": () => ({ now: server.now(), sources: [] }),
-    "get /courses": () => ({ courses: server.courses, institutions }),
+    "get /courses": () => ({ courses: server.courses, institutions: server.institutions }),
     "get /courses/:id": courseOf,
     "get /follows": () => ({
       follows: [...server.follows].map(([courseId, follow]) => ({

@@ -107,7 +107,13 @@ test("several matches ring once, and open a list with no sign-in", async () => {
 });
 
 test("a source's first import is silent, and its next course is not", async () => {
+  const lakeside = { id: "lakeside", lastFetchedAt: null };
+  phone.server.institutions.push(lakeside);
+  phone.server.add({ title: "먼저 읽은 코딩", institutionId: "lakeside" });
+  await phone.wake();
+  phone.goTo("07 06:05");
   phone.server.add({ title: "호수 코딩 1", institutionId: "lakeside" });
+  lakeside.lastFetchedAt = phone.server.now();
   await phone.wake();
   expect(phone.shown()).toEqual([]);
   phone.goTo("07 12:00");

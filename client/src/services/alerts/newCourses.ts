@@ -15,9 +15,10 @@ const NEW_FOR = 30 * DAY;
 export function noteFirstLists({ courses, institutions }: CourseList): void {
   const { knownThrough } = useKeywords.getState();
   const found = institutions.flatMap(({ id, lastFetchedAt }) => {
-    if (id in knownThrough) return [];
+    // A first import is listed in parts, and is whole once the source has been read.
+    if (id in knownThrough || !lastFetchedAt) return [];
     const seen = courses.flatMap((one) => (one.institutionId === id ? one.firstSeenAt : []));
-    return seen.length > 0 || lastFetchedAt ? [[id, seen.sort().at(-1) ?? ""]] : [];
+    return [[id, seen.sort().at(-1) ?? ""]];
   });
   if (found.length === 0) return;
   useKeywords.setState({ knownThrough: { ...knownThrough, ...Object.fromEntries(found) } });
