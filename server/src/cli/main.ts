@@ -65,8 +65,9 @@ const preview = program
   .command("preview")
   .description("show what a reader makes of a page, and store nothing");
 
-addPreviewTopic(preview, "courses")
-  .option("--reader <name>", "the reader to use", "course-list")
+addPreviewTopic(preview, "courses", "[file-or-url]")
+  .option("--source <id>", "use this institution's settings, and its address if none is given")
+  .option("--reader <name>", "the reader to use; course-list by default")
   .action(async (location, flags) =>
     (await import("./previewCourses")).printCourses(location, flags),
   );

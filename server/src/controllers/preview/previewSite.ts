@@ -4,7 +4,7 @@ import { daySchema } from "@local-courses/core/schemas/common";
 import { SetupError } from "../../config/SetupError";
 import { siteSourceSchema } from "../../config/siteSource";
 import { createFetcher } from "../../scraper/fetching/fetcher";
-import type { FetchPage, Page } from "../../scraper/fetching/page";
+import type { Fetcher, FetchPage, Page, Site } from "../../scraper/fetching/page";
 import { readSavedPage } from "../../scraper/fetching/savedPage";
 import { SourceFailure } from "../../scraper/SourceFailure";
 
@@ -13,8 +13,8 @@ const REQUEST_GAP_MS = 250;
 const UNKNOWN_ORIGIN = "https://unknown.invalid/";
 
 export interface PreviewRequest {
-  /** The path of a saved page, or the address of a live one. */
-  location: string;
+  /** The path of a saved page, or the address of a live one. A source's own by default. */
+  location?: string;
   /** The address that a saved page came from. */
   url?: string;
   encoding?: string;
@@ -26,19 +26,29 @@ export type PreviewSite = { url: string; now: number } & (
   { saved: Page; fetchPage?: undefined } | { saved?: undefined; fetchPage: FetchPage }
 );
 
-async function openSite({ location, url, encoding, asOf }: PreviewRequest): Promise<PreviewSite> {
+/** A source of the city file, with the fetcher that knows its certificates and files. */
+export interface KnownSite {
+  site: Site;
+  fetcher: Fetcher;
+}
+
+async function openSite(request: PreviewRequest, known?: KnownSite): Promise<PreviewSite> {
+  const { location, asOf, url = known?.site.url, encoding = known?.site.encoding } = request;
   if (asOf !== undefined && !daySchema.safeParse(asOf).success) {
     throw new SetupError(`--as-of is "${asOf}"; give a day such as 2027-03-01.`);
   }
   const now = asOf ? koreaInstant(asOf, "12:00") : Date.now();
-  const isLive = /^https?:\/\//i.test(location);
-  const address = isLive ? location : url;
+  const isLive = /^https?:\/\//i.test(location ?? "");
+  const address = isLive ? location : request.url;
   if (address !== undefined && !siteSourceSchema.shape.url.safeParse(address).success) {
     throw new SetupError(`"${address}" is not an http or https address.`);
   }
-  if (isLive) {
-    const fetcher = createFetcher({ requestGapMs: REQUEST_GAP_MS, folder: process.cwd() });
-    return { url: location, now, fetchPage: fetcher.open({ url: location, encoding }) };
+  if (isLive || location === undefined) {
+    const live = location ?? known?.site.url;
+    if (live === undefined) throw new SetupError("Give a saved page, an address, or --source.");
+    const fetcher =
+      known?.fetcher ?? createFetcher({ requestGapMs: REQUEST_GAP_MS, folder: process.cwd() });
+    return { url: live, now, fetchPage: fetcher.open({ ...known?.site, url: live, encoding }) };
   }
   // `npm run` changes to the package's folder, and keeps the caller's in INIT_CWD.
   const path = resolve(process.env.INIT_CWD ?? "", location);
@@ -50,9 +60,10 @@ async function openSite({ location, url, encoding, asOf }: PreviewRequest): Prom
 export async function withPreviewSite<Result>(
   request: PreviewRequest,
   read: (site: PreviewSite) => Promise<Result> | Result,
+  known?: KnownSite,
 ): Promise<Result> {
   try {
-    return await read(await openSite(request));
+    return await read(await openSite(request, known));
   } catch (error) {
     throw error instanceof SourceFailure ? new SetupError(error.message) : error;
   }

@@ -1,8 +1,8 @@
 import { foldText } from "@local-courses/core/rules/searchText";
 import type { CheerioAPI } from "cheerio";
 import type { Element } from "domhandler";
+import { isFurniture } from "../html/furniture";
 import { loadHtml } from "../html/loadHtml";
-import { isFurniture } from "./pressPage/pageParts";
 import { descriptionLines, isCaption, linesOf } from "./articleText";
 import { SENTENCE_END, summarise } from "./summary";
 

@@ -9,7 +9,7 @@ import type { CourseTexts } from "../../fields/courseFacts";
 import { resolveLink, withQuery } from "../../html/links";
 import { SourceFailure } from "../../SourceFailure";
 import { unrecognised, type CourseReader, type ListedCourse } from "../courseReader";
-import { labelledDetail } from "../labels/labelledDetail";
+import { readCoursePage } from "../layout/coursePage";
 import {
   absentField,
   fill,
@@ -118,7 +118,7 @@ export const jsonReader = (
     checkCourses(page, courses, list);
     return { courses, total, next: list.paging ? requestFor(list, pageNumber + 1) : null };
   },
-  parseDetail: labelledDetail,
+  parseDetail: readCoursePage,
 });
 
 /** Any JSON list, as the city file describes it. */

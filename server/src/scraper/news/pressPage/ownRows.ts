@@ -1,8 +1,8 @@
 import { isTag, type Element } from "domhandler";
 import { ancestorsOf } from "../../html/ancestors";
+import { classesOf } from "../../html/furniture";
 import { textOf } from "../../html/text";
 import { datedTargets, findLists, type PageReader, type List, type Row } from "./rowLists";
-import { classesOf } from "./pageParts";
 
 const LEAST_UNDATED_ROWS = 3;
 const LEAST_UNDATED_HEADLINE = 12;

@@ -1,29 +1,15 @@
 import type { Published } from "@local-courses/core/rules/newsOrder";
 import { isTag, isText, type AnyNode, type Element } from "domhandler";
+import { ATTACHMENT, classesOf } from "../../html/furniture";
 import { fillTemplate, linkOf, resolveLink, scriptCall } from "../../html/links";
 import { isUnseen, textOf } from "../../html/text";
 import { LINK_LIMIT } from "../article";
 import { readArticleDate } from "../articleDate";
 
-const FURNITURE_NAME =
-  /^(top_?|main_?|site[-_]?|sub_?)?(gnb|lnb|snb|nav|menu|aside|side|sidebar|header|footer|quick|banner|popup|popular|rank|ranking|best|related|sitemap)([-_]?(wrap|area|box|menu|list|zone|news))?$/i;
-const ATTACHMENT =
-  /download|file_?down|atchfile|synap|preview|viewer|\.(hwpx?|pdf|zip|xlsx?|docx?|jpe?g|png)\b/i;
 const RECORD_ATTRIBUTE = /^data-[\w-]*(id|idx|no|seq|sn)$/;
 const DATE_LABEL =
   /^[[(]?(?:(?:등록|작성|게시|보도|배포|입력|승인|발행)(?:일자?|일시)?|날짜|일자|date)? ?:? ?|[\])]$/gi;
 const LONGEST_DATE_LINE = 60;
-
-export const classesOf = ({ attribs }: Element): string =>
-  `${attribs.class ?? ""} ${attribs.id ?? ""}`;
-
-/** Menus, side lists and footers, which surround a page's own content. */
-export const isFurniture = (element: Element): boolean =>
-  /^(nav|aside|header|footer)$/.test(element.name) ||
-  (!/^(html|body)$/.test(element.name) &&
-    classesOf(element)
-      .split(/\s+/)
-      .some((name) => FURNITURE_NAME.test(name)));
 
 /** The nodes and all that is visible inside them, in page order, less what `skip` picks. */
 export function within(nodes: AnyNode[], skip?: (node: AnyNode) => boolean): AnyNode[] {

@@ -1,7 +1,8 @@
 import type { Published } from "@local-courses/core/rules/newsOrder";
+import { classesOf } from "../../html/furniture";
 import { isTag, isText, type AnyNode, type Element } from "domhandler";
 import { cleanText, isBlock, textOf } from "../../html/text";
-import { classesOf, dateOf, within } from "./pageParts";
+import { dateOf, within } from "./pageParts";
 import type { PageReader, Row } from "./rowLists";
 import { cleanHeadline, linesOf } from "../articleText";
 

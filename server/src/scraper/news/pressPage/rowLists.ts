@@ -1,6 +1,7 @@
 import { isTag, type AnyNode, type Element } from "domhandler";
 import { isUnseen, textOf } from "../../html/text";
-import { isFurniture, type RowLink } from "./pageParts";
+import { isFurniture } from "../../html/furniture";
+import type { RowLink } from "./pageParts";
 
 /** More links than this make a menu or a whole section, not one article. */
 const MOST_LINKS_IN_ROW = 16;

@@ -6,7 +6,7 @@ import type { CourseTexts } from "../../fields/courseFacts";
 import { isStateBadge } from "../../fields/state";
 import { linkIdentity, linkOf, scriptCall, withoutListState } from "../../html/links";
 import { keyOf, type ListedCourse } from "../courseReader";
-import type { CourseItem } from "./courseItem";
+import { withoutEllipsis, type CourseItem } from "./listPage";
 
 const LINKS = "a, [onclick]";
 const KEY_NAME = /(idx|id|no|seq|sn|key)$/i;
@@ -15,8 +15,8 @@ const KEY_NAME = /(idx|id|no|seq|sn|key)$/i;
 const isKey = (value = ""): boolean => value.length > 2 && /\d/.test(value);
 
 /** The course's key in a data attribute or a hidden field, for links that a script handles. */
-function storedKey($: CheerioAPI, item: Element): string | undefined {
-  return [item, ...$(item).find("*")]
+function storedKey($: CheerioAPI, elements: Element[]): string | undefined {
+  return [...elements, ...$(elements).find("*")]
     .flatMap(({ attribs }) =>
       attribs.type === "hidden"
         ? [[attribs.name ?? attribs.id, attribs.value]]
@@ -39,7 +39,7 @@ function descriptionKey({
 
 function identify(
   $: CheerioAPI,
-  { element, titleAt = element, texts }: CourseItem,
+  { elements, titleAt = elements[0]!, texts }: CourseItem,
   pageUrl: string,
   source: InstitutionSource,
 ): ListedCourse {
@@ -51,7 +51,7 @@ function identify(
   const anchor = [
     ...$(titleAt).closest(LINKS).toArray().filter(isTag),
     ...$(titleAt).find(LINKS),
-    ...$(element).find(LINKS),
+    ...elements.flatMap((element) => [...$(element).find(LINKS)]),
   ].find((link) => ownPage(link) ?? scriptCall(link));
   const url = anchor && ownPage(anchor);
 
@@ -63,8 +63,8 @@ function identify(
   }
   const args = (anchor && scriptCall(anchor)?.args) ?? [];
   const externalId =
-    args.filter(isKey).join("-") || args[0] || storedKey($, element) || descriptionKey(texts);
-  return { texts, externalId, applyUrl: source.homepage ?? plain(pageUrl) };
+    args.filter(isKey).join("-") || args[0] || storedKey($, elements) || descriptionKey(texts);
+  return { texts, externalId, applyUrl: source.homepage ?? source.url };
 }
 
 /** Gives each item its id and address. Different courses that share a link get ids of their own. */
@@ -84,9 +84,9 @@ export function identifyCourses(
     firsts.set(course.externalId, first);
     // A page's second list, for narrow screens, words things differently and cuts titles short.
     const isSame =
-      first.element.parent === item.element.parent
+      first.elements[0]!.parent === item.elements[0]!.parent
         ? ownKey(first.texts) === ownKey(item.texts)
-        : first.texts.title!.startsWith(item.texts.title!.replace(/ ?(…|\.{2,3})$/, ""));
+        : first.texts.title!.startsWith(withoutEllipsis(item.texts.title!));
     if (!isSame) shared.add(course.externalId);
     return course;
   });

@@ -1,0 +1,190 @@
+import type { CheerioAPI } from "cheerio";
+import { isTag, type Element } from "domhandler";
+import type { InstitutionSource } from "../../../config/institutionSource";
+import { textOf } from "../../html/text";
+import { labelsOf, type Label } from "./labels";
+
+const MAX_SPAN = 100;
+const MAX_HEADINGS = 20;
+
+/** The labels over a run of values. Values share a scope when they share this object. */
+export interface Scope {
+  labels: Label[];
+}
+
+/** One course's cells under a row of headings. They may span rows, or take several. */
+export interface HeadedRow {
+  element: Element;
+  cells: Element[];
+  /** The same for rows under the same headings. */
+  header: string;
+}
+
+export interface Headings {
+  ofCell: Map<Element, Scope>;
+  rows: Map<Element, HeadedRow>;
+  /** The rows of headings themselves, each with its labels. */
+  headers: Map<Element, Label[]>;
+}
+
+export const childrenOf = ({ children }: Element): Element[] => children.filter(isTag);
+
+/** A row with one cell per column: a cell that spans several stands in each. */
+interface Line {
+  element: Element;
+  cells: Element[];
+}
+
+function gridOf(rows: Element[]): Line[] {
+  const lines = rows.map((element): Line => ({ element, cells: [] }));
+  const spanOf = (cell: Element, name: string): number =>
+    Math.min(Math.max(Number(cell.attribs[name]) || 1, 1), MAX_SPAN);
+  lines.forEach(({ element, cells }, index) => {
+    let column = 0;
+    for (const cell of childrenOf(element)) {
+      while (cells[column]) column++;
+      if (column >= MAX_SPAN || /^(input|script|form)$/.test(cell.name)) continue;
+      for (const line of lines.slice(index, index + spanOf(cell, "rowspan"))) {
+        for (let offset = 0; offset < spanOf(cell, "colspan"); offset++)
+          line.cells[column + offset] = cell;
+      }
+    }
+  });
+  return lines;
+}
+
+function headingText(cell?: Element): string {
+  return (
+    textOf(cell) || (cell ? (cell.attribs.alt ?? childrenOf(cell).map(headingText).join(" ")) : "")
+  );
+}
+
+/** A column's labels. Under a heading that spans others, the two are read together if they can be. */
+function columnLabels(header: Line[], column: number): Label[] {
+  const texts = [...new Set(header.map(({ cells }) => cells[column]))].map(headingText);
+  const readings = [texts.join(" "), ...texts.toReversed()].map(labelsOf);
+  return (
+    readings.find(({ length }) => length === 1) ?? readings.findLast(({ length }) => length) ?? []
+  );
+}
+
+/** Plain cells head a list when all are labels, or when most are and one names its title. */
+function readsAsHeader(cells: Element[]): boolean {
+  const isShort = (cell: Element): boolean =>
+    cell.children.length < 6 && /^\D{0,30}$/.test(textOf(cell));
+  if (cells.length < 3 || cells.length > MAX_HEADINGS || !cells.every(isShort)) return false;
+  const roles = cells.flatMap((cell) => labelsOf(textOf(cell))[0]?.role ?? []);
+  const isMenu = cells.some((cell) => [cell, ...childrenOf(cell)].some(({ name }) => name === "a"));
+  if (roles.length === cells.length && !isMenu) return true;
+  return (
+    roles.length > cells.length / 2 &&
+    roles.includes("title") &&
+    !cells.some(({ name }) => name === "dd")
+  );
+}
+
+const spansOf = ({ element }: Line): string =>
+  childrenOf(element)
+    .map(({ attribs }) => `${attribs.colspan ?? 1}x${attribs.rowspan ?? 1}`)
+    .join();
+
+/** The rows after a row of headings that is not in their table: those with as many cells. */
+function rowsAfter(header: Element, width: number): Element[] {
+  const partsOf = (element: Element): Element[] =>
+    childrenOf(element).filter(({ name }) => !/^(caption|colgroup)$/.test(name));
+  const rowsIn = (element: Element, depth = 0): Element[] => {
+    const inner = depth < 4 ? partsOf(element).map((part) => rowsIn(part, depth + 1)) : [];
+    const isRow = inner.length === width && !inner.every(({ length }) => length > 0);
+    return isRow ? [element] : inner.flat();
+  };
+  const isOnlyPart = ({ parent }: Element): boolean =>
+    !!parent && isTag(parent) && parent.children.length < 10 && partsOf(parent).length === 1;
+  let outer = header;
+  while (isOnlyPart(outer)) outer = outer.parent as Element;
+  const rows = [];
+  for (let next = outer.next; next; next = next.next) {
+    if (!isTag(next)) continue;
+    const found = rowsIn(next);
+    if (found.length === 0 || readsAsHeader(childrenOf(found[0]!))) break;
+    rows.push(found);
+  }
+  return rows.flat();
+}
+
+/** Finds the rows of headings, in tables or drawn with other elements, and labels the cells below. */
+export function readHeadings($: CheerioAPI, pinned: InstitutionSource["columns"]): Headings {
+  const found: Headings = { ofCell: new Map(), rows: new Map(), headers: new Map() };
+
+  function label(header: Line[], body: Line[]): void {
+    // Under two rows of headings, a course may take two rows that are cut the same way.
+    const isStacked =
+      header.length > 1 &&
+      body.every((line, index) => spansOf(line) === spansOf(header[index % header.length]!));
+    const columns = pinned
+      ? [pinned.map((words): Label[] => [{ role: words === "skip" ? "other" : words, words }])]
+      : (isStacked ? header.map((line) => [line]) : [header]).map((lines) =>
+          lines[0]!.cells.map((_, column) => columnLabels(lines, column)),
+        );
+    const labels = columns.flat(2);
+    if (labels.length === 0) return;
+    for (const { element } of header) found.headers.set(element, labels);
+    const name = labels.map(({ words }) => words).join();
+    const isWide = ({ cells }: Line): boolean => new Set(cells).size === 1;
+    // A wide row that alternates with the others holds a course's details, or else its title.
+    const leads = !labels.some(({ role }) => role === "title" || role === "group");
+    const alternates = body.every(
+      (line, index) => isWide(line) === (index % 2 === (leads ? 0 : 1)),
+    );
+    const height = isStacked ? header.length : alternates ? 2 : 1;
+
+    let row: HeadedRow | undefined;
+    body.forEach((line, index) => {
+      const own = columns[index % columns.length]!;
+      const cells = [...new Set(line.cells)].filter(Boolean);
+      let scope: Scope | undefined;
+      // In a row of another width, no cell is sure of its heading.
+      ((isWide(line) && !isStacked) || line.cells.length !== own.length ? [] : cells).forEach(
+        (cell) => {
+          const labels = own[line.cells.indexOf(cell)]!;
+          if (!labels[0] || labels[0].words !== scope?.labels[0]?.words) scope = { labels };
+          if (!found.ofCell.has(cell)) found.ofCell.set(cell, scope!);
+        },
+      );
+      const fresh = cells.filter(({ parent }) => parent === line.element);
+      const addsOneFact =
+        fresh.length === 1 &&
+        !isWide(line) &&
+        found.ofCell.get(fresh[0]!)?.labels[0]?.role !== "title";
+      const continues = row && (index % height > 0 || addsOneFact);
+      if (continues) row!.cells.push(...fresh);
+      else
+        row =
+          isWide(line) && height === 1 ? undefined : { element: line.element, cells, header: name };
+      found.rows.set(line.element, row && !continues ? row : { ...line, cells: [], header: name });
+    });
+  }
+
+  for (const table of $("table")) {
+    const rows = $(table).children("thead, tbody").children("tr").toArray();
+    const lines = gridOf(rows);
+    const isHeader = ({ element, cells }: Line): boolean =>
+      (element.parent as Element).name === "thead" || cells.every(({ name }) => name === "th");
+    const firstBody = lines.findIndex((line) => !isHeader(line) && !readsAsHeader(line.cells));
+    const header = lines
+      .slice(0, firstBody < 0 ? undefined : firstBody)
+      .filter(
+        ({ cells }) => new Set(cells).size > 1 || labelsOf(textOf(cells[0]))[0]?.role === "title",
+      );
+    const body = firstBody < 0 ? [] : lines.slice(firstBody).filter((line) => !isHeader(line));
+    const apart =
+      header[0] && firstBody < 0 ? rowsAfter(header[0].element, header[0].cells.length) : [];
+    const fits = pinned ? lines.some(({ cells }) => cells.length === pinned.length) : header[0];
+    if (fits) label(header, [...body, ...gridOf(apart)]);
+  }
+  for (const element of pinned ? [] : $("div, ul, ol, li, dl, dt, p")) {
+    const cells = childrenOf(element);
+    const rows = readsAsHeader(cells) ? rowsAfter(element, cells.length) : [];
+    if (rows.length > 0) label([{ element, cells }], gridOf(rows));
+  }
+  return found;
+}

@@ -1,0 +1,144 @@
+import { DAY } from "@local-courses/core/rules/koreaTime";
+import { calendarDays, datesIn } from "../../fields/calendarDays";
+import { plainSpelling } from "../../fields/spelling";
+import { parseState } from "../../fields/state";
+import { isClock, timeTokens } from "../../fields/timeTokens";
+import { parseTimetable } from "../../fields/timetable";
+import { stateOf } from "./courseTexts";
+import type { Value } from "./values";
+import { groupBy, mean, weigh } from "./tally";
+import { WEIGHTS } from "./weights";
+
+const LONGEST_REGISTRATION = 62 * DAY;
+/** Longer than a class, in minutes. */
+const OFFICE_HOURS = 5 * 60;
+
+export const isApply = ({ role, type }: Value): boolean =>
+  /^apply(Period|Start|End)$/.test(role ?? "") || (role === "applying" && type === "dates");
+export const isClass = ({ role }: Value): boolean => /^class/.test(role ?? "");
+const isUndecided = ({ role = "period", type }: Value): boolean =>
+  type === "dates" && /^(period|when)$/.test(role);
+
+const clocksIn = (text: string): number[] =>
+  timeTokens(plainSpelling(text)).flatMap((token) => (isClock(token) ? token.minutes : []));
+const isWeekly = (text: string): boolean =>
+  parseTimetable(text.replace(/평일|주중|매일|월 ?~ ?금/g, "")).weekdays.size > 0;
+
+interface Days {
+  first: string;
+  last: string;
+}
+
+function daysOf({ text }: Value, near: string): Days | undefined {
+  const days = calendarDays(datesIn(text), { near }).filter((day) => day !== null);
+  return days[0]
+    ? { first: /^\D*~/.test(text) ? "" : days[0], last: /~\D*$/.test(text) ? "9" : days.at(-1)! }
+    : undefined;
+}
+
+/** 1 if the row's state is what these days would give it today, -1 if it cannot be, or else 0. */
+export function fitsState(value: Value, row: Value[], today: string): number {
+  const [days, state] = [daysOf(value, today), parseState(stateOf(row)?.text)];
+  if (!days || !state) return 0;
+  if (state === "open" || state === "waitlist")
+    return days.first <= today && today <= days.last ? 1 : -1;
+  return state === "upcoming" ? -Number(days.first < today) : Number(days.last < today) / 2;
+}
+
+function registrationScore(value: Value, row: Value[], today: string): number {
+  const days = daysOf(value, today);
+  const isDay = (one: Value): boolean =>
+    !/~|∼|까지/.test(one.text) && datesIn(one.text).length === 1;
+  const others = row.filter(
+    (one) => one !== value && (isApply(one) || isClass(one) || isUndecided(one)),
+  );
+  const order = others.flatMap((one) => {
+    const other = daysOf(one, today);
+    if (!days || !other) return [];
+    const lead = Math.sign(
+      other.first.localeCompare(days.first) + other.last.localeCompare(days.last),
+    );
+    // An earlier day with no label may be the day of posting.
+    return lead < 0 && !one.role && isDay(one) ? [] : lead;
+  });
+  const next = row[row.indexOf(value) + 1];
+  const [, afterDates = ""] = /.*\d[./월-] ?\d\d?(.*)/.exec(value.text) ?? [];
+  const score = weigh(WEIGHTS.period, {
+    saysSo:
+      Number(/접수|신청|모집/.test(value.text)) - Number(/교육|수업|강의|운영/.test(value.text)),
+    fitsState: fitsState(value, row, today),
+    comesFirst: mean(order),
+    otherIsLabelled: Number(others.some(isClass)) - 2 * Number(others.some(isApply)),
+    timedEnds: /\d:\d\d.*~.*\d[./월-].*\d:\d\d/.test(value.text),
+    classHours:
+      /매주|요일/.test(afterDates) ||
+      clocksIn(afterDates).length > 1 ||
+      (next?.type === "hours" && isWeekly(next.text)),
+    lastsMonths: !!days && Date.parse(days.last) - Date.parse(days.first) > LONGEST_REGISTRATION,
+    calledPeriod: value.role === "period" && !others.some(({ role }) => role === "period"),
+    calledWhen: value.role === "when" && !others.some(({ role }) => role === "when"),
+  });
+  if (!isDay(value)) return score;
+  // One bare day is never a deadline, and is a class only if something besides the state says so.
+  const isPosted =
+    !value.role && mean(order) >= 0 && !/\d:\d\d.*~/.test(value.text) && next?.type !== "hours";
+  return isPosted ? 0 : Math.min(score, 0);
+}
+
+/** The rows' picked values, grouped by their label and their turn among a row's picked ones. */
+function places(
+  rows: Value[][],
+  pick: (value: Value) => boolean,
+): { value: Value; row: Value[] }[][] {
+  const all = rows.flatMap((row) =>
+    row.filter(pick).map((value, turn, { length }) => ({
+      value,
+      row,
+      place: `${value.label?.words} ${turn}/${length}`,
+    })),
+  );
+  return groupBy(all, ({ place }) => place);
+}
+
+/** Hours are those of registration when they stand with its period and are not a class's. */
+export function voteHours(rows: Value[][]): void {
+  const isHours = ({ role = "hours", type }: Value): boolean =>
+    role === "hours" && type === "hours";
+  for (const place of places(rows, isHours)) {
+    const votes = place.map(({ value, row }) => {
+      const before = row.slice(0, row.indexOf(value)).findLast(({ type }) => type !== "state");
+      const [opens, closes] = clocksIn(value.text);
+      if (!before || !isApply(before) || isWeekly(value.text) || clocksIn(before.text).length > 0)
+        return 0;
+      const hasClassHours = row.some(
+        (one) => one !== value && one.role !== "applyHours" && clocksIn(one.text).length > 0,
+      );
+      const isTooLong =
+        closes !== undefined && (closes <= opens! || closes - opens! >= OFFICE_HOURS);
+      const sharesLabel = value.scope === before.scope && value.scope?.labels.length === 1;
+      return Number(sharesLabel || hasClassHours || isTooLong);
+    });
+    for (const { value } of place) value.role = mean(votes) > 0.5 ? "applyHours" : "schedule";
+  }
+}
+
+/** Gives a role to the dates and hours that have none. Returns a warning for each place left open. */
+export function votePeriods(rows: Value[][], today: string): string[] {
+  const verdicts = places(rows, isUndecided).map((place) => ({
+    place,
+    score: mean(place.map(({ value, row }) => registrationScore(value, row, today))),
+  }));
+  const warnings = verdicts.flatMap(({ place, score }) => {
+    const isClear = Math.abs(score) >= WEIGHTS.period.margin;
+    for (const { value } of place)
+      value.role = isClear ? (score > 0 ? "applyPeriod" : "classPeriod") : undefined;
+    const { value, row } = place[0]!;
+    const matters =
+      !isClear && /[~∼]/.test(value.text) && !(row.some(isApply) && row.some(isClass));
+    return matters
+      ? `Cannot tell whether "${value.text}" is a registration period or a class period; set "selectors" or "columns"`
+      : [];
+  });
+  voteHours(rows);
+  return warnings;
+}

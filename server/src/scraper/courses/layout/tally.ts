@@ -1,0 +1,25 @@
+export const sum = (numbers: number[]): number => numbers.reduce((total, one) => total + one, 0);
+export const mean = (numbers: number[]): number => sum(numbers) / (numbers.length || 1);
+
+/** Adds up the weights of the signs that hold. A number is a sign that holds in part or against. */
+export const weigh = <Sign extends string>(
+  weights: Record<Sign, number>,
+  signs: Partial<Record<NoInfer<Sign>, boolean | number>>,
+): number =>
+  (Object.keys(signs) as Sign[]).reduce(
+    (sum, sign) => sum + weights[sign] * +(signs[sign] ?? 0),
+    0,
+  );
+
+export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Item[][] {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return [...groups.values()];
+}
+
+/** The first of the items with the highest score. */
+export const highest = <Item>(items: Item[], scoreOf: (item: Item) => number): Item | undefined =>
+  items.map((item) => ({ item, score: scoreOf(item) })).sort((a, b) => b.score - a.score)[0]?.item;
