@@ -32,8 +32,8 @@ export interface Claims {
   /** Of the headline and the lead together. */
   letters: string;
   figures: Figure[];
-  /** Of the headline and the statement. */
   names: string[][];
+  /** Of the headline and the predicate. */
   turns: string[];
 }
 
@@ -65,7 +65,7 @@ export function claimsOf(article: NewsText): Claims {
     predicate,
     letters: `${headlineLetters} ${leadLetters}`,
     figures: [...headlineFigures, ...figuresIn(lead)],
-    names: [...namesIn(`${headline} ${statement}`), subjectsIn(statement)],
+    names: [...namesIn(`${headline} ${lead}`), subjectsIn(statement)],
     turns: turnsIn(`${headline} ${predicate}`),
   };
 }

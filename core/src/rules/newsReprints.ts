@@ -19,7 +19,7 @@ import { contentWords, isInPastTense, isOpinion, turnsIn } from "./newsWording";
 
 const LEAST_LEAD_LIKENESS = 0.3;
 /** The likeness of the leads, with a part of the headlines', must reach this. */
-const LEAST_EVIDENCE = 0.62;
+const LEAST_EVIDENCE = 0.57;
 const HEADLINE_WEIGHT = 0.4;
 const RELATED_HEADLINE = 0.45;
 /** One headline is the other with a word or two changed. */
@@ -51,6 +51,7 @@ const VETOES: Record<string, (a: Claims, b: Claims) => boolean> = {
     const endsOtherwise = contentWords(a.predicate)
       .slice(-2)
       .some((word) => !says(b.letters, word) && !says(b.letters, word.slice(0, 2)));
+    if (endsOtherwise && isInPastTense(a.statement) !== isInPastTense(b.statement)) return true;
     return headlineLikeness(a, b) >= (endsOtherwise ? RELATED_HEADLINE : SAME_HEADLINE);
   },
 

@@ -44,6 +44,7 @@ const NAME_KINDS = [
   /(?<![가-힣])[가-힣]{2,3}(?<![도임상당동표전게제실개일즉역감무다고])(?:시|군)(?=[은는이가의와과에 ,(]|보건|의회|청)/g,
   /(?<![가-힣])[가-힣]{2,3}\d?(?<![활운행노아공이자감합변작출가충하되으려다])[동읍](?![가-힣]{2})/g,
   new RegExp(`[가-힣]{2,}(?:${anyOf("도서관 복지관 수련관 학교 재단 경찰서 소방서 병원")})`, "g"),
+  /[가-힣]{2,5}[로길](?=[를을가와] |에서| 일[원대]| 구간)/g,
   /[월화수목금토일]요일/g,
   /[상하]반기/g,
 ];
@@ -69,7 +70,7 @@ export const isOpinion = (plainHeadline: string): boolean => OPINION_MARK.test(p
 
 export const turnsIn = (plain: string): string[] => plain.match(TURN) ?? [];
 
-/** The towns, districts, institutions, weekdays and half-years that a text names, kind by kind. */
+/** The towns, districts, institutions, roads, weekdays and half-years that a text names, kind by kind. */
 export const namesIn = (plain: string): string[][] =>
   NAME_KINDS.map((kind) => plain.match(kind) ?? []);
 
@@ -86,7 +87,7 @@ export const contentWords = (plain: string): string[] =>
 export const firstStatement = (plainLead: string): string =>
   plainLead
     .replace(/다\..*/s, "다")
-    .replace(/(?<=다)["”]?고 (\S+ )?(밝혔|전했|알렸|말했)(습니)?다$/, "");
+    .replace(/(?<=[다라])["”]?고 (\S+ )?(밝혔|전했|알렸|말했)(습니)?다$/, "");
 
 /** Whom a sentence is about: its words with a subject's particle. */
 export const subjectsIn = (sentence: string): string[] =>

@@ -20,7 +20,7 @@ const BRACKETED =
 const CREDIT_IN_BRACKETS = anyOf(
   `${REPORTER}(?![가-힣])`,
   `^[^\\d]{1,30}${BAR}`,
-  `^${PAPER}$`,
+  `^${PAPER}$|^끝$`,
   `^(?:관련 ?)?(?:사진|표|그래픽)(?: ?(?:있음|참조|:.*))?$|${PICTURE_BY}`,
   `${OFFICE} ?제공$`,
   "[ⓒ©]|저작권자|무단 ?전재",
@@ -29,6 +29,7 @@ const CREDIT_IN_BRACKETS = anyOf(
 const PARTICLE = /^(?:[은는이가을를의에와과도]|에서|으?로) /;
 
 const OPENING_BYLINE = anyOf(
+  `^${REPORTER} ${ADDRESS} `,
   `^[|｜] ?[^|｜]{1,30}기자 ?[|｜]`,
   `^(?:\\S{1,12} ){0,2}${REPORTER} ?(?:${ADDRESS} ?)?${BAR}`,
   `^(?:\\S{1,12} ?${BAR} ?|\\S{1,12}/|${PAPER} )${REPORTER}(?: ${ADDRESS})?(?= |$)`,

@@ -33,6 +33,7 @@ test.each([
   `[가람경제(한빛)=아무개기자] ${LEAD} ${MORE}`,
   `가람투데이 아무개 기자 = ${LEAD} ${MORE}`,
   `골목을 주제로 [가람신문 아무개 기자] ${LEAD} ${MORE}`,
+  `아무개 기자 desk@paper.example ${LEAD} ${MORE} (끝)`,
   `한빛=아무개 기자 ${LEAD} ${MORE}`,
   `${HEADLINE} ${LEAD} ${MORE}`,
   `${HEADLINE}\n- 골목을 주제로 -\n${LEAD} ${MORE}`,
