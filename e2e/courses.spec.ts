@@ -1,10 +1,10 @@
 import { sweep } from "../server/src/controllers/sources/sweep";
 import { updateCourses } from "../server/src/models/courses/courses";
 import { isoAt } from "../server/src/testing/fixedRecords";
-import { courseCard, expectTitles, heading } from "./support/courses";
+import { courseCard, expectTitles, heading, sectionTab } from "./support/courses";
 import { expect, test } from "./support/fixtures";
 import { clippedText, setTextScale } from "./support/layout";
-import { refreshUntil, restingTopOf, topOf } from "./support/lists";
+import { refreshUntil, restingTopOf, scrollTo, topOf } from "./support/lists";
 
 const numbered = (count, name, course = {}) =>
   Array.from({ length: count }, (_, index) => ({ title: `${name} ${index + 10}`, ...course }));
@@ -13,15 +13,14 @@ test("a refresh leaves the reader's place alone", async ({ page, server }) => {
   const courses = await server.addCourses(...numbered(60, "강좌"));
   await page.goto("/");
   await courseCard(page, "강좌 10").hover();
-  await page.mouse.wheel(0, 3000);
-  await expect(courseCard(page, "강좌 23")).toBeInViewport();
-  const top = () => topOf(courseCard(page, "강좌 23"));
-  const before = await restingTopOf(courseCard(page, "강좌 23"));
+  await scrollTo(page, courseCard(page, "강좌 26"));
+  const top = () => topOf(courseCard(page, "강좌 26"));
+  const before = await restingTopOf(courseCard(page, "강좌 26"));
 
   await server.addCourses(...numbered(9, "새 마감", { applyEnd: isoAt("2027-01-08 12:00") }), {
     title: "가",
   });
-  await refreshUntil(page, page.getByText("Open now 61"));
+  await refreshUntil(page, sectionTab(page, "Open now 61"));
   await expect.poll(top).toBe(before);
 
   // As many leave below as arrive above, so the list's length does not change.
@@ -30,7 +29,7 @@ test("a refresh leaves the reader's place alone", async ({ page, server }) => {
     courses.slice(-20).map((course) => ({ ...course, applyEnd: isoAt("2027-01-08 12:00") })),
   );
   await server.addCourses();
-  await refreshUntil(page, page.getByText("Open now 41"));
+  await refreshUntil(page, sectionTab(page, "Open now 41"));
   await expect.poll(top).toBe(before);
 });
 
@@ -103,6 +102,7 @@ for (const locale of ["ko-KR", "en-US"]) {
       for (const path of [
         "/",
         `/courses/${course.id}`,
+        "/my-courses",
         "/more",
         "/settings",
         "/about",

@@ -1,5 +1,5 @@
 import { isoAt } from "../../server/src/testing/fixedRecords";
-import { chooseFilter, expectSaved, expectTitles, heading } from "../support/courses";
+import { chooseFilter, expectSaved, expectTitles, heading, sectionTab } from "../support/courses";
 import { expect, test } from "../support/fixtures";
 import { savedText } from "../support/lists";
 
@@ -17,7 +17,7 @@ test("check 1: a course that closes this Friday is pinned above all others", asy
     },
   );
   await page.goto("/");
-  await expect(heading(page, "Closing this week 1")).toBeVisible();
+  await expect(sectionTab(page, "Closing this week 1")).toHaveAttribute("aria-selected", "true");
   await expect(heading(page, "Fri, Jan 8")).toBeVisible();
   await expectTitles(page, ["금요일 마감", "가장 새 강좌", "다음 주 마감"]);
 });

@@ -20,9 +20,14 @@ export const courseCard = (page: Page, title: string): Locator =>
 export const heading = (page: Page, name: string): Locator =>
   page.getByRole("heading", { name, exact: true });
 
-export async function chooseFilter(page: Page, group: string, choice: string): Promise<void> {
+/** An item of the section switch, named with its count. */
+export const sectionTab = (page: Page, name: string): Locator =>
+  page.getByRole("tab", { name, exact: true });
+
+export async function chooseFilter(page: Page, group: string, ...choices: string[]): Promise<void> {
   await page.getByRole("button", { name: new RegExp(`^${group}`) }).click();
-  await page.getByRole("checkbox", { name: choice }).click();
+  for (const name of choices)
+    await page.getByRole("dialog").getByRole("checkbox", { name }).click();
   await page.getByRole("button", { name: "Done" }).click();
 }
 

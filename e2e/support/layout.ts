@@ -14,6 +14,8 @@ export function clippedText(page: Page): Promise<string[]> {
         const { left, right } = text.getBoundingClientRect();
         if (text.scrollWidth > text.clientWidth + 1) return true;
         for (let box = text.parentElement; box; box = box.parentElement) {
+          // A row of chips scrolls sideways on purpose.
+          if (getComputedStyle(box).overflowX === "auto") break;
           const frame = box.getBoundingClientRect();
           const clips = getComputedStyle(box).overflowX !== "visible" || box.role !== null;
           if (clips && frame.width > 0 && (left < frame.left - 1 || right > frame.right + 1))

@@ -10,7 +10,11 @@ export async function restingTopOf(locator: Locator): Promise<number> {
 }
 
 export async function refreshUntil(page: Page, shown: Locator): Promise<void> {
-  await page.getByRole("button", { name: /^Refresh/ }).click();
+  // The last is in the heading that sticks, where there is one.
+  await page
+    .getByRole("button", { name: /^Refresh/ })
+    .last()
+    .click();
   await expect(shown.first()).toBeAttached();
 }
 

@@ -6,8 +6,8 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { AppText } from "../components/text/AppText";
 import { Icon } from "../components/text/Icon";
+import { BarText } from "../components/text/Titles";
 import { useMarketInUse } from "../screens/market/useMarketInUse";
 import { useNewsDot } from "../screens/news/useNewsDot";
 
@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-selected={selected}
             aria-label={dot ? `${title}, ${t("news.unseen")}` : title}
-            className="min-h-14 flex-1 items-center justify-center py-1.5 active:bg-pressed"
+            className="min-h-14 flex-1 items-center justify-center py-1 active:bg-pressed"
             onPress={onPress}
           >
             <View>
@@ -50,16 +50,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 <View className="absolute -right-1.5 top-0 h-2.5 w-2.5 rounded-full bg-accent" />
               )}
             </View>
-            {/* Four labels share the width, so they grow only as far as they fit. */}
-            <AppText
-              size={14}
-              tone={tone}
-              bold={selected}
-              maxFontSizeMultiplier={1.35}
-              className="web:text-[length:min(0.875rem,5.8vw)]"
-            >
+            <BarText size={14} growth={1.3} tone={tone} bold={selected}>
               {title}
-            </AppText>
+            </BarText>
           </Pressable>
         );
       })}

@@ -5,6 +5,8 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { More } from "../screens/account/More";
 import { CourseDetail } from "../screens/courses/CourseDetail";
 import { Courses } from "../screens/courses/Courses";
+import { MyCourses } from "../screens/courses/MyCourses";
+import { MyCoursesBar } from "../screens/courses/MyCoursesBar";
 import { Market } from "../screens/market/Market";
 import { News } from "../screens/news/News";
 import { later } from "./later";
@@ -13,7 +15,12 @@ import { page } from "./StackPage";
 import { TabBar } from "./TabBar";
 
 const Tabs = createBottomTabNavigator({
-  tabBar: (props) => <TabBar {...props} />,
+  tabBar: (props) => (
+    <>
+      <MyCoursesBar />
+      <TabBar {...props} />
+    </>
+  ),
   screenOptions: ({ route }) => ({ headerShown: false, title: `shell.tabs.${route.name}` }),
   screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
   screens: {
@@ -30,6 +37,7 @@ export const RootStack = createStackNavigator({
     Tabs,
 
     CourseDetail: page(CourseDetail, "courses/:id", "courses.detailTitle"),
+    MyCourses: page(MyCourses, "my-courses", "myCourses.title"),
 
     Settings: page(later("Settings"), "settings", "shell.settings"),
     About: page(later("About"), "about", "shell.about"),

@@ -1,5 +1,5 @@
 import { useClockOffset } from "../stores/clockOffset";
-import { correctClock } from "./clock";
+import { correctClock, trueNow } from "./clock";
 
 const HOUR = 3_600_000;
 
@@ -14,4 +14,29 @@ test.each([
   useClockOffset.setState({ offset: before });
   correctClock(...reply);
   expect(useClockOffset.getState().offset).toBe(after);
+});
+
+describe.each([
+  ["slow", -24 * HOUR],
+  ["fast", 24 * HOUR],
+])("offline, a device clock that is a day %s", (_what, error) => {
+  const NOON = Date.parse("2027-01-06T03:00:00Z");
+  beforeEach(() => {
+    jest.useFakeTimers({ now: NOON + error });
+    correctClock(NOON, Date.now(), Date.now());
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test("stays corrected while it runs on, and through an hour's sleep", () => {
+    jest.setSystemTime(NOON + error + HOUR);
+    expect(trueNow()).toBe(NOON + HOUR);
+    correctClock(NOON + HOUR, Date.now(), Date.now());
+    jest.advanceTimersByTime(48 * HOUR);
+    expect(trueNow()).toBe(NOON + 49 * HOUR);
+  });
+
+  test("loses its correction once it is put right", () => {
+    jest.setSystemTime(NOON + HOUR);
+    expect(trueNow()).toBe(NOON + HOUR);
+  });
 });

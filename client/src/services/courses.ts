@@ -1,5 +1,5 @@
 import { MINUTE } from "@local-courses/core/rules/koreaTime";
-import type { Course, CourseList } from "@local-courses/core/schemas/course";
+import type { CourseDetail, CourseList } from "@local-courses/core/schemas/course";
 import { queryOptions } from "@tanstack/react-query";
 import { call, request } from "./call";
 import { cityQuery } from "./city";
@@ -41,5 +41,5 @@ export const coursesQuery = queryOptions({
   },
 });
 
-export const fetchCourse = (id: string): Promise<Course> =>
+export const fetchCourse = (id: string): Promise<CourseDetail> =>
   call("GET /courses/{id}", { path: { id } });

@@ -8,6 +8,11 @@ function luminance(hex) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
+function contrast(...colours) {
+  const [darker, lighter] = colours.map(luminance).sort((a, b) => a - b);
+  return (lighter + 0.05) / (darker + 0.05);
+}
+
 const TEXT_ON_GROUND = [
   ["ink", "canvas"],
   ["ink", "panel"],
@@ -23,7 +28,11 @@ const TEXT_ON_GROUND = [
 
 describe.each(Object.entries(PALETTES))("%s", (_scheme, palette) => {
   test.each(TEXT_ON_GROUND)("%s on %s has a contrast of 4.5", (text, ground) => {
-    const [darker, lighter] = [palette[text], palette[ground]].map(luminance).sort((a, b) => a - b);
-    expect((lighter + 0.05) / (darker + 0.05)).toBeGreaterThanOrEqual(4.5);
+    expect(contrast(palette[text], palette[ground])).toBeGreaterThanOrEqual(4.5);
+  });
+
+  test("on a card, an urgent badge stands out more than a plain button", () => {
+    const { urgentEdge, canvas, panel } = palette;
+    expect(contrast(urgentEdge, panel)).toBeGreaterThan(contrast(canvas, panel));
   });
 });

@@ -8,6 +8,8 @@ const light = {
   onAccent: "#FFFFFF",
   outline: "#6989B8",
   urgent: "#8B0000",
+  /** Dark red alone is lost on a dark card. */
+  urgentEdge: "#8B0000",
   open: "#006400",
   soon: "#8344C2",
   onBadge: "#FFFFFF",
@@ -31,6 +33,7 @@ export const PALETTES: Record<Scheme, Palette> = {
     onAccent: "#000000",
     outline: "#56718A",
     urgent: "#A31414",
+    urgentEdge: "#FFB4A9",
     open: "#0B5E0B",
     soon: "#7A3DB8",
     onBadge: "#FFFFFF",

@@ -1,16 +1,17 @@
-import { deadlineMove, type TimeLeft } from "@local-courses/core/rules/deadline";
+import { deadlineMove } from "@local-courses/core/rules/deadline";
 import {
   endOfKoreaDay,
+  fromIso,
   koreaClock,
   koreaDay,
   weekdayOf,
 } from "@local-courses/core/rules/koreaTime";
 import { seatWarning } from "@local-courses/core/rules/seats";
-import type { Course, CourseStatus } from "@local-courses/core/schemas/course";
+import type { ClassSession, Course } from "@local-courses/core/schemas/course";
 import type { TFunction } from "i18next";
 import { joinFacts, monthDay, nearDay, shortDate, weekdayName, won } from "./formats";
 
-type DayWording = (day: string) => string;
+export type DayWording = (day: string) => string;
 
 /** "today" or "tomorrow" where one applies; otherwise the date, or within this week the weekday. */
 export function relativeTo(t: TFunction, today: string, thisWeek = false): DayWording {
@@ -19,7 +20,11 @@ export function relativeTo(t: TFunction, today: string, thisWeek = false): DayWo
     (thisWeek ? weekdayName(t, weekdayOf(day)) : shortDate(t, day));
 }
 
-/** A day with its time, never an invented one. Midnight reads 24:00 of the day that ends. */
+/** The last instant of a day is that day's midnight. */
+export const clockText = (t: TFunction, at: number): string =>
+  at === endOfKoreaDay(at) ? t("dates.midnight") : koreaClock(at);
+
+/** A day with its time, never an invented one. */
 export function momentText(
   t: TFunction,
   instant: string,
@@ -27,52 +32,51 @@ export function momentText(
   dayText: DayWording,
   phrase?: "opens" | "closes" | "closed" | "courseOpen" | "courseClose",
 ): string {
-  const at = Date.parse(instant);
-  const clock = at === endOfKoreaDay(at) ? "24:00" : koreaClock(at);
-  const when = dayText(koreaDay(at)) + (hasTime ? ` ${clock}` : "");
+  const at = fromIso(instant);
+  const when = dayText(koreaDay(at)) + (hasTime ? ` ${clockText(t, at)}` : "");
   const text = phrase ? t(`courses.${phrase}`, { when }) : when;
   return hasTime || phrase === "closed" ? text : joinFacts(text, t("courses.timeNotStated"));
 }
 
-export function deadlineText(
-  t: TFunction,
-  course: Course,
-  status: CourseStatus,
-  dayText: DayWording,
-): string {
-  if (status === "removed") return "";
-  if (!course.applyEnd) return status === "closed" ? "" : t("courses.noDeadline");
-  const phrase = status === "closed" ? "closed" : "closes";
-  return momentText(t, course.applyEnd, course.applyEndHasTime, dayText, phrase);
+/** Where a deadline could not be read, the site's own words stand in for it. */
+export const deadlineText = (t: TFunction, course: Course, dayText: DayWording): string =>
+  course.applyEnd
+    ? momentText(t, course.applyEnd, course.applyEndHasTime, dayText, "closes")
+    : (course.applyText ?? t("courses.noDeadline"));
+
+export const openingText = (t: TFunction, course: Course, dayText: DayWording): string =>
+  course.applyStart
+    ? momentText(t, course.applyStart, course.applyStartHasTime, dayText, "opens")
+    : t("courses.statuses.upcoming");
+
+export function countdownText(t: TFunction, to: "opening" | "deadline", total: number): string {
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  if (total === 0) return t(`courses.countdown.${to}Now`);
+  // Far from the moment, minutes are noise.
+  const time =
+    hours === 0
+      ? t("courses.countdown.minutes", { minutes })
+      : t(`courses.countdown.${hours < 4 && minutes > 0 ? "both" : "hours"}`, { hours, minutes });
+  return t(`courses.countdown.${to}`, { time });
 }
 
-export function statusText(
-  t: TFunction,
-  course: Course,
-  status: CourseStatus,
-  dayText: DayWording,
-): string {
-  if (status !== "upcoming" || !course.applyStart) return t(`courses.statuses.${status}`);
-  return momentText(t, course.applyStart, course.applyStartHasTime, dayText, "opens");
-}
-
-export function timeLeftText(t: TFunction, left: TimeLeft): string {
-  if ("days" in left) return left.days === 0 ? t("courses.lastDay") : t("courses.dDay", left);
-  const [hours, minutes] = [Math.floor(left.minutes / 60), left.minutes % 60];
-  if (hours > 0) return t("courses.hoursLeft", { hours, minutes });
-  return minutes > 0 ? t("courses.minutesLeft", { minutes }) : t("courses.lastMinute");
-}
-
-/** A moved deadline and a warning about seats, where they apply. */
+/** The round's name, a moved deadline and a warning about seats, where they apply. */
 export function cautionTexts(t: TFunction, course: Course): string[] {
+  const round = course.rounds.find(
+    ({ applyStart, applyEnd }) => applyStart === course.applyStart && applyEnd === course.applyEnd,
+  );
   const [move, warning] = [deadlineMove(course), seatWarning(course)];
   return [
-    ...(move ? [t(`courses.moves.${move}`)] : []),
-    ...(warning ? [t(`courses.seatWarnings.${warning}`)] : []),
-  ];
+    round?.label,
+    move && t(`courses.moves.${move}`),
+    warning && t(`courses.seatWarnings.${warning}`),
+  ].filter((text) => typeof text === "string");
 }
 
-export const audienceText = (t: TFunction, course: Course): string =>
+export const audienceText = (
+  t: TFunction,
+  course: Pick<Course, "audienceText" | "audiences">,
+): string =>
   course.audienceText ?? course.audiences.map((one) => t(`courses.audiences.${one}`)).join(", ");
 
 export function feeText(t: TFunction, { fee, feeText: wording }: Course): string {
@@ -82,19 +86,40 @@ export function feeText(t: TFunction, { fee, feeText: wording }: Course): string
   return fee === 0 ? t("courses.free") : won(t, fee);
 }
 
-/** "Tue/Thu 10:00 · from Jan 12" */
+/** Sessions that share `hoursOf`, from Monday on, each group with its weekdays as "Tue/Thu". */
+export function weeklyPatterns(
+  t: TFunction,
+  sessions: ClassSession[],
+  hoursOf: (session: ClassSession) => string,
+): { text: string; sessions: ClassSession[] }[] {
+  const mondayFirst = ({ date }: ClassSession): number => weekdayOf(date) || 7;
+  const groups = new Map<string, ClassSession[]>();
+  for (const session of [...sessions].sort((a, b) => mondayFirst(a) - mondayFirst(b))) {
+    if (!groups.get(hoursOf(session))?.push(session)) groups.set(hoursOf(session), [session]);
+  }
+  return [...groups].map(([hours, alike]) => {
+    const weekdays = new Set(alike.map(({ date }) => weekdayName(t, weekdayOf(date))));
+    return {
+      text: `${[...weekdays].join(t("courses.weekdaySeparator"))} ${hours}`.trim(),
+      sessions: alike.sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date)),
+    };
+  });
+}
+
+/** "Class Tue 10:00, Thu 19:00", or with its date for a single class. */
 export function scheduleText(t: TFunction, course: Course): string {
-  const { sessions, classStart, classEnd } = course;
-  const mondayFirst = [...new Set(sessions.map(({ date }) => weekdayOf(date) || 7))].sort();
-  const weekdays = mondayFirst.map((weekday) => weekdayName(t, weekday % 7));
-  const pattern = `${weekdays.join(t("courses.weekdaySeparator"))} ${sessions[0]?.start ?? ""}`;
-  const firstDay = sessions[0]?.date ?? classStart;
-  const once = sessions.length === 1 || classStart === classEnd;
-  const date = firstDay && monthDay(t, firstDay);
-  return joinFacts(
-    pattern.trim() || course.scheduleText,
-    date && (once ? date : t("courses.from", { date })),
-  );
+  const { sessions, classStart, scheduleText: wording } = course;
+  const [first] = sessions;
+  function when(): string | null {
+    if (!first)
+      return wording ?? (classStart && t("courses.from", { date: monthDay(t, classStart) }));
+    if (sessions.length === 1) return `${shortDate(t, first.date)} ${first.start ?? ""}`.trim();
+    return weeklyPatterns(t, sessions, ({ start }) => start ?? "")
+      .map(({ text }) => text)
+      .join(", ");
+  }
+  const text = when();
+  return text ? t("courses.classAt", { when: text }) : "";
 }
 
 export function seatCountText(t: TFunction, { applied, capacity }: Course): string {
@@ -104,30 +129,4 @@ export function seatCountText(t: TFunction, { applied, capacity }: Course): stri
     applied,
     capacity,
   });
-}
-
-export const seatsText = (t: TFunction, course: Course): string =>
-  joinFacts(
-    seatCountText(t, course),
-    course.selection && t(`courses.selections.${course.selection}`),
-  );
-
-/** The week's list for a chat room: full dates, since it is read later, and a link each. */
-export function weekListText(
-  t: TFunction,
-  city: string,
-  courses: Course[],
-  institutionName: (id: string) => string,
-): string {
-  const entries = courses.map((course) => {
-    const closes = deadlineText(t, course, "open", (day) => shortDate(t, day));
-    const facts = joinFacts(
-      closes,
-      institutionName(course.institutionId),
-      audienceText(t, course),
-      ...cautionTexts(t, course),
-    );
-    return `${course.title}\n${facts}\n${course.applyUrl}`;
-  });
-  return [`${city} · ${t("courses.sections.closingThisWeek")}`, ...entries].join("\n\n");
 }

@@ -38,7 +38,7 @@ test("Korean keeps to one register", () => {
 test("an alert and a card give a midnight deadline the same time", () => {
   const t = i18n.getFixedT("en");
   const moment = new Date(at("2027-01-08 00:00") - 1).toISOString();
-  const card = deadlineText(t, listedCourse({ applyEnd: moment }), "open", () => "Thu");
+  const card = deadlineText(t, listedCourse({ applyEnd: moment }), () => "Thu");
   const alert = courseNoticeText(t, { kind: "courseClose", moment, hasTime: true });
-  expect([card, alert]).toEqual(["Closes Thu 24:00", "Registration closes Thu, Jan 7 24:00"]);
+  expect([card, alert]).toEqual(["Closes Thu midnight", "Registration closes Thu, Jan 7 midnight"]);
 });

@@ -1,5 +1,5 @@
 import type { Course } from "../schemas/course";
-import { endsAt } from "./courseStatus";
+import { endsAt, isEndedBySource } from "./courseStatus";
 
 type Order = (a: Course, b: Course) => number;
 
@@ -41,4 +41,10 @@ export const byNewest: Order = (a, b) =>
   ascending(b.applyStart ?? "", a.applyStart ?? "") ||
   byTitle(a, b);
 
-export const byLatestEnded: Order = (a, b) => ascending(endsAt(b), endsAt(a)) || byTitle(a, b);
+/** One that its institution ended before the deadline counts from when that was seen. */
+function endedAt(course: Course): number {
+  if (!isEndedBySource(course)) return endsAt(course);
+  return Math.min(endsAt(course), Date.parse(course.closedAt ?? course.firstSeenAt));
+}
+
+export const byLatestEnded: Order = (a, b) => ascending(endedAt(b), endedAt(a)) || byTitle(a, b);

@@ -56,7 +56,7 @@ test.each([
   [
     "is closed early by its source",
     { applyEnd: isoAt("2027-01-08 18:00"), sourceState: "closed" },
-    "closingThisWeek",
+    "recentlyClosed",
   ],
   [
     "was just removed",

@@ -1,9 +1,10 @@
 import type { Course } from "../schemas/course";
 import { closesThisWeek, weekOf } from "./closingWeek";
 import { byDeadline, byLatestEnded, byNewest, byOpening } from "./courseOrder";
-import { courseStatus, isListed, nextStatusChange } from "./courseStatus";
+import { isListed, nextStatusChange } from "./courseStatus";
 import { endOfKoreaDay } from "./koreaTime";
 import { inCurrentRound } from "./rounds";
+import { isOver, shownStatus } from "./shownStatus";
 
 /** Each listed course is in exactly one of these. */
 export interface CourseSections {
@@ -24,14 +25,11 @@ export function buildSections(courses: readonly Course[], now: number): CourseSe
   };
   for (const listed of courses) {
     const course = inCurrentRound(listed, now);
-    if (closesThisWeek(course, now, week)) {
-      sections.closingThisWeek.push(course);
-      continue;
-    }
-    const status = courseStatus(course, now);
-    if (status === "open") sections.open.push(course);
-    else if (status === "upcoming") sections.openingSoon.push(course);
-    else if (isListed(course, now)) sections.recentlyClosed.push(course);
+    const status = shownStatus(course, now);
+    if (isOver(status)) {
+      if (isListed(course, now)) sections.recentlyClosed.push(course);
+    } else if (closesThisWeek(course, now, week)) sections.closingThisWeek.push(course);
+    else sections[status === "open" ? "open" : "openingSoon"].push(course);
   }
   sections.closingThisWeek.sort(byDeadline);
   sections.open.sort(byNewest);

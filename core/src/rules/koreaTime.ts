@@ -46,10 +46,6 @@ export const startOfKoreaDay = (instant: number): number =>
 /** The last millisecond of the Korean day that holds `instant`. */
 export const endOfKoreaDay = (instant: number): number => startOfKoreaDay(instant) + DAY - 1;
 
-/** The clock time of a deadline: the last instant of a day reads 24:00, not 23:59. */
-export const deadlineClock = (instant: number): string =>
-  instant === endOfKoreaDay(instant) ? "24:00" : koreaClock(instant);
-
 export const addDays = (day: string, days: number): string =>
   formatISO(addCalendarDays(parseISO(day), days), { representation: "date" });
 

@@ -1,18 +1,17 @@
 import type { Course } from "../schemas/course";
 
-export type SeatWarning = "cancelled" | "closedBySource" | "waitlist" | "full";
+type Seats = Pick<Course, "sourceState" | "applied" | "capacity" | "selection">;
+
+export const FEW_SEATS = 3;
+
+/** Null where it is not known, and for a lottery, in which a late application has the same chance. */
+export function seatsLeft({ applied, capacity, selection }: Seats): number | null {
+  if (selection === "lottery" || !capacity || applied === null) return null;
+  return Math.max(capacity - applied, 0);
+}
 
 /** Why applying may not bring a seat. It is shown as a badge and never changes the order. */
-export function seatWarning({
-  sourceState,
-  applied,
-  capacity,
-  selection,
-}: Pick<Course, "sourceState" | "applied" | "capacity" | "selection">): SeatWarning | null {
-  if (sourceState === "cancelled") return "cancelled";
-  if (sourceState === "closed") return "closedBySource";
-  if (sourceState === "waitlist") return "waitlist";
-  // A lottery takes applications past its capacity, and each has the same chance.
-  const full = selection !== "lottery" && capacity && applied !== null && applied >= capacity;
-  return full ? "full" : null;
+export function seatWarning(course: Seats): "waitlist" | "full" | null {
+  if (course.sourceState === "waitlist") return "waitlist";
+  return seatsLeft(course) === 0 ? "full" : null;
 }

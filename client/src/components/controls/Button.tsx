@@ -26,6 +26,8 @@ export interface ButtonProps extends Omit<PressableProps, "children"> {
   endIcon?: Glyph;
   /** Shows only the icon; the label is still read out. */
   iconOnly?: boolean;
+  /** For a one-word label in a row that has little room. */
+  narrow?: boolean;
   busy?: boolean;
 }
 
@@ -35,6 +37,7 @@ export function Button({
   icon,
   endIcon,
   iconOnly,
+  narrow,
   busy,
   disabled,
   className = "",
@@ -49,7 +52,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-md border ${iconOnly ? "" : "px-4 py-2"} ${look} ${className}`}
+      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-md border ${iconOnly ? "" : narrow ? "px-2" : "px-4 py-2"} ${look} ${className}`}
       {...props}
     >
       {busy && <ActivityIndicator color={palette[tone]} />}

@@ -4,10 +4,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 import { useToday } from "../../hooks/useNow";
+import { clockOffset } from "../../services/clock";
 import { useClockOffset } from "../../stores/clockOffset";
 import { recentTime } from "../../translations/formats";
-import { AppText } from "../text/AppText";
 import { Icon } from "../text/Icon";
+import { BarText } from "../text/Titles";
 
 interface Props extends Pick<UseQueryResult, "dataUpdatedAt"> {
   onRefresh(): void;
@@ -17,19 +18,21 @@ interface Props extends Pick<UseQueryResult, "dataUpdatedAt"> {
 export function LastUpdated({ dataUpdatedAt, onRefresh }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { offset } = useClockOffset();
+  useClockOffset();
   if (!dataUpdatedAt) return null;
-  const text = t("common.lastUpdated", { time: recentTime(t, dataUpdatedAt + offset, today) });
+  const text = t("common.lastUpdated", {
+    time: recentTime(t, dataUpdatedAt + clockOffset(), today),
+  });
   return (
     <Pressable
       role="button"
       aria-label={`${t("common.refresh")}. ${text}`}
-      className="min-h-12 max-w-full flex-row items-center gap-1 rounded-md px-2 active:bg-pressed"
+      className="-my-1 min-h-12 max-w-full flex-row items-center gap-1 rounded-md px-2 active:bg-pressed"
       onPress={onRefresh}
     >
-      <AppText size={14} tone="inkSoft" className="shrink">
+      <BarText size={14} growth={1.3} tone="inkSoft" className="shrink">
         {text}
-      </AppText>
+      </BarText>
       <Icon glyph={Refresh} size={18} tone="inkSoft" />
     </Pressable>
   );

@@ -6,7 +6,7 @@ import { useCity } from "../../hooks/useCity";
 import { useTextScale } from "../../services/textScale";
 import { AppText } from "../text/AppText";
 import { Icon, type Glyph } from "../text/Icon";
-import { PageTitle } from "../text/Titles";
+import { BarText, PageTitle } from "../text/Titles";
 
 /** From this text scale on, a title row has no room for an action's label. */
 const ICON_ALONE_FROM = 1.4;
@@ -51,22 +51,16 @@ export function TabPage({ title, search, actions, fetching, children }: Props): 
   const sample = useCity()?.sample;
   return (
     <View className="flex-1 bg-canvas" style={{ paddingTop: top }}>
-      <View aria-hidden className={`h-0.5 ${fetching ? "bg-accent" : "bg-transparent"}`} />
+      <View aria-hidden className={`mb-0.5 h-0.5 ${fetching ? "bg-accent" : "bg-transparent"}`} />
       <View
         className={`min-h-12 flex-row items-center gap-x-2 pl-4 pr-2 ${search ? "" : "flex-wrap"}`}
       >
         <View className={search ? "max-w-[40%] pr-1" : "grow"}>
           <PageTitle size={sample ? 20 : 24}>{title}</PageTitle>
           {sample && (
-            <AppText
-              size={14}
-              tone="inkSoft"
-              aria-label={t("common.sampleData")}
-              maxFontSizeMultiplier={1.2}
-              className="web:text-[length:min(0.875rem,17px)] web:leading-[20px]"
-            >
+            <BarText size={14} growth={1.2} tone="inkSoft" aria-label={t("common.sampleData")}>
               {t("common.sample")}
-            </AppText>
+            </BarText>
           )}
         </View>
         {search && <View className="flex-1">{search}</View>}

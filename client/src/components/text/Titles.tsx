@@ -1,27 +1,25 @@
 import type { ReactNode } from "react";
+import { useTextScale } from "../../services/textScale";
 import { AppText, type AppTextProps } from "./AppText";
 
-const WEB_LIMITS = {
-  20: "web:text-[length:min(1.25rem,28px)]",
-  24: "web:text-[length:min(1.5rem,33px)]",
-};
-
-/** A title bar never scrolls away, so its text grows to 140% at most and leaves room for the page. */
-export function PageTitle({
-  size,
-  className = "",
+/** Text in a bar that never scrolls away. It grows by `growth` at most, and so leaves room for the page. */
+export function BarText({
+  size = 16,
+  growth = 1.4,
   ...props
-}: AppTextProps & { size: keyof typeof WEB_LIMITS }): ReactNode {
+}: AppTextProps & { growth?: number }): ReactNode {
+  const fontSize = size * Math.min(useTextScale(), growth);
   return (
     <AppText
-      role="heading"
-      size={size}
-      bold
-      maxFontSizeMultiplier={1.4}
-      className={`${WEB_LIMITS[size]} web:leading-snug ${className}`}
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: Math.round(fontSize * 1.4) }}
       {...props}
     />
   );
+}
+
+export function PageTitle(props: AppTextProps): ReactNode {
+  return <BarText role="heading" bold {...props} />;
 }
 
 export function SectionTitle(props: AppTextProps): ReactNode {

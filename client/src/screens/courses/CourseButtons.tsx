@@ -1,5 +1,6 @@
-import type { Course } from "@local-courses/core/schemas/course";
-import CalendarIcon from "@material-design-icons/svg/filled/event.svg";
+import { seatWarning } from "@local-courses/core/rules/seats";
+import type { ShownStatus } from "@local-courses/core/rules/shownStatus";
+import type { Course, Institution } from "@local-courses/core/schemas/course";
 import BellOn from "@material-design-icons/svg/filled/notifications_active.svg";
 import BellOff from "@material-design-icons/svg/filled/notifications_none.svg";
 import OpenInNew from "@material-design-icons/svg/filled/open_in_new.svg";
@@ -8,72 +9,80 @@ import { useTranslation } from "react-i18next";
 import { Button, type ButtonProps } from "../../components/controls/Button";
 import { setFollowing } from "../../services/alerts/follows";
 import { openInBrowser } from "../../services/browser";
-import { addToCalendar } from "../../services/calendar/addToCalendar";
-import { deadlineEvents, sessionEvents } from "../../services/calendar/courseEvents";
+import { confirm } from "../../stores/confirmation";
 import { useConnected } from "../../stores/connection";
 import { useFollows } from "../../stores/follows";
+import { askIfApplied } from "./AppliedQuestion";
 
 interface Props extends Partial<ButtonProps> {
   course: Course;
 }
 
-/** Names the course to a screen reader, since a list holds many buttons of one label. */
-function CourseButton({
-  course,
-  spoken,
-  ...button
-}: Props & ButtonProps & { spoken?: string }): ReactNode {
-  const { t } = useTranslation();
-  const name = t("courses.actionOn", { action: spoken ?? button.label, title: course.title });
-  return <Button aria-label={name} {...button} />;
+export const hasOwnPage = (course: Course, institution: Institution | undefined): boolean =>
+  course.applyUrl !== institution?.sourceUrl;
+
+interface ApplyProps extends Props {
+  status: ShownStatus;
+  institution: Institution | undefined;
+  /** On a card, with a label of one word. */
+  inRow?: boolean;
 }
 
-export function ApplyButton(props: Props): ReactNode {
+/** Opens the institution's site. It is red only where applying now can bring a seat. */
+export function ApplyButton({
+  course,
+  status,
+  institution,
+  inRow,
+  ...button
+}: ApplyProps): ReactNode {
   const { t } = useTranslation();
+  const ownPage = hasOwnPage(course, institution);
+  const warning = seatWarning(course);
+  const waits = status === "open" && warning === "waitlist";
+  const action = !ownPage ? "frontPage" : status !== "open" ? "view" : waits ? "wait" : "apply";
+  const name = t(`courses.actions.${action}`);
+
+  async function open(): Promise<void> {
+    // Detail has this on its page; a row has no room for it.
+    const where = {
+      title: name,
+      body: t("courses.findOnSite", { institution: institution?.name, title: course.title }),
+      action: t("courses.openSite"),
+    };
+    if (!ownPage && inRow && !(await confirm(where))) return;
+    openInBrowser(course.applyUrl);
+    if (status === "open") askIfApplied(course);
+  }
+  const quiet = inRow ? "onCard" : "outlined";
   return (
-    <CourseButton
-      label={t("courses.apply")}
-      endIcon={OpenInNew}
-      onPress={() => openInBrowser(props.course.applyUrl)}
-      {...props}
+    <Button
+      kind={status === "open" && !warning ? "main" : quiet}
+      label={inRow ? t(`courses.shortActions.${action}`) : name}
+      // A list holds many buttons of one label.
+      aria-label={t("courses.actionOn", { action: name, title: course.title })}
+      endIcon={inRow ? undefined : OpenInNew}
+      narrow={inRow}
+      onPress={open}
+      {...button}
     />
   );
 }
 
-export function NotifyToggle(props: Props): ReactNode {
+export function NotifyToggle({ course: { id, title }, kind, ...button }: Props): ReactNode {
   const { t } = useTranslation();
-  const { id } = props.course;
   const following = useFollows(({ courseIds }) => courseIds.includes(id));
   return (
-    <CourseButton
+    <Button
       role="switch"
       aria-checked={following}
-      spoken={t("courses.notifyMe")}
+      aria-label={t("courses.actionOn", { action: t("courses.notifyMe"), title })}
       label={t(following ? "courses.notifying" : "courses.notifyMe")}
       icon={following ? BellOn : BellOff}
+      kind={following && kind !== "bare" ? "chosen" : kind}
       disabled={!useConnected()}
       onPress={() => setFollowing(id, !following)}
-      {...props}
-      kind={following ? "chosen" : props.kind}
-    />
-  );
-}
-
-export function CalendarButton({
-  adds,
-  ...props
-}: Props & { adds: "sessions" | "deadline" }): ReactNode {
-  const { t } = useTranslation();
-  const add = (): Promise<void> =>
-    adds === "sessions"
-      ? addToCalendar(sessionEvents(props.course), t("calendar.noSessions"))
-      : addToCalendar(deadlineEvents(props.course), t("calendar.noDeadline"));
-  return (
-    <CourseButton
-      label={t(adds === "sessions" ? "courses.addToCalendar" : "courses.addDeadline")}
-      icon={CalendarIcon}
-      onPress={add}
-      {...props}
+      {...button}
     />
   );
 }

@@ -1,10 +1,12 @@
-import { closesThisWeek, weekOf } from "@local-courses/core/rules/closingWeek";
 import { nextBoundary } from "@local-courses/core/rules/courseSections";
-import { courseStatus } from "@local-courses/core/rules/courseStatus";
-import { koreaDay } from "@local-courses/core/rules/koreaTime";
-import type { Course, Institution } from "@local-courses/core/schemas/course";
+import { inCurrentRound } from "@local-courses/core/rules/rounds";
+import { isOver, shownStatus, type ShownStatus } from "@local-courses/core/rules/shownStatus";
+import type { Course, CourseDetail as Detail } from "@local-courses/core/schemas/course";
+import CalendarIcon from "@material-design-icons/svg/filled/event.svg";
+import Info from "@material-design-icons/svg/filled/info.svg";
 import Share from "@material-design-icons/svg/filled/share.svg";
-import { type StaticScreenProps } from "@react-navigation/native";
+import Warning from "@material-design-icons/svg/filled/warning.svg";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,79 +15,132 @@ import { Button } from "../../components/controls/Button";
 import { Card } from "../../components/layout/Card";
 import { ScrollPage } from "../../components/layout/ScrollPage";
 import { Loaded } from "../../components/messages/Loaded";
+import { Notice } from "../../components/messages/Notice";
 import { SampleNotice } from "../../components/messages/Notices";
 import { AppText } from "../../components/text/AppText";
+import { Badge, type BadgeKind } from "../../components/text/Badge";
 import { SectionTitle } from "../../components/text/Titles";
+import { useInstitutions } from "../../hooks/useCity";
 import { useNow } from "../../hooks/useNow";
-import { coursesQuery, fetchCourse } from "../../services/courses";
-import { linkTo } from "../../services/deepLinks";
-import { shareText } from "../../services/share";
+import { addToCalendar } from "../../services/calendar/addToCalendar";
+import { deadlineEvents, openingEvents, sessionEvents } from "../../services/calendar/courseEvents";
+import { fetchCourse } from "../../services/courses";
+import { useApplications } from "../../stores/follows";
 import { dateTime } from "../../translations/formats";
-import { CourseBadges, isOver } from "./CourseBadges";
-import { ApplyButton, CalendarButton, NotifyToggle } from "./CourseButtons";
-import { ClassFacts, RegistrationFacts, SessionList } from "./CourseFactGroups";
+import { AppliedQuestion, useUnanswered } from "./AppliedQuestion";
+import { CourseBadges } from "./CourseBadges";
+import { ApplyButton, hasOwnPage, NotifyToggle } from "./CourseButtons";
+import { ClassFacts, RegistrationFacts } from "./CourseFactGroups";
 import { NextAlert } from "./NextAlert";
+import { shareCourses } from "./shareCourses";
+import { useInstitutionOf } from "./useInstitutionOf";
+import { useHeldCourse } from "./useMyCourses";
 
-function CoursePage({
-  course,
-  institution,
-}: {
-  course: Course;
-  institution: Institution | undefined;
-}): ReactNode {
+const STATUS_KINDS: Partial<Record<ShownStatus, BadgeKind>> = {
+  upcoming: "soon",
+  open: "open",
+  cancelled: "urgent",
+};
+
+function CalendarButtons({ course, status }: { course: Course; status: ShownStatus }): ReactNode {
   const { t } = useTranslation();
-  const now = useNow(useCallback((from) => nextBoundary([course], from), [course]));
-  const status = courseStatus(course, now);
+  const button = (label: string, onPress: () => unknown): ReactNode => (
+    <Button kind="outlined" icon={CalendarIcon} label={label} onPress={onPress} />
+  );
+  return (
+    <>
+      {status === "upcoming" &&
+        course.applyStart &&
+        button(t("courses.addOpening"), () =>
+          addToCalendar(openingEvents(course), t("calendar.noDeadline")),
+        )}
+      {status === "open" &&
+        course.applyEnd &&
+        button(t("courses.addDeadline"), () =>
+          addToCalendar(deadlineEvents(course), t("calendar.noDeadline")),
+        )}
+      {status !== "cancelled" &&
+        button(t("courses.addToCalendar"), () =>
+          addToCalendar(sessionEvents(course), t("calendar.noSessions")),
+        )}
+    </>
+  );
+}
+
+function CoursePage({ held, detail }: { held: Course; detail: Detail | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow(useCallback((from) => nextBoundary([held], from), [held]));
+  const course = inCurrentRound(held, now);
+  const status = shownStatus(course, now);
   const over = isOver(status);
+  const institutionOf = useInstitutionOf();
+  const institution = institutionOf(course);
+  const source = useInstitutions().find(({ id }) => id === course.institutionId);
+  const asking = useUnanswered(({ courseId }) => courseId === course.id);
+  const applied = useApplications(({ byCourse }) => course.id in byCourse);
+  const readAt = detail?.readAt ?? source?.lastFetchedAt;
 
   const actions = (
-    <View className="flex-row flex-wrap gap-2">
-      {!over && (
-        <NotifyToggle
-          course={course}
-          kind={status === "upcoming" ? "main" : "outlined"}
-          className="grow"
-        />
-      )}
-      <ApplyButton
-        course={course}
-        label={t(over ? "courses.openSite" : "courses.apply")}
-        kind={status === "open" ? "main" : "outlined"}
-        className="grow"
-      />
+    <View className="gap-2">
+      {asking && <AppliedQuestion course={course} />}
+      <View className="flex-row flex-wrap gap-2">
+        {!over && (
+          <NotifyToggle
+            course={course}
+            kind={status === "upcoming" ? "main" : "outlined"}
+            className="grow"
+          />
+        )}
+        <ApplyButton course={course} status={status} institution={institution} className="grow" />
+      </View>
     </View>
   );
   return (
     <ScrollPage footer={actions}>
       <SampleNotice />
       <Card className="gap-2 p-4">
-        <CourseBadges
-          course={course}
-          status={status}
-          pinned={closesThisWeek(course, now, weekOf(now))}
-          today={koreaDay(now)}
-        />
+        <View className="flex-row flex-wrap gap-1.5">
+          <Badge kind={STATUS_KINDS[status]} label={t(`courses.statuses.${status}`)} />
+          {!over && <CourseBadges course={course} status={status} />}
+        </View>
         <SectionTitle size={24} selectable>
           {course.title}
         </SectionTitle>
         <AppText tone="inkSoft">{institution?.name}</AppText>
+        {detail?.description && <AppText selectable>{detail.description}</AppText>}
         <NextAlert course={course} />
       </Card>
-      <RegistrationFacts course={course} readAt={over ? null : institution?.lastFetchedAt} />
-      <ClassFacts course={course} />
+      {source?.stale && (
+        <Notice
+          icon={Warning}
+          text={t("courses.sourceStale", { institution: source.name })}
+          detail={readAt ? t("shell.lastRead", { time: dateTime(t, readAt) }) : undefined}
+        />
+      )}
+      {!over && !hasOwnPage(course, institution) && (
+        <Notice
+          icon={Info}
+          text={t("courses.findOnSite", { institution: institution?.name, title: course.title })}
+        />
+      )}
+      <RegistrationFacts
+        course={course}
+        detail={detail}
+        readAt={over ? null : source?.lastFetchedAt}
+      />
+      <ClassFacts course={course} detail={detail} />
+      {!asking && (applied || (status !== "upcoming" && status !== "cancelled")) && (
+        <AppliedQuestion course={course} />
+      )}
       <View className="gap-2">
-        <CalendarButton course={course} adds="sessions" kind="outlined" />
-        {!over && course.applyEnd && (
-          <CalendarButton course={course} adds="deadline" kind="outlined" />
-        )}
+        <CalendarButtons course={course} status={status} />
         <Button
           kind="outlined"
           icon={Share}
           label={t("common.share")}
-          onPress={() => shareText(`${course.title}\n${linkTo(`courses/${course.id}`)}`)}
+          onPress={() => shareCourses([course], institutionOf)}
         />
       </View>
-      <SessionList sessions={course.sessions} />
       <AppText size={14} tone="inkSoft">
         {t("courses.sourceStamp", {
           institution: institution?.name,
@@ -96,21 +151,18 @@ function CoursePage({
   );
 }
 
-/** From the cached list, so it opens at once and offline; from the server if it has left the list. */
+/** Opens at once and offline from what the device holds; the server adds what the list leaves out. */
 export function CourseDetail({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { id } = route.params;
-  const catalogue = useQuery(coursesQuery).data;
-  const listed = catalogue?.courses.find((course) => course.id === id);
+  const held = useHeldCourse(id);
   const { data, error, refetch } = useQuery({
     queryKey: ["course", id],
     queryFn: () => fetchCourse(id),
-    enabled: !listed,
   });
-  const institutionOf = (course: Course): Institution | undefined =>
-    catalogue?.institutions.find((one) => one.id === course.institutionId);
+  const newest = data && (!held || data.updatedAt > held.updatedAt) ? data : held;
   return (
-    <Loaded query={{ data: listed ?? data, error, refetch }}>
-      {(course) => <CoursePage course={course} institution={institutionOf(course)} />}
+    <Loaded query={{ data: newest, error, refetch }}>
+      {(course) => <CoursePage held={course} detail={data} />}
     </Loaded>
   );
 }

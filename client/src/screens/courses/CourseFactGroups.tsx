@@ -1,55 +1,99 @@
 import { deadlineMove } from "@local-courses/core/rules/deadline";
 import { endOfKoreaDay, koreaDay } from "@local-courses/core/rules/koreaTime";
-import type { ClassSession, Course } from "@local-courses/core/schemas/course";
+import type { Course, CourseDetail, Round } from "@local-courses/core/schemas/course";
+import Phone from "@material-design-icons/svg/filled/call.svg";
+import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FactRow } from "../../components/layout/FactRow";
+import { Row } from "../../components/layout/Row";
 import { RowGroup } from "../../components/layout/RowGroup";
-import { audienceText, feeText, momentText, seatCountText } from "../../translations/courseWording";
-import { dateTime, fullDate, shortDate } from "../../translations/formats";
+import { dial } from "../../services/dial";
+import {
+  audienceText,
+  feeText,
+  momentText,
+  seatCountText,
+  weeklyPatterns,
+} from "../../translations/courseWording";
+import { dateTime, fullDate, monthDay, shortDate } from "../../translations/formats";
 
-const span = (...ends: (string | null | undefined)[]): string =>
+interface Props {
+  course: Course;
+  /** What the list leaves out, once the server has sent it. */
+  detail: CourseDetail | undefined;
+}
+
+const span = (...ends: (string | false | null | undefined)[]): string =>
   [...new Set(ends.filter(Boolean))].join(" – ");
+
+function formerDeadline(t: TFunction, dates: Omit<Round, "label">): string | null {
+  const former = dates.previousApplyEnd;
+  if (!former || !deadlineMove(dates)) return null;
+  // Whether a former end of day was a stated time is not kept, so it shows as the day alone.
+  const at = Date.parse(former);
+  return t("courses.formerly", {
+    when: at === endOfKoreaDay(at) ? shortDate(t, koreaDay(at)) : dateTime(t, former),
+  });
+}
+
+function RoundRow({ round, number }: { round: Round; number: number }): ReactNode {
+  const { t } = useTranslation();
+  const { applyStart, applyEnd } = round;
+  const dayText = (day: string): string => shortDate(t, day);
+  const dates = [
+    applyStart && momentText(t, applyStart, round.applyStartHasTime, dayText, "opens"),
+    applyEnd
+      ? momentText(t, applyEnd, round.applyEndHasTime, dayText, "closes")
+      : t("courses.noDeadline"),
+  ];
+  return (
+    <FactRow
+      label={round.label ?? t("courses.round", { number })}
+      value={dates.filter(Boolean).join("\n")}
+      note={formerDeadline(t, round)}
+    />
+  );
+}
 
 export function RegistrationFacts({
   course,
+  detail,
   readAt,
-}: {
-  course: Course;
-  readAt: string | null | undefined;
-}): ReactNode {
+}: Props & { readAt: string | null | undefined }): ReactNode {
   const { t } = useTranslation();
-  const { applyStart, applyEnd, previousApplyEnd, selection } = course;
+  const { applyStart, applyEnd, selection, rounds } = course;
   const dayText = (day: string): string => fullDate(t, day);
-  // Whether a former end of day was a stated time is not kept, so it shows as the day alone.
-  const formerText = (former: string): string => {
-    const at = Date.parse(former);
-    return at === endOfKoreaDay(at) ? shortDate(t, koreaDay(at)) : dateTime(t, former);
-  };
-
   return (
     <RowGroup title={t("courses.registration")}>
-      <FactRow
-        label={t("courses.opening")}
-        value={
-          applyStart
-            ? momentText(t, applyStart, course.applyStartHasTime, dayText)
-            : t("courses.notStated")
-        }
-      />
-      <FactRow
-        label={t("courses.deadline")}
-        value={
-          applyEnd
-            ? momentText(t, applyEnd, course.applyEndHasTime, dayText)
-            : t("courses.noDeadline")
-        }
-        note={
-          previousApplyEnd &&
-          deadlineMove(course) &&
-          t("courses.formerly", { when: formerText(previousApplyEnd) })
-        }
-      />
+      {rounds.map((round, index) => (
+        <RoundRow key={index} round={round} number={index + 1} />
+      ))}
+      {rounds.length === 0 && (
+        <FactRow
+          label={t("courses.opening")}
+          value={
+            applyStart
+              ? momentText(t, applyStart, course.applyStartHasTime, dayText)
+              : t("courses.notStated")
+          }
+        />
+      )}
+      {rounds.length === 0 && (
+        <FactRow
+          label={t("courses.deadline")}
+          value={
+            applyEnd
+              ? momentText(t, applyEnd, course.applyEndHasTime, dayText)
+              : (course.applyText ?? t("courses.noDeadline"))
+          }
+          note={
+            applyEnd && course.applyText
+              ? t("courses.siteNowSays", { text: course.applyText })
+              : formerDeadline(t, course)
+          }
+        />
+      )}
       <FactRow
         label={t("courses.seats")}
         value={seatCountText(t, course) || t("courses.notStated")}
@@ -62,41 +106,49 @@ export function RegistrationFacts({
       {selection && (
         <FactRow label={t("courses.selection")} value={t(`courses.selections.${selection}`)} />
       )}
+      {detail?.eligibility && (
+        <FactRow label={t("courses.eligibility")} value={detail.eligibility} />
+      )}
+      {detail?.phone && (
+        <Row
+          role="link"
+          icon={Phone}
+          endIcon={null}
+          label={t("courses.call", { phone: detail.phone })}
+          onPress={() => dial(detail.phone!)}
+        />
+      )}
     </RowGroup>
   );
 }
 
-export function ClassFacts({ course }: { course: Course }): ReactNode {
+export function ClassFacts({ course, detail }: Props): ReactNode {
   const { t } = useTranslation();
-  const [first] = course.sessions;
-  const facts = [
-    [t("courses.filters.audience"), audienceText(t, course)],
-    [t("courses.filters.field"), t(`courses.fields.${course.field}`)],
-    [t("courses.fee"), feeText(t, course)],
-    [
-      t("courses.classDates"),
-      span(...[course.classStart, course.classEnd].map((day) => day && fullDate(t, day))),
-    ],
-    [t("courses.classTime"), course.scheduleText ?? span(first?.start, first?.end)],
-    [t("courses.venue"), course.venue],
-  ] as const;
+  const { classStart, classEnd, sessions } = course;
+  const patterns = weeklyPatterns(t, sessions, ({ start, end }) => span(start, end));
+  const fact = (label: string, value: string | null): ReactNode => (
+    <FactRow label={label} value={value || t("courses.notStated")} />
+  );
   return (
     <RowGroup title={t("courses.classes")}>
-      {facts.map(([label, value]) => (
-        <FactRow key={label} label={label} value={value || t("courses.notStated")} />
+      {fact(t("courses.filters.audience"), audienceText(t, course))}
+      {fact(t("courses.filters.field"), t(`courses.fields.${course.field}`))}
+      {fact(t("courses.fee"), feeText(t, course))}
+      {fact(
+        t("courses.classDates"),
+        span(...[classStart, classEnd].map((day) => day && fullDate(t, day))),
+      )}
+      {patterns.length === 0 && fact(t("courses.classTime"), course.scheduleText)}
+      {patterns.map(({ text, sessions: alike }) => (
+        <FactRow
+          key={text}
+          label={t("courses.sessions", { count: alike.length })}
+          value={text}
+          note={sessions.length > 1 ? alike.map(({ date }) => monthDay(t, date)).join(", ") : null}
+        />
       ))}
-    </RowGroup>
-  );
-}
-
-export function SessionList({ sessions }: { sessions: ClassSession[] }): ReactNode {
-  const { t } = useTranslation();
-  if (sessions.length === 0) return null;
-  return (
-    <RowGroup title={t("courses.sessions", { count: sessions.length })}>
-      {sessions.map(({ date, start, end }) => (
-        <FactRow key={`${date} ${start}`} label={shortDate(t, date)} value={span(start, end)} />
-      ))}
+      {fact(t("courses.venue"), course.venue)}
+      {detail?.materials && fact(t("courses.materials"), detail.materials)}
     </RowGroup>
   );
 }

@@ -1,56 +1,115 @@
+import { DAY_PARTS, NO_FILTER, type CourseFilter } from "@local-courses/core/rules/courseFilter";
 import { AUDIENCES, SUBJECT_FIELDS } from "@local-courses/core/rules/courseTags";
-import type { Institution } from "@local-courses/core/schemas/course";
-import { memo, type ReactNode } from "react";
+import type { Course, Institution } from "@local-courses/core/schemas/course";
+import { memo, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { FilterChip } from "../../components/controls/FilterChip";
-import { SearchBox } from "../../components/forms/SearchBox";
-import { ListNotices } from "../../components/messages/Notices";
-import { useCourseFilter, useCourseSearch } from "./courseFilter";
+import { Chip, ChipRow } from "../../components/controls/Chip";
+import { weekdayName } from "../../translations/formats";
+import { useCourseFilter } from "./courseFilter";
+import { FilterChip, type ChoiceList } from "./FilterChip";
+import { matcherOn, type ShownSections } from "./useCourseSections";
 
-function TitleSearch(): ReactNode {
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+const OLDEST_CHILD = 19;
+
+const ToggleChip = memo(function ToggleChip({
+  name,
+  count,
+}: {
+  name: "free" | "seatsLeft";
+  count: number;
+}): ReactNode {
   const { t } = useTranslation();
-  const { search } = useCourseSearch();
+  const on = useCourseFilter((filter) => filter[name]);
   return (
-    <SearchBox
-      label={t("courses.search")}
-      value={search}
-      onChange={(text) => useCourseSearch.setState({ search: text })}
+    <Chip
+      role="checkbox"
+      aria-checked={on}
+      label={t("courses.withCount", { label: t(`courses.filters.${name}`), count })}
+      selected={on}
+      onPress={() => useCourseFilter.setState({ [name]: !on })}
     />
   );
-}
+});
 
 export const CourseFilters = memo(function CourseFilters({
+  shown,
   institutions,
 }: {
+  shown: ShownSections;
   institutions: Institution[];
 }): ReactNode {
   const { t } = useTranslation();
-  const filter = useCourseFilter();
+  const { found, filter, today } = shown;
+
+  const current = useMemo(
+    () => [...found.closingThisWeek, ...found.open, ...found.openingSoon],
+    [found],
+  );
+  /** Counts what a choice would list in place of the filters named in `instead`. */
+  function counterOf(instead: (keyof CourseFilter)[]): (choice: Partial<CourseFilter>) => number {
+    const cleared = Object.fromEntries(instead.map((name) => [name, NO_FILTER[name]]));
+    const others = { ...filter, ...cleared };
+    const left: Course[] = current.filter(matcherOn(today, others));
+    return (choice) => left.filter(matcherOn(today, { ...others, ...choice })).length;
+  }
+
+  const chips = useMemo((): [string, ChoiceList[]][] => {
+    const years = Array.from(
+      { length: OLDEST_CHILD },
+      (_, age) => Number(today.slice(0, 4)) - 1 - age,
+    );
+    return [
+      [
+        t("courses.filters.audience"),
+        [
+          {
+            name: "audiences",
+            choices: AUDIENCES.map((value) => [value, t(`courses.audiences.${value}`)]),
+          },
+          {
+            name: "birthYears",
+            title: t("courses.birthYears"),
+            hint: t("courses.birthYearsHint"),
+            choices: years.map((year) => [year, t("courses.bornIn", { year })]),
+          },
+        ],
+      ],
+      [
+        t("courses.filters.institution"),
+        [{ name: "institutionIds", choices: institutions.map(({ id, name }) => [id, name]) }],
+      ],
+      [
+        t("courses.filters.field"),
+        [
+          {
+            name: "fields",
+            choices: SUBJECT_FIELDS.map((value) => [value, t(`courses.fields.${value}`)]),
+          },
+        ],
+      ],
+      [
+        t("courses.filters.when"),
+        [
+          { name: "weekdays", choices: MONDAY_FIRST.map((day) => [day, weekdayName(t, day)]) },
+          {
+            name: "dayParts",
+            hint: t("courses.dayPartsHint"),
+            choices: DAY_PARTS.map((value) => [value, t(`courses.dayParts.${value}`)]),
+          },
+        ],
+      ],
+    ];
+  }, [t, today, institutions]);
+
+  const countWith = counterOf([]);
   return (
-    <View className="gap-1 px-4">
-      <ListNotices topic="courses" />
-      <TitleSearch />
-      <View className="flex-row flex-wrap gap-x-2">
-        <FilterChip
-          title={t("courses.filters.audience")}
-          choices={AUDIENCES.map((value) => ({ value, label: t(`courses.audiences.${value}`) }))}
-          chosen={filter.audiences}
-          onChange={(audiences) => useCourseFilter.setState({ audiences })}
-        />
-        <FilterChip
-          title={t("courses.filters.institution")}
-          choices={institutions.map(({ id, name }) => ({ value: id, label: name }))}
-          chosen={filter.institutionIds}
-          onChange={(institutionIds) => useCourseFilter.setState({ institutionIds })}
-        />
-        <FilterChip
-          title={t("courses.filters.field")}
-          choices={SUBJECT_FIELDS.map((value) => ({ value, label: t(`courses.fields.${value}`) }))}
-          chosen={filter.fields}
-          onChange={(fields) => useCourseFilter.setState({ fields })}
-        />
-      </View>
-    </View>
+    <ChipRow>
+      {chips.map(([title, lists]) => (
+        <FilterChip key={title} title={title} lists={lists} counterOf={counterOf} />
+      ))}
+      <ToggleChip name="free" count={countWith({ free: true })} />
+      <ToggleChip name="seatsLeft" count={countWith({ seatsLeft: true })} />
+    </ChipRow>
   );
 });

@@ -1,30 +1,45 @@
+import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SectionTitle } from "../../components/text/Titles";
+import { BarText } from "../../components/text/Titles";
 import { dayHeading } from "../../translations/formats";
 import type { SectionRow } from "./sectionRows";
 
+type Heading = Extract<SectionRow, { type: "heading" }>;
+
+function headingText(t: TFunction, { section, day }: Heading, today: string): string {
+  if (!day)
+    return t(section === "openingSoon" ? "courses.openingUndated" : `courses.sections.${section}`);
+  const date = dayHeading(t, day, today);
+  return section === "openingSoon" ? t("courses.openingOn", { date }) : date;
+}
+
 interface Props {
-  row: Extract<SectionRow, { type: "day" | "section" }>;
+  row: Heading;
   today: string;
   /** The copy that sticks to the top, which a screen reader need not hear again. */
   stuck: boolean;
+  /** Shown at the end of the line. */
+  children?: ReactNode;
 }
 
-export function SectionHeading({ row, today, stuck }: Props): ReactNode {
+export function SectionHeading({ row, today, stuck, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <View aria-hidden={stuck} className="bg-canvas px-4 py-1.5">
-      {row.type === "day" ? (
-        <SectionTitle aria-level={3} size={16}>
-          {dayHeading(t, row.day, today)}
-        </SectionTitle>
-      ) : (
-        <SectionTitle tone={row.section === "recentlyClosed" ? "inkSoft" : "ink"}>
-          {t(`courses.sections.${row.section}`)} {row.count}
-        </SectionTitle>
-      )}
+    <View className="flex-row flex-wrap items-center justify-between bg-canvas pl-4 pr-2">
+      <BarText
+        role="heading"
+        aria-level={2}
+        bold
+        aria-hidden={stuck}
+        size={16}
+        tone={row.section === "recentlyClosed" ? "inkSoft" : "ink"}
+        className="py-0.5"
+      >
+        {headingText(t, row, today)}
+      </BarText>
+      {children}
     </View>
   );
 }

@@ -1,107 +1,143 @@
-import { courseStatus } from "@local-courses/core/rules/courseStatus";
+import { shownStatus } from "@local-courses/core/rules/shownStatus";
 import type { CourseList } from "@local-courses/core/schemas/course";
 import School from "@material-design-icons/svg/filled/school.svg";
 import SearchOff from "@material-design-icons/svg/filled/search_off.svg";
-import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
-import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { LastUpdated } from "../../components/layout/LastUpdated";
 import { EmptyState } from "../../components/messages/EmptyState";
+import { ListNotices } from "../../components/messages/Notices";
 import { usePlaceKeepingRows } from "../../hooks/usePlaceKeepingRows";
 import type { PullToRefresh } from "../../hooks/usePullToRefresh";
-import { ClosingMonday } from "./ClosingMonday";
-import { CourseCard } from "./CourseCard";
-import { clearCourseFilters } from "./courseFilter";
+import { useTextScale } from "../../services/textScale";
+import { clearFilters, setSearch } from "./courseFilter";
 import { CourseFilters } from "./CourseFilters";
+import { CourseListRow } from "./CourseListRow";
 import { SectionHeading } from "./SectionHeading";
-import { sectionRows, FILLER, isHeading, type SectionRow } from "./sectionRows";
-import { useCourseSections } from "./useCourseSections";
-import { WeekSummary } from "./WeekSummary";
+import { FILLER, headingKey, sectionRows, type SectionRow } from "./sectionRows";
+import { SectionSwitch } from "./SectionSwitch";
+import { useCourseSections, type ShownSections } from "./useCourseSections";
+import { useInstitutionOf } from "./useInstitutionOf";
+import { useSectionInView } from "./useSectionInView";
+import { EmptyWeek, WeekEnd } from "./WeekNotes";
+import { WeekStrip } from "./WeekStrip";
 
-function NoCourses({ filtered }: { filtered: boolean }): ReactNode {
+/** From this text scale on, the strip gives way to the courses. */
+const LARGE_TEXT = 1.4;
+
+function NoCourses({ shown: { found, searching } }: { shown: ShownSections }): ReactNode {
   const { t } = useTranslation();
-  if (!filtered)
+  if (Object.values(found).some((courses) => courses.length > 0)) {
+    const action = { label: t("courses.clearFilters"), onPress: clearFilters };
+    return <EmptyState icon={SearchOff} title={t("courses.noMatch")} action={action} />;
+  }
+  if (!searching)
     return <EmptyState icon={School} title={t("courses.none")} body={t("courses.noneBody")} />;
-  return (
-    <EmptyState
-      icon={SearchOff}
-      title={t("courses.noMatch")}
-      action={{ label: t("courses.clearFilters"), onPress: clearCourseFilters }}
-    />
-  );
+  const action = { label: t("common.clearSearch"), onPress: () => setSearch("") };
+  return <EmptyState icon={SearchOff} title={t("courses.notFound")} action={action} />;
 }
 
 interface Props extends PullToRefresh {
   catalogue: CourseList;
+  dataUpdatedAt: number;
 }
 
 const keyOf = (row: SectionRow): string => row.key;
 const typeOf = (row: SectionRow): string => row.type;
 
-export function SectionedList({ catalogue, ...refresh }: Props): ReactNode {
-  const list = useRef<FlashListRef<SectionRow>>(null);
-  useScrollToTop(list);
+const NOTICES = (
+  <View className="gap-1 px-4">
+    <ListNotices topic="courses" />
+  </View>
+);
+
+export function SectionedList({ catalogue, dataUpdatedAt, ...refresh }: Props): ReactNode {
   const shown = useCourseSections(catalogue);
   const rows = usePlaceKeepingRows(
     useMemo(() => sectionRows(shown), [shown]),
     FILLER,
   );
   const headings = useMemo(
-    () => rows.flatMap((row, index) => (isHeading(row) ? index : [])),
+    () => rows.flatMap(({ type }, index) => (type === "heading" ? index : [])),
     [rows],
   );
-  const { institutions } = catalogue;
-  const institutionName = (id: string): string =>
-    institutions.find((one) => one.id === id)?.name ?? "";
+  const { list, section, onScroll, showSection, showRow } = useSectionInView(rows, shown);
+  const institutionOf = useInstitutionOf();
+  const largeText = useTextScale() >= LARGE_TEXT;
+  const { today, now, outlook } = shown;
+  const lastUpdated = <LastUpdated dataUpdatedAt={dataUpdatedAt} onRefresh={refresh.onRefresh} />;
 
-  function jumpTo(headingKey: string): void {
-    const index = rows.findIndex(({ key }) => key === headingKey);
-    void list.current?.scrollToIndex({ index, animated: false });
-  }
-
-  function renderRow({ item: row, target }: ListRenderItemInfo<SectionRow>): ReactElement | null {
+  function renderRow({
+    item: row,
+    index,
+    target,
+  }: ListRenderItemInfo<SectionRow>): ReactElement | null {
+    const stuck = target === "StickyHeader";
     switch (row.type) {
-      case "week":
-        return <WeekSummary shown={shown} institutionName={institutionName} onJump={jumpTo} />;
-      case "day":
-      case "section":
-        return <SectionHeading row={row} today={shown.today} stuck={target === "StickyHeader"} />;
-      case "closingMonday":
+      case "strip":
+        return largeText ? null : (
+          <WeekStrip
+            days={outlook.days}
+            today={today}
+            onPick={(day) => showRow(headingKey(row.section, day))}
+          />
+        );
+      case "emptyWeek":
+        return <EmptyWeek shown={shown} />;
+      case "weekEnd":
+        return <WeekEnd shown={shown} institutionOf={institutionOf} />;
+      case "heading":
         return (
-          <ClosingMonday courses={shown.outlook.closingMonday} institutionName={institutionName} />
+          <SectionHeading row={row} today={today} stuck={stuck}>
+            {index === headings[0] && lastUpdated}
+          </SectionHeading>
+        );
+      case "course":
+        return (
+          <CourseListRow
+            course={row.course}
+            status={shownStatus(row.course, now)}
+            section={row.section}
+            institution={institutionOf(row.course)}
+            today={today}
+            first={row.first}
+            last={row.last}
+          />
+        );
+      case "nothing":
+        return (
+          <View className="items-center">
+            <NoCourses shown={shown} />
+            {lastUpdated}
+          </View>
         );
       case "filler":
         return null;
-      case "nothing":
-        return <NoCourses filtered={shown.hidden.all > 0} />;
-      case "pinnedCourse":
-      case "course":
-        return (
-          <CourseCard
-            course={row.course}
-            status={courseStatus(row.course, shown.now)}
-            pinned={row.type === "pinnedCourse"}
-            institution={institutionName(row.course.institutionId)}
-            today={shown.today}
-          />
-        );
     }
   }
 
   return (
-    <FlashList
-      ref={list}
-      testID="course-list"
-      data={rows}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      renderItem={renderRow}
-      stickyHeaderIndices={headings}
-      // The phones' default. The web's is twice that, and a filter redraws every mounted card.
-      drawDistance={250}
-      ListHeaderComponent={<CourseFilters institutions={institutions} />}
-      keyboardShouldPersistTaps="handled"
-      {...refresh}
-    />
+    <>
+      <CourseFilters shown={shown} institutions={catalogue.institutions} />
+      <SectionSwitch sections={shown.sections} current={section} onPick={showSection} />
+      <FlashList
+        ref={list}
+        testID="course-list"
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={renderRow}
+        stickyHeaderIndices={headings}
+        // The phones' default. The web's is twice that, and a filter redraws every mounted row.
+        drawDistance={250}
+        ListHeaderComponent={NOTICES}
+        contentContainerStyle={{ paddingBottom: 12 }}
+        keyboardShouldPersistTaps="handled"
+        onScroll={onScroll}
+        {...refresh}
+      />
+    </>
   );
 }

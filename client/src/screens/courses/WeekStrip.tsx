@@ -2,9 +2,13 @@ import { weekdayOf } from "@local-courses/core/rules/koreaTime";
 import type { ClosingDay } from "@local-courses/core/rules/weekOutlook";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
-import { AppText } from "../../components/text/AppText";
+import { Pressable, useWindowDimensions, View } from "react-native";
+import { BarText } from "../../components/text/Titles";
+import { useTextScale } from "../../services/textScale";
 import { dayHeading, weekdayName } from "../../translations/formats";
+
+/** Below this width, counted in normal-sized text, a column holds the weekday alone. */
+const DATES_FROM = 380;
 
 const DayColumn = memo(function DayColumn({
   day,
@@ -16,23 +20,25 @@ const DayColumn = memo(function DayColumn({
   today: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const tone = day < today ? "inkSoft" : "ink";
+  const weekday = weekdayName(t, weekdayOf(day));
+  const narrow = useWindowDimensions().width / useTextScale() < DATES_FROM;
+  const label = day === today ? t("dates.today") : `${weekday} ${Number(day.slice(8))}`;
   return (
-    <View
-      className={`items-center border-b-4 px-0.5 pb-1 ${day === today ? "border-accent" : "border-transparent"}`}
-    >
-      <AppText size={14} tone={tone} bold={day === today}>
-        {day === today ? t("dates.today") : weekdayName(t, weekdayOf(day))}
-      </AppText>
-      <AppText size={14} tone={tone} bold={day === today}>
-        {Number(day.slice(8))}
-      </AppText>
+    <View className="items-center">
+      <BarText
+        size={14}
+        growth={1.15}
+        tone={day === today ? "accent" : day < today ? "inkSoft" : "ink"}
+        bold={day === today}
+      >
+        {narrow ? weekday : label}
+      </BarText>
       <View
         className={`min-w-6 items-center rounded-full px-1.5 ${count > 0 ? "bg-urgent" : "bg-transparent"}`}
       >
-        <AppText size={14} bold tone={count > 0 ? "onBadge" : "inkSoft"}>
+        <BarText size={14} growth={1.15} bold tone={count > 0 ? "onBadge" : "inkSoft"}>
           {count > 0 ? count : "·"}
-        </AppText>
+        </BarText>
       </View>
     </View>
   );
@@ -44,25 +50,28 @@ interface Props {
   onPick(day: string): void;
 }
 
-/** Monday to Sunday with a count each. At large text, Friday to Sunday move to a second line. */
+/** Monday to Sunday, with the count of each day's deadlines. */
 export function WeekStrip({ days, today, onPick }: Props): ReactNode {
   const { t } = useTranslation();
-  const columns = days.map(({ day, courses }, index) => (
-    <Pressable
-      key={day}
-      role="button"
-      aria-label={t("courses.dayCount", { date: dayHeading(t, day, today), count: courses.length })}
-      disabled={courses.length === 0}
-      className={`min-w-[44px] grow active:bg-pressed ${index > 0 ? "border-l border-panel" : ""}`}
-      onPress={() => onPick(day)}
-    >
-      <DayColumn day={day} count={courses.length} today={today} />
-    </Pressable>
-  ));
   return (
-    <View className="-mx-4 flex-row flex-wrap gap-y-2">
-      <View className="max-w-full grow-[4] flex-row flex-wrap">{columns.slice(0, 4)}</View>
-      <View className="max-w-full grow-[3] flex-row flex-wrap">{columns.slice(4)}</View>
+    <View className="flex-row">
+      {days.map(({ day, courses }, index) => (
+        <Pressable
+          key={day}
+          role="button"
+          aria-label={t("courses.dayCount", {
+            date: dayHeading(t, day, today),
+            count: courses.length,
+          })}
+          disabled={courses.length === 0}
+          className="min-h-12 flex-1 justify-end active:bg-pressed"
+          onPress={() => onPick(day)}
+        >
+          <View className={index > 0 ? "border-l border-panel" : ""}>
+            <DayColumn day={day} count={courses.length} today={today} />
+          </View>
+        </Pressable>
+      ))}
     </View>
   );
 }

@@ -1,39 +1,71 @@
+import type { CourseSections } from "@local-courses/core/rules/courseSections";
+import { fromIso, koreaDay } from "@local-courses/core/rules/koreaTime";
 import type { Course } from "@local-courses/core/schemas/course";
+import { edgesAt, type CardEdges } from "../../components/layout/CardRow";
 import type { ShownSections } from "./useCourseSections";
 
-export type LaterSection = "open" | "openingSoon" | "recentlyClosed";
+export type Section = keyof CourseSections;
 
-export type SectionRow = { key: string } & (
-  | { type: "week" | "closingMonday" | "nothing" | "filler" }
-  | { type: "day"; day: string }
-  | { type: "section"; section: LaterSection; count: number }
-  | { type: "pinnedCourse" | "course"; course: Course }
+export type SectionRow = { key: string; section: Section } & (
+  | { type: "strip" | "emptyWeek" | "weekEnd" | "nothing" | "filler" }
+  /** `day` is a deadline's or an opening's, in the two sections that go by days. */
+  | { type: "heading"; day: string | null }
+  | ({ type: "course"; course: Course } & CardEdges)
 );
 
-export const FILLER: SectionRow = { type: "filler", key: "filler" };
+export const FILLER: SectionRow = { type: "filler", key: "filler", section: "recentlyClosed" };
 
-const LATER_SECTIONS: LaterSection[] = ["open", "openingSoon", "recentlyClosed"];
+export const headingKey = (section: Section, day: string | null): string => `${section} ${day}`;
 
-/** The sections as one flat list. A heading's key is its day or its section's name. */
-export function sectionRows({ sections, outlook }: ShownSections): SectionRow[] {
-  const rows: SectionRow[] = [{ type: "week", key: "week" }];
-  // The list holds its place by key. A course that moves gets a new one, or the list would follow it.
-  const addCards = (type: "pinnedCourse" | "course", place: string, courses: Course[]): void => {
-    for (const course of courses) rows.push({ type, key: place + course.id, course });
-  };
-
-  for (const { day, courses } of outlook.days) {
-    if (courses.length > 0) rows.push({ type: "day", key: day, day });
-    addCards("pinnedCourse", day, courses);
+function byOpeningDay(courses: Course[], today: string): Map<string | null, Course[]> {
+  const days = new Map<string | null, Course[]>();
+  let opening: string | null = null;
+  let day: string | null = null;
+  for (const course of courses) {
+    if (course.applyStart !== opening) {
+      opening = course.applyStart;
+      day = opening && koreaDay(fromIso(opening));
+      // The site has yet to open it, though its day has come.
+      if (day && day < today) day = today;
+    }
+    if (!days.get(day)?.push(course)) days.set(day, [course]);
   }
-  if (outlook.closingMonday.length > 0) rows.push({ type: "closingMonday", key: "closingMonday" });
-  for (const section of LATER_SECTIONS) {
-    const count = sections[section].length;
-    if (count > 0) rows.push({ type: "section", key: section, section, count });
-    addCards("course", section, sections[section]);
-  }
-  if (rows.length === 1) rows.push({ type: "nothing", key: "nothing" });
-  return rows;
+  return days;
 }
 
-export const isHeading = ({ type }: SectionRow): boolean => type === "day" || type === "section";
+/** The sections as one flat list. */
+export function sectionRows({ sections, outlook, today, searching }: ShownSections): SectionRow[] {
+  const rows: SectionRow[] = [];
+  const addToWeek = (type: "strip" | "emptyWeek" | "weekEnd" | "nothing"): number =>
+    rows.push({ type, key: type, section: "closingThisWeek" });
+
+  function addGroup(section: Section, day: string | null, courses: Course[]): void {
+    if (courses.length === 0) return;
+    const key = headingKey(section, day);
+    rows.push({ type: "heading", key, section, day });
+    // The list holds its place by key. A course that moves gets a new one, or the list would follow it.
+    courses.forEach((course, index) =>
+      rows.push({
+        type: "course",
+        key: key + course.id,
+        section,
+        course,
+        ...edgesAt(index, courses.length),
+      }),
+    );
+  }
+
+  if (Object.values(sections).every((courses) => courses.length === 0)) {
+    addToWeek("nothing");
+    return rows;
+  }
+  const hasPinned = sections.closingThisWeek.length > 0;
+  if (!searching) addToWeek(hasPinned ? "strip" : "emptyWeek");
+  for (const { day, courses } of outlook.days) addGroup("closingThisWeek", day, courses);
+  if (hasPinned || outlook.closingMonday.length > 0) addToWeek("weekEnd");
+  addGroup("open", null, sections.open);
+  for (const [day, courses] of byOpeningDay(sections.openingSoon, today))
+    addGroup("openingSoon", day, courses);
+  addGroup("recentlyClosed", null, sections.recentlyClosed);
+  return rows;
+}

@@ -1,4 +1,9 @@
-import { courseMatcher } from "@local-courses/core/rules/courseFilter";
+import {
+  filterMatcher,
+  isFiltering,
+  searchMatcher,
+  type CourseFilter,
+} from "@local-courses/core/rules/courseFilter";
 import {
   buildSections,
   filterSections,
@@ -7,7 +12,7 @@ import {
 } from "@local-courses/core/rules/courseSections";
 import { koreaDay } from "@local-courses/core/rules/koreaTime";
 import { weekOutlook, type WeekOutlook } from "@local-courses/core/rules/weekOutlook";
-import type { CourseList } from "@local-courses/core/schemas/course";
+import type { Course, CourseList } from "@local-courses/core/schemas/course";
 import { useCallback, useDeferredValue, useMemo } from "react";
 import { useNow } from "../../hooks/useNow";
 import { useCourseFilter, useCourseSearch } from "./courseFilter";
@@ -15,33 +20,45 @@ import { useCourseFilter, useCourseSearch } from "./courseFilter";
 export interface ShownSections {
   now: number;
   today: string;
+  /** What the search found, before the filters. */
+  found: CourseSections;
   sections: CourseSections;
   outlook: WeekOutlook;
-  /** How many courses the filters hide: those closing this week, and all. */
-  hidden: { thisWeek: number; all: number };
+  filter: CourseFilter;
+  search: string;
+  filtering: boolean;
+  searching: boolean;
 }
 
-const size = (sections: CourseSections): number =>
-  Object.values(sections).reduce((sum, courses) => sum + courses.length, 0);
+export const matcherOn = (today: string, filter: CourseFilter): ((course: Course) => boolean) =>
+  filterMatcher(filter, Number(today.slice(0, 4)));
 
-/** The list as it stands now, filtered. One timer waits for the next boundary. */
+/** The list as it stands now, searched and filtered. One timer waits for the next boundary. */
 export function useCourseSections({ courses, institutions }: CourseList): ShownSections {
   const now = useNow(useCallback((from) => nextBoundary(courses, from), [courses]));
   // Deferred, so that a tap or a key shows at once and fast typing skips the lists between.
-  const filter = useDeferredValue(useCourseFilter());
+  const saved = useDeferredValue(useCourseFilter());
   const search = useDeferredValue(useCourseSearch().search);
-  const all = useMemo(() => buildSections(courses, now), [courses, now]);
 
+  const all = useMemo(() => buildSections(courses, now), [courses, now]);
+  const found = useMemo(
+    () => filterSections(all, searchMatcher(search, institutions)),
+    [all, search, institutions],
+  );
   return useMemo(() => {
     // An institution that has left the city has no chip to clear, so it must not filter.
-    const institutionIds = filter.institutionIds.filter((id) =>
+    const institutionIds = saved.institutionIds.filter((id) =>
       institutions.some((one) => one.id === id),
     );
-    const sections = filterSections(all, courseMatcher({ ...filter, institutionIds }, search));
-    const hidden = {
-      thisWeek: all.closingThisWeek.length - sections.closingThisWeek.length,
-      all: size(all) - size(sections),
+    const filter = { ...saved, institutionIds };
+    const today = koreaDay(now);
+    const sections = filterSections(found, matcherOn(today, filter));
+    const narrowing = {
+      filter,
+      search,
+      filtering: isFiltering(filter),
+      searching: search.trim() !== "",
     };
-    return { now, today: koreaDay(now), sections, outlook: weekOutlook(sections, now), hidden };
-  }, [all, filter, institutions, search, now]);
+    return { now, today, found, sections, outlook: weekOutlook(sections, now), ...narrowing };
+  }, [found, saved, institutions, search, now]);
 }

@@ -2,7 +2,7 @@ import { account, accountFieldProblems, accountProblems } from "./accounts";
 import { admin } from "./admin";
 import { alerts, calendar } from "./alerts";
 import { common, dates, fieldProblems, problems } from "./common";
-import { courses } from "./courses";
+import { courses, myCourses } from "./courses";
 import { feedback } from "./feedback";
 import { addresses, cart, checkout, market, marketFieldProblems, marketProblems } from "./market";
 import { orders, shop } from "./orders";
@@ -19,6 +19,7 @@ export const en = {
   feedback,
   admin,
   courses,
+  myCourses,
   news,
   market,
   cart,

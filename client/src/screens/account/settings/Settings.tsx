@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RadioGroup } from "../../../components/controls/RadioGroup";
+import { TextSizeChoice } from "../../../components/controls/TextSizeChoice";
 import { ScrollPage } from "../../../components/layout/ScrollPage";
 import { usePreferences } from "../../../stores/preferences";
 import { AccountSettings } from "./AccountSettings";
@@ -14,6 +15,7 @@ function DisplaySettings(): ReactNode {
   const preferences = usePreferences();
   return (
     <>
+      <TextSizeChoice />
       <RadioGroup
         title={t("shell.theme")}
         choices={THEMES.map((value) => ({ value, label: t(`shell.themes.${value}`) }))}

@@ -1,4 +1,4 @@
 /** A new tab, where expo-web-browser would open a small pop-up that can reach back to the app. */
-export function openInBrowser(url: string): void {
+export async function openBrowserWindow(url: string): Promise<void> {
   window.open(url, "_blank", "noopener");
 }

@@ -1,0 +1,163 @@
+import { fromIso, koreaDay } from "@local-courses/core/rules/koreaTime";
+import type { MyCourse } from "@local-courses/core/rules/myCourses";
+import Bookmark from "@material-design-icons/svg/filled/bookmark_border.svg";
+import Close from "@material-design-icons/svg/filled/close.svg";
+import Share from "@material-design-icons/svg/filled/share.svg";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Button } from "../../components/controls/Button";
+import { RowGroup } from "../../components/layout/RowGroup";
+import { ScrollPage } from "../../components/layout/ScrollPage";
+import { EmptyState } from "../../components/messages/EmptyState";
+import { AppText } from "../../components/text/AppText";
+import { Badge, type BadgeKind } from "../../components/text/Badge";
+import { setApplication } from "../../services/alerts/applications";
+import { cautionTexts, clockText } from "../../translations/courseWording";
+import { joinFacts, nearDay, shortDate } from "../../translations/formats";
+import { AppliedQuestion, useUnanswered } from "./AppliedQuestion";
+import { shareCourses } from "./shareCourses";
+import { useInstitutionOf } from "./useInstitutionOf";
+import { useHeldCourse, useMyCourses } from "./useMyCourses";
+
+interface RowProps {
+  mine: MyCourse;
+  when?: { day: string; clock?: string | null };
+  detail: string;
+  badge: { label: string; kind?: BadgeKind };
+}
+
+function MyCourseRow({ mine: { course }, when, detail, badge }: RowProps): ReactNode {
+  const { navigate } = useNavigation();
+  return (
+    <Pressable
+      testID="my-course"
+      role="button"
+      className="min-h-12 flex-1 flex-row flex-wrap items-center gap-x-3 rounded-md p-3 active:bg-pressed"
+      onPress={() => navigate("CourseDetail", { id: course.id })}
+    >
+      {when && (
+        <View className="min-w-[5.25rem]">
+          <AppText size={14} tone="inkSoft">
+            {when.day}
+          </AppText>
+          {when.clock ? <AppText bold>{when.clock}</AppText> : null}
+        </View>
+      )}
+      <View className="shrink grow basis-[8rem]">
+        <AppText bold>{course.title}</AppText>
+        <AppText size={14} tone="inkSoft">
+          {detail}
+        </AppText>
+      </View>
+      <Badge {...badge} />
+    </Pressable>
+  );
+}
+
+export function MyCourses(): ReactNode {
+  const { t } = useTranslation();
+  const { now, registering, applied, ended } = useMyCourses();
+  const unanswered = useHeldCourse(useUnanswered().courseId);
+  const institutionOf = useInstitutionOf();
+  const dayText = (day: string | null | undefined): string =>
+    day ? (nearDay(t, day, koreaDay(now)) ?? shortDate(t, day)) : t("myCourses.undated");
+  const current = [...registering, ...applied].map(({ course }) => course);
+
+  return (
+    <ScrollPage>
+      {unanswered && (
+        <View className="rounded-md border border-outline px-3 pb-1 pt-3">
+          <AppliedQuestion course={unanswered} named />
+        </View>
+      )}
+      {current.length + ended.length === 0 && (
+        <EmptyState icon={Bookmark} title={t("myCourses.empty")} body={t("myCourses.emptyBody")} />
+      )}
+      {registering.length > 0 && (
+        <RowGroup title={t("myCourses.registering")}>
+          {registering.map(({ next: { kind, at, hasTime }, ...mine }) => (
+            <MyCourseRow
+              key={mine.course.id}
+              mine={mine}
+              when={{
+                day: dayText(at && koreaDay(fromIso(at))),
+                clock: at && hasTime ? clockText(t, fromIso(at)) : null,
+              }}
+              detail={joinFacts(institutionOf(mine.course)?.name, ...cautionTexts(t, mine.course))}
+              badge={
+                kind === "opening"
+                  ? { label: t("courses.opening"), kind: "soon" }
+                  : at
+                    ? { label: t("courses.deadline"), kind: "urgent" }
+                    : { label: t("courses.statuses.open"), kind: "open" }
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      {applied.length > 0 && (
+        <RowGroup title={t("myCourses.applied")}>
+          {applied.map(({ next, ...mine }) => (
+            <MyCourseRow
+              key={mine.course.id}
+              mine={mine}
+              when={{ day: dayText(next?.date), clock: next?.start }}
+              detail={joinFacts(
+                next && t("myCourses.nextClass"),
+                institutionOf(mine.course)?.name,
+                mine.course.venue,
+              )}
+              badge={{
+                label: t(`myCourses.states.${mine.application!}`),
+                kind: mine.application === "applied" ? "open" : "plain",
+              }}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {current.length > 0 && (
+        <Button
+          kind="outlined"
+          icon={Share}
+          label={t("myCourses.share")}
+          onPress={() => shareCourses(current, institutionOf, t("myCourses.title"))}
+        />
+      )}
+      {ended.length > 0 && (
+        <RowGroup title={t("myCourses.ended")}>
+          {ended.map((mine) => (
+            <View key={mine.course.id} className="flex-row items-center">
+              <MyCourseRow
+                mine={mine}
+                detail={institutionOf(mine.course)?.name ?? ""}
+                badge={
+                  mine.status === "cancelled"
+                    ? { label: t("courses.statuses.cancelled"), kind: "urgent" }
+                    : {
+                        label: mine.application
+                          ? t("myCourses.finished")
+                          : t(`courses.statuses.${mine.status}`),
+                      }
+                }
+              />
+              {mine.application && (
+                <Button
+                  kind="bare"
+                  iconOnly
+                  icon={Close}
+                  label={t("courses.actionOn", {
+                    action: t("common.delete"),
+                    title: mine.course.title,
+                  })}
+                  onPress={() => setApplication(mine.course, null)}
+                />
+              )}
+            </View>
+          ))}
+        </RowGroup>
+      )}
+    </ScrollPage>
+  );
+}

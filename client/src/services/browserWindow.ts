@@ -1,0 +1,1 @@
+export { openBrowserAsync as openBrowserWindow } from "expo-web-browser";
