@@ -20,7 +20,7 @@ function cli(command: string, folder: string): Promise<{ code: unknown; output: 
     DATA_DIR: folder,
     DATABASE_URL: "",
   };
-  const args = ["--import", "tsx", join(import.meta.dirname, "main.ts"), command];
+  const args = ["--import", "tsx", join(import.meta.dirname, "main.ts"), ...command.split(" ")];
   return new Promise((resolve) =>
     execFile(process.execPath, args, { env }, (error, stdout, stderr) =>
       resolve({ code: error?.code ?? 0, output: stdout + stderr }),
@@ -64,4 +64,17 @@ test("a mistake in the city file is printed with no stack trace", async () => {
   expect(output).toContain("at name");
   expect(output).not.toContain("loadCity");
   expect(code).toBe(1);
+});
+
+test("scrape leaves course pages that were read lately, and scrape --full reads them", async () => {
+  const site = await courseSiteForTest("central", 1);
+  site.courses[0]!.deadline = "마감 시까지";
+  const folder = cityFolder([site]);
+  const pagesRead = [];
+  for (const command of ["scrape", "scrape", "scrape --full"]) {
+    site.requests.length = 0;
+    expect((await cli(command, folder)).code).toBe(0);
+    pagesRead.push(site.requests.filter(({ url }) => url.pathname === "/view").length);
+  }
+  expect(pagesRead).toEqual([1, 0, 1]);
 });

@@ -1,4 +1,5 @@
 import { toIso } from "@local-courses/core/rules/koreaTime";
+import { closesAt } from "@local-courses/core/rules/rounds";
 import { readStatement, type CourseTexts } from "../fields/courseFacts";
 import { contentOf, type CourseContent, type Statement } from "../fields/statement";
 import { rowKeyOf } from "./coursePages";
@@ -51,15 +52,18 @@ export function courseReadout(
   const isAsListed = statement === entry.statement && !deadlineLost;
   const course = isAsListed ? entry.facts : contentOf(entry, { ...statement, registration }, now);
 
-  // A page that lost the deadline stays due, so that each run asks it again.
-  const pageServed = page !== undefined && !(deadlineLost && !entry.statement.registration);
+  // A page that lost a coming deadline stays due, so that each run asks it again.
+  const staysDue = deadlineLost && !entry.statement.registration && now <= closesAt(course);
+  const { rowKey = null, pageReadAt = null } = page
+    ? { rowKey: staysDue ? null : rowKeyOf(entry), pageReadAt: toIso(now) }
+    : (last ?? {});
   const confirmedAt = page && !deadlineLost ? toIso(now) : (last?.readAt ?? null);
   return {
     course,
     deadlineLost,
     visit: {
-      rowKey: pageServed ? rowKeyOf(entry) : page ? null : (last?.rowKey ?? null),
-      pageReadAt: page ? toIso(now) : (last?.pageReadAt ?? null),
+      rowKey,
+      pageReadAt,
       readAt: course.applyEnd && !entry.facts.applyEnd ? confirmedAt : null,
     },
     warnings: Object.values(statement.unreadable).flatMap((what) =>
