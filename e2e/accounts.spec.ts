@@ -150,3 +150,24 @@ test("the only staff account is told why it cannot be deleted", async ({ page, s
   await confirm(page, "Delete");
   await expect(page.getByRole("alert")).toContainText("only staff account");
 });
+
+test("an open feedback list shows a reply as it comes, and an edit opens the post again", async ({
+  page,
+  server,
+}) => {
+  const [author, staff] = [await shopper(server), await shopper(server, "staff")];
+  const post = { category: "bug", body: "A date is wrong" };
+  const { id } = (await author.call("POST", "/feedback", post)).body;
+  await page.clock.install({ time: server.clock.now });
+  await openSignedIn(page, "/feedback", author);
+  await expect(page.getByText(post.body)).toBeVisible();
+  await staff.call("PUT", `/admin/feedback/${id}`, { status: "done", reply: "Corrected today" });
+  await page.clock.fastForward("01:00");
+  await expect(page.getByText("Corrected today")).toBeVisible();
+
+  await button(page, "Edit").click();
+  await box(page, "Your feedback").fill("A fee is wrong");
+  await button(page, "Save").click();
+  await expect(page.getByText(/Edited/)).toBeVisible();
+  await expect(page.getByText("Open", { exact: true })).toBeVisible();
+});
