@@ -3,9 +3,13 @@ import type { Element } from "domhandler";
 const FURNITURE_NAME =
   /^(top_?|main_?|site[-_]?|sub_?)?(gnb|lnb|snb|nav|menu|aside|side|sidebar|header|footer|quick|banner|popup|popular|rank|ranking|best|related|sitemap)([-_]?(wrap|area|box|menu|list|zone|news))?$/i;
 
+export const FILE_EXTENSION = /\.(?:hwpx?|pdf|zip|xlsx?|docx?|pptx?|jpe?g|png)\b/i;
+
 /** An address or a script's name that fetches a file, and not a page. */
-export const ATTACHMENT =
-  /download|file_?down|atchfile|synap|preview|viewer|\.(hwpx?|pdf|zip|xlsx?|docx?|jpe?g|png)\b/i;
+export const ATTACHMENT = new RegExp(
+  `download|file_?down|atchfile|synap|preview|viewer|${FILE_EXTENSION.source}`,
+  "i",
+);
 
 export const classesOf = ({ attribs }: Element): string =>
   `${attribs.class ?? ""} ${attribs.id ?? ""}`;

@@ -4,6 +4,7 @@
  * 중식 제공, an address to write to), so each pattern here matches a whole mark at the start of a
  * sentence, or a whole piece of text that is no sentence. Nothing is cut from within one.
  */
+import { FILE_EXTENSION } from "../html/furniture";
 
 const anyOf = (...patterns: string[]): RegExp => new RegExp(patterns.join("|"), "i");
 
@@ -55,7 +56,7 @@ const WHOLE_CREDIT = anyOf(
   "[ⓒ©]|^copyrights?\\b|all rights reserved|무단 ?(?:전재|복제).{0,40}금지",
 );
 const PAGE_CONTROL = anyOf(
-  "\\.(?:hwpx?|pdf|zip|xlsx?|docx?|pptx?|jpe?g|png)\\b",
+  FILE_EXTENSION.source,
   "^(?:continue reading|read more|더 ?보기|기사 ?원문|원문 ?보기)",
   "(?:공유|인쇄|복사|스크랩)하기|미리 ?보기|글[자씨] ?(?:크기|키우기)",
 );

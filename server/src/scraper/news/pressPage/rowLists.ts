@@ -1,6 +1,6 @@
 import { isTag, type AnyNode, type Element } from "domhandler";
 import { isUnseen, textOf } from "../../html/text";
-import { isFurniture } from "../../html/furniture";
+import { FILE_EXTENSION, isFurniture } from "../../html/furniture";
 import type { RowLink } from "./pageParts";
 
 /** More links than this make a menu or a whole section, not one article. */
@@ -45,7 +45,7 @@ export interface List {
 /** An article's link is the one with the most words, unless that is a file's name. */
 export function linkWeight({ element, isAttachment }: RowLink): number {
   const text = textOf(element);
-  const namesFile = /\.(hwpx?|pdf|zip|xlsx?|docx?|jpe?g|png)\b/i.test(text.slice(-20));
+  const namesFile = FILE_EXTENSION.test(text.slice(-20));
   return (1 + Math.min(text.length, 40)) / (isAttachment || namesFile ? 50 : 1);
 }
 
