@@ -64,7 +64,7 @@ test("a postponed delivery reaches its buyer, in a notice that names the order",
 
   await openSignedIn(page, "/alerts", buyer);
   const name = `아침 딸기 · Order ${order.id.slice(0, 8).toUpperCase()}`;
-  await button(page, new RegExp(`^${name} Your order now comes on Wed, Jan 20`)).click();
+  await button(page, new RegExp(`^${name},? Your order now comes on Wed, Jan 20`)).click();
   await expectFact(page, "Pickup day", "Wed, Jan 20");
 });
 

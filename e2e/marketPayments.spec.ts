@@ -84,7 +84,7 @@ test("a delivery date that changes during Checkout is shown before anything is p
   const { buyer, product } = await openCheckout({ page, server });
   await editAs(await shopper(server, "staff"), product, { deliveryDate: "2027-01-20" });
   await button(page, /^Pay/).click();
-  await expect(shown(page, /^Changed just now: the day you get it\./)).toBeVisible();
+  await expect(shown(page, /^Changed just now: arrival \(Wed, Jan 20\)\./)).toBeVisible();
   await expectFact(page, "Expected delivery", "Wed, Jan 20");
   expect(await ordersOf(buyer)).toEqual([]);
 
@@ -101,6 +101,8 @@ test("the same total made up differently is shown before anything is paid", asyn
   const { buyer } = await openCheckout({ page, server }, product);
   await editAs(await shopper(server, "staff"), product, { price: 15_000 });
   await button(page, "Pay ₩30,000 by card").click();
-  await expect(shown(page, /^Changed just now: product or price, delivery fee\./)).toBeVisible();
+  await expect(
+    shown(page, /^Changed just now: product or price, delivery fee \(₩0\)\./),
+  ).toBeVisible();
   expect(await ordersOf(buyer)).toEqual([]);
 });

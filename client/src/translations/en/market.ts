@@ -62,9 +62,9 @@ export const checkout = {
   changed: "Changed just now: {{changes}}. Check before you pay.",
   terms: {
     items: "product or price",
-    shippingFee: "delivery fee",
-    deliveryDate: "the day you get it",
-    cancelUntil: "the time to cancel",
+    shippingFee: "delivery fee ({{fee}})",
+    deliveryDate: "arrival ({{date}})",
+    cancelUntil: "time to cancel ({{until}})",
     pickup: "pickup point",
     addressSnapshot: "address",
   },

@@ -12,7 +12,7 @@ import { ScrollPage } from "../../../components/layout/ScrollPage";
 import { Loaded } from "../../../components/messages/Loaded";
 import { Notice } from "../../../components/messages/Notice";
 import { useCartStore } from "../../../stores/cart";
-import { won } from "../../../translations/formats";
+import { dateTime, shortDate, won } from "../../../translations/formats";
 import { contactText, placeText } from "../addresses/addressText";
 import { ContactFields } from "../addresses/ContactFields";
 import { CartAction } from "../cart/CartAction";
@@ -68,7 +68,12 @@ export function Checkout(): ReactNode {
       const { id, name, price: each } = line.product;
       return { productId: id, name, price: each, qty: line.qty, note: priceChange(t, line) };
     });
-    const changes = changedTerms.map((term) => t(`checkout.terms.${term}`)).join(", ");
+    const values = {
+      date: shortDate(t, cart.deliveryDate),
+      until: dateTime(t, cart.cancelUntil),
+      fee: won(t, price.shippingFee),
+    };
+    const changes = changedTerms.map((term) => t(`checkout.terms.${term}`, values)).join(", ");
     const footer = (
       <View aria-live="polite" className="gap-2">
         {changes !== "" && <Notice icon={Warning} text={t("checkout.changed", { changes })} />}
