@@ -27,7 +27,7 @@ export function LastUpdated({ dataUpdatedAt, onRefresh }: Props): ReactNode {
     <Pressable
       role="button"
       aria-label={`${t("common.refresh")}. ${text}`}
-      className="-my-1 min-h-12 max-w-full flex-row items-center gap-1 rounded-md px-2 active:bg-pressed"
+      className="min-h-12 max-w-full flex-row items-center gap-1 rounded-md px-2 active:bg-pressed"
       onPress={onRefresh}
     >
       <BarText size={14} growth={1.3} tone="inkSoft" className="shrink">

@@ -144,7 +144,11 @@ export function ClassFacts({ course, detail }: Props): ReactNode {
           key={text}
           label={t("courses.sessions", { count: alike.length })}
           value={text}
-          note={sessions.length > 1 ? alike.map(({ date }) => monthDay(t, date)).join(", ") : null}
+          note={
+            sessions.length > 1
+              ? alike.map(({ date }) => monthDay(t, date).replaceAll(" ", "\u00a0")).join(", ")
+              : null
+          }
         />
       ))}
       {fact(t("courses.venue"), course.venue)}

@@ -34,7 +34,7 @@ function MyCourseRow({ mine: { course }, when, detail, badge }: RowProps): React
     <Pressable
       testID="my-course"
       role="button"
-      className="min-h-12 flex-1 flex-row flex-wrap items-center gap-x-3 rounded-md p-3 active:bg-pressed"
+      className="min-h-12 shrink grow flex-row flex-wrap items-center gap-x-3 rounded-md p-3 active:bg-pressed"
       onPress={() => navigate("CourseDetail", { id: course.id })}
     >
       {when && (
@@ -104,11 +104,7 @@ export function MyCourses(): ReactNode {
               key={mine.course.id}
               mine={mine}
               when={{ day: dayText(next?.date), clock: next?.start }}
-              detail={joinFacts(
-                next && t("myCourses.nextClass"),
-                institutionOf(mine.course)?.name,
-                mine.course.venue,
-              )}
+              detail={joinFacts(next && t("myCourses.nextClass"), institutionOf(mine.course)?.name)}
               badge={{
                 label: t(`myCourses.states.${mine.application!}`),
                 kind: mine.application === "applied" ? "open" : "plain",

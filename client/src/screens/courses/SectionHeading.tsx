@@ -27,7 +27,7 @@ interface Props {
 export function SectionHeading({ row, today, stuck, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap items-center justify-between bg-canvas pl-4 pr-2">
+    <View className="min-h-8 flex-row flex-wrap items-center justify-between bg-canvas pl-4 pr-2">
       <BarText
         role="heading"
         aria-level={2}
@@ -35,11 +35,11 @@ export function SectionHeading({ row, today, stuck, children }: Props): ReactNod
         aria-hidden={stuck}
         size={16}
         tone={row.section === "recentlyClosed" ? "inkSoft" : "ink"}
-        className="py-0.5"
       >
         {headingText(t, row, today)}
       </BarText>
-      {children}
+      {/* Its touch target reaches past the line, which stays as low as the others. */}
+      {children && <View className="-my-2">{children}</View>}
     </View>
   );
 }

@@ -91,7 +91,7 @@ export function SectionedList({ catalogue, dataUpdatedAt, ...refresh }: Props): 
       case "heading":
         return (
           <SectionHeading row={row} today={today} stuck={stuck}>
-            {index === headings[0] && lastUpdated}
+            {(stuck || index === headings[0]) && lastUpdated}
           </SectionHeading>
         );
       case "course":
