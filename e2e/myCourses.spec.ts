@@ -90,7 +90,7 @@ test("after Apply a guest is asked once, and the course outlasts its deadline wi
   await page.reload();
   await expect(page.getByText("No courses are listed yet")).toBeVisible();
   await button(page, "My courses").click();
-  await expect(rows(page)).toHaveText(["Tue, Feb 910:00도예Next class · 중앙도서관 Applied"]);
+  await expect(rows(page)).toHaveText(["Tue, Feb 910:00도예Next class · 중앙도서관Applied"]);
 });
 
 test("a course with no page of its own says what opens and what to look for", async ({
