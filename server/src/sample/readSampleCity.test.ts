@@ -80,6 +80,13 @@ test("a second read changes nothing, and a restart days or months later loses no
   const server = await serverForTest({ city: "sample" });
   const before = await readCleanly(server);
   server.clock.now += 5 * SECOND;
+  const forChildren = before.courses.find((c) => c.status === "open" && c.audienceText === "5~7세");
+  expect((await server.call("GET", `/api/courses/${forChildren!.id}`)).body).toMatchObject({
+    description: expect.stringContaining("유아 수업"),
+    phone: expect.stringMatching(/^031-000-\d{4}$/),
+    materials: expect.stringContaining("물통"),
+    eligibility: expect.stringContaining("도서관 회원"),
+  });
   const again = await readCleanly(server);
   expect(again.courses).toEqual(before.courses);
   expect(again.runs.filter((run) => run.added + run.changed + run.removed > 0)).toEqual([]);

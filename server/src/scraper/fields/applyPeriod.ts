@@ -7,8 +7,6 @@ import { onlyRounds, roundLabels } from "./roundLabels";
 import { plainSpelling } from "./spelling";
 import { endMinutes } from "./timeTokens";
 
-export { NO_DEADLINE };
-
 export type ApplyDates = Omit<Round, "label" | "previousApplyEnd">;
 
 /** With rounds, the dates run from the first opening to the last deadline. */
@@ -74,7 +72,7 @@ function roundsOf(spans: Span[], labels: (string | null)[]): Round[] {
   return [...distinct.values()].sort((a, b) => opensAt(a) - opensAt(b) || 0);
 }
 
-function periodOf(rounds: Round[]): Omit<ApplyPeriod, "unreadable"> {
+export function periodOf(rounds: Round[]): Omit<ApplyPeriod, "unreadable"> {
   const { applyStart, applyStartHasTime } = rounds[0]!;
   const last = rounds.reduce((latest, round) =>
     closesAt(round) > closesAt(latest) ? round : latest,
