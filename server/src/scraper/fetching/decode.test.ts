@@ -57,6 +57,11 @@ test.each([
   expect((await fetcherForTest().open({ url, encoding })({ url })).text).toBe(FEED);
 });
 
+test("a replacement mark that the publisher itself printed does not fail its page", () => {
+  const text = "<title>시청 \uFFFD 소식</title>";
+  expect(decodePage(Buffer.from(text)).text).toBe(text);
+});
+
 test("real Latin-1 is read", () => {
   const text = "Ação, größer, «été» ·····";
   expect(decodePage(Buffer.from(text, "latin1"), { charset: "iso-8859-1" }).text).toBe(text);

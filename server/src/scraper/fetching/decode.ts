@@ -1,3 +1,4 @@
+import { isUtf8 } from "node:buffer";
 import { decodeBuffer, getEncoding } from "encoding-sniffer";
 import { isKnownEncoding, standardLabel, UNDECODABLE } from "../../config/encodingLabels";
 import { SourceFailure } from "../SourceFailure";
@@ -32,7 +33,9 @@ export function decodePage(
     throw new SourceFailure("encoding", "The page declares an encoding that cannot be read");
   }
   const text = decodeBuffer(bytes, options).replace(CUT_LETTER, "");
-  if (text.includes("\uFFFD") || (encoding === "windows-1252" && KOREAN_AS_LATIN.test(text))) {
+  // In valid UTF-8 the replacement mark is the publisher's own, and no setting would mend it.
+  const misfits = text.includes("\uFFFD") && !(encoding === "utf-8" && isUtf8(bytes));
+  if (misfits || (encoding === "windows-1252" && KOREAN_AS_LATIN.test(text))) {
     const others = ["cp949", "utf-8"].filter(
       (name) => name !== encoding.replace("euc-kr", "cp949"),
     );
