@@ -82,7 +82,5 @@ export default defineConfig(
   ...["components", "hooks"].map((name) => clientLayer(name, ["routes", "screens"])),
   clientLayer("stores", UI_LAYERS),
   clientLayer("services", UI_LAYERS, []),
-  ...["theme", "translations"].map((name) =>
-    clientLayer(name, [...UI_LAYERS, "services", "stores"]),
-  ),
+  clientLayer("translations", [...UI_LAYERS, "services", "stores"]),
 );

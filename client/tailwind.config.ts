@@ -1,6 +1,6 @@
+import { PALETTES } from "@local-courses/core/look/palette";
 import type { Config } from "tailwindcss";
 import nativewind from "nativewind/preset";
-import { PALETTES } from "./src/theme/palette";
 
 const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10, 12, 14, 16, 20, 24, 28, 32, 40, 48, 64];
 const rem = (points: number): string => `${points / 16}rem`;

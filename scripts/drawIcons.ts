@@ -1,7 +1,7 @@
 // Draws client/assets: a calendar page with one day ticked.
+import { PALETTES } from "@local-courses/core/look/palette";
 import { join } from "node:path";
 import sharp from "sharp";
-import { PALETTES } from "../client/src/theme/palette";
 import { CLIENT_ROOT } from "./expo";
 
 const { accent, onAccent } = PALETTES.light;

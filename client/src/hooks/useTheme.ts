@@ -1,6 +1,6 @@
+import { PALETTES, type Palette, type Scheme } from "@local-courses/core/look/palette";
 import { useColorScheme } from "react-native";
 import { usePreferences } from "../stores/preferences";
-import { PALETTES, type Palette, type Scheme } from "../theme/palette";
 
 export function useScheme(): Scheme {
   const system = useColorScheme() === "dark" ? "dark" : "light";

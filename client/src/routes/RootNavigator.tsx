@@ -1,3 +1,4 @@
+import { PALETTES } from "@local-courses/core/look/palette";
 import { createStaticNavigation, DarkTheme, DefaultTheme } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
@@ -5,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { useScheme } from "../hooks/useTheme";
 import { linkPrefixes } from "../services/deepLinks";
 import { navigationRef } from "../services/navigation";
-import { PALETTES } from "../theme/palette";
 import { RootStack } from "./screens";
 
 const Navigation = createStaticNavigation(RootStack);

@@ -1,3 +1,4 @@
+import { PALETTES } from "@local-courses/core/look/palette";
 import { TEST_NOW } from "@local-courses/core/testing/courses";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { t } from "i18next";
@@ -11,7 +12,6 @@ import { usePreferences } from "../stores/preferences";
 import { startSession } from "../stores/session";
 import { ID, REPLIES, STAFF } from "../testing/cannedReplies";
 import { loadPhoneStyles } from "../testing/phoneStyles";
-import { PALETTES } from "../theme/palette";
 import { RootStack } from "./screens";
 
 jest.mock("expo-linking", () => ({ createURL: () => "localcourses://" }));

@@ -1,6 +1,7 @@
+import { TEXT_SIZES } from "@local-courses/core/look/textSizes";
 import { rem } from "nativewind";
 import { useWindowDimensions } from "react-native";
-import { TEXT_SIZES, usePreferences } from "../stores/preferences";
+import { usePreferences } from "../stores/preferences";
 
 const applyTextSize = (): void => rem.set(16 * TEXT_SIZES[usePreferences.getState().textSize]);
 applyTextSize();

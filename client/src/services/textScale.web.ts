@@ -1,5 +1,6 @@
+import { TEXT_SIZES } from "@local-courses/core/look/textSizes";
 import { create } from "zustand";
-import { TEXT_SIZES, usePreferences } from "../stores/preferences";
+import { usePreferences } from "../stores/preferences";
 
 usePreferences.subscribe(({ textSize }) => {
   const percent = textSize === "normal" ? "" : `${TEXT_SIZES[textSize] * 100}%`;

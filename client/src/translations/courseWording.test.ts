@@ -1,7 +1,13 @@
 import { isoAt, listedCourse } from "@local-courses/core/testing/courses";
+import { rowWording } from "@local-courses/core/wording/courseRowWording";
+import {
+  countdownText,
+  deadlineText,
+  feeText,
+  relativeTo,
+  scheduleText,
+} from "@local-courses/core/wording/courseWording";
 import { i18n } from ".";
-import { rowWording } from "./courseRowWording";
-import { countdownText, deadlineText, feeText, relativeTo, scheduleText } from "./courseWording";
 
 const en = i18n.getFixedT("en");
 const ko = i18n.getFixedT("ko");

@@ -1,6 +1,6 @@
 import type { Notice } from "@local-courses/core/schemas/notification";
+import { joinFacts, shortDate } from "@local-courses/core/wording/formats";
 import type { TFunction } from "i18next";
-import { joinFacts, shortDate } from "./formats";
 
 /** Short enough to read out on the phone. */
 export const orderNumber = (id: string): string => id.slice(0, 8).toUpperCase();

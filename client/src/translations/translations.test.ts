@@ -1,9 +1,9 @@
 import { at, listedCourse } from "@local-courses/core/testing/courses";
+import { deadlineText } from "@local-courses/core/wording/courseWording";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { i18n } from ".";
 import { courseNoticeText } from "../services/alerts/describeNotice";
-import { deadlineText } from "./courseWording";
 import { en } from "./en";
 import { ko } from "./ko";
 

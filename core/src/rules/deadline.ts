@@ -1,5 +1,20 @@
 import type { Course } from "../schemas/course";
-import { DAY, MINUTE } from "./koreaTime";
+import { DAY, fromIso, MINUTE } from "./koreaTime";
+import type { ShownStatus } from "./shownStatus";
+
+export interface CountdownTarget {
+  to: "opening" | "deadline";
+  moment: number;
+}
+
+/** What an open or upcoming course counts down to. A day with no stated time has no countdown. */
+export function countdownTarget(course: Course, status: ShownStatus): CountdownTarget | null {
+  const [to, moment] =
+    status === "upcoming"
+      ? (["opening", course.applyStartHasTime && course.applyStart] as const)
+      : (["deadline", course.applyEndHasTime && course.applyEnd] as const);
+  return moment ? { to, moment: fromIso(moment) } : null;
+}
 
 /** The countdown of the last 24 hours before `moment`, rounded down so that it never overpromises. */
 export function minutesUntil(moment: number, now: number): number | null {

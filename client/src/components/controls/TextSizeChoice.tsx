@@ -1,6 +1,7 @@
+import { TEXT_SIZES } from "@local-courses/core/look/textSizes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { TEXT_SIZES, usePreferences, type TextSizeName } from "../../stores/preferences";
+import { usePreferences, type TextSizeName } from "../../stores/preferences";
 import { RadioGroup } from "./RadioGroup";
 
 const NAMES = Object.keys(TEXT_SIZES) as TextSizeName[];

@@ -1,6 +1,6 @@
+import { CARD_SHADOW } from "@local-courses/core/look/palette";
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
-import { CARD_SHADOW } from "../../theme/palette";
 
 export interface CardEdges {
   first: boolean;

@@ -1,15 +1,10 @@
+import type { Fact } from "@local-courses/core/wording/formats";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "../text/AppText";
 
-interface Props {
-  label: string;
-  value: string;
-  note?: string | null;
-}
-
 /** A row of a `RowGroup` that states one fact. At large text the value moves under its label. */
-export function FactRow({ label, value, note }: Props): ReactNode {
+export function FactRow({ label, value, note }: Fact): ReactNode {
   return (
     <View accessible className="flex-row flex-wrap justify-between gap-x-4 px-4 py-3">
       <AppText tone="inkSoft">{label}</AppText>

@@ -1,3 +1,4 @@
+import { recentTime } from "@local-courses/core/wording/formats";
 import Refresh from "@material-design-icons/svg/filled/refresh.svg";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
@@ -6,7 +7,6 @@ import { Pressable } from "react-native";
 import { useToday } from "../../hooks/useNow";
 import { clockOffset } from "../../services/clock";
 import { useClockOffset } from "../../stores/clockOffset";
-import { recentTime } from "../../translations/formats";
 import { Icon } from "../text/Icon";
 import { BarText } from "../text/Titles";
 

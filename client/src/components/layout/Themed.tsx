@@ -1,8 +1,8 @@
+import { PALETTES } from "@local-courses/core/look/palette";
 import { vars } from "nativewind";
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { useScheme } from "../../hooks/useTheme";
-import { PALETTES } from "../../theme/palette";
 
 const VARIABLES = { light: vars(PALETTES.light), dark: vars(PALETTES.dark) };
 

@@ -1,3 +1,4 @@
+import type { BadgeKind } from "@local-courses/core/look/badges";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "./AppText";
@@ -8,7 +9,6 @@ const FILLS = {
   soon: "border-soon bg-soon",
   plain: "border-canvas bg-canvas",
 };
-export type BadgeKind = keyof typeof FILLS;
 
 export function Badge({ label, kind = "plain" }: { label: string; kind?: BadgeKind }): ReactNode {
   return (

@@ -1,5 +1,6 @@
 import { koreaDay } from "@local-courses/core/rules/koreaTime";
 import type { StaffNewsItem } from "@local-courses/core/schemas/news";
+import { joinFacts, shortDate } from "@local-courses/core/wording/formats";
 import Article from "@material-design-icons/svg/filled/article.svg";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,7 +16,6 @@ import { Badge } from "../../components/text/Badge";
 import { useDebounced } from "../../hooks/useDebounced";
 import { useWrite } from "../../hooks/useWrite";
 import { fetchStaffNews, setNewsHidden, STAFF_NEWS_KEY } from "../../services/admin";
-import { joinFacts, shortDate } from "../../translations/formats";
 
 function StaffNewsCard({ item }: { item: StaffNewsItem }): ReactNode {
   const { t } = useTranslation();

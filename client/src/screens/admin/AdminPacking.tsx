@@ -1,4 +1,5 @@
 import type { PackingDay, PackingList } from "@local-courses/core/schemas/order";
+import { shortDate } from "@local-courses/core/wording/formats";
 import Packing from "@material-design-icons/svg/filled/inventory_2.svg";
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
@@ -15,7 +16,6 @@ import { SectionTitle } from "../../components/text/Titles";
 import { useKeptFresh } from "../../hooks/useKeptFresh";
 import { ORDERS_KEY } from "../../services/market/orders";
 import { fetchPackingList, packingDaysQuery } from "../../services/market/staffMarket";
-import { shortDate } from "../../translations/formats";
 import { OrderCard } from "../market/orders/OrderCard";
 
 function PackingTotals({ totals }: Pick<PackingList, "totals">): ReactNode {

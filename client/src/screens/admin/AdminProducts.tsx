@@ -1,4 +1,6 @@
 import type { Product } from "@local-courses/core/schemas/product";
+import { joinFacts, won } from "@local-courses/core/wording/formats";
+import { saleState } from "@local-courses/core/wording/productWording";
 import Plus from "@material-design-icons/svg/filled/add.svg";
 import Storefront from "@material-design-icons/svg/filled/storefront.svg";
 import { useNavigation } from "@react-navigation/native";
@@ -12,8 +14,6 @@ import { ScrollPage } from "../../components/layout/ScrollPage";
 import { EmptyState } from "../../components/messages/EmptyState";
 import { PRODUCTS_KEY } from "../../services/market/products";
 import { fetchAllProducts } from "../../services/market/staffMarket";
-import { joinFacts, won } from "../../translations/formats";
-import { saleState } from "../market/SaleBadge";
 import { useSaleClock } from "../market/useSaleClock";
 
 function ProductRow({ product }: { product: Product }): ReactNode {

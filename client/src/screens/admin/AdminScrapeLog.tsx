@@ -1,5 +1,6 @@
 import { SECOND } from "@local-courses/core/rules/koreaTime";
 import type { HeldRemoval, ScrapeRun } from "@local-courses/core/schemas/scrapeLog";
+import { dateTime } from "@local-courses/core/wording/formats";
 import History from "@material-design-icons/svg/filled/history.svg";
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
@@ -21,7 +22,6 @@ import {
   SCRAPE_LOG_KEY,
 } from "../../services/admin";
 import { showToast } from "../../services/toast";
-import { dateTime } from "../../translations/formats";
 
 function HeldRemovalCard({ removal }: { removal: HeldRemoval }): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { koreaClock, koreaDay, koreaInstant } from "@local-courses/core/rules/koreaTime";
+import { fullDate } from "@local-courses/core/wording/formats";
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +8,6 @@ import { Card } from "../../components/layout/Card";
 import { Row } from "../../components/layout/Row";
 import { useToday } from "../../hooks/useNow";
 import { useScheme } from "../../hooks/useTheme";
-import { fullDate } from "../../translations/formats";
 
 export interface DatePickerProps {
   label: string;

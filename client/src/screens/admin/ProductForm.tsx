@@ -1,5 +1,6 @@
 import { PRICE } from "@local-courses/core/rules/marketLimits";
 import type { Product } from "@local-courses/core/schemas/product";
+import { dateTime, shortDate, won } from "@local-courses/core/wording/formats";
 import Warning from "@material-design-icons/svg/filled/warning.svg";
 import { type StaticScreenProps } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
@@ -18,7 +19,6 @@ import { useFirstLoaded } from "../../hooks/useFirstLoaded";
 import { productQuery } from "../../services/market/products";
 import { uploadChosenImage } from "../../services/market/staffMarket";
 import { showProblem } from "../../services/problemText";
-import { dateTime, shortDate, won } from "../../translations/formats";
 import { DateField } from "./DateField";
 import { ImagesField } from "./ImagesField";
 import { useProductForm } from "./useProductForm";

@@ -1,4 +1,5 @@
 import type { Product, ProductInput } from "@local-courses/core/schemas/product";
+import { dateTime, shortDate } from "@local-courses/core/wording/formats";
 import { t } from "i18next";
 import { useState } from "react";
 import { useToday } from "../../hooks/useNow";
@@ -9,7 +10,6 @@ import { fetchProduct } from "../../services/market/products";
 import { saveProduct } from "../../services/market/staffMarket";
 import { showToast } from "../../services/toast";
 import { confirm, type Question } from "../../stores/confirmation";
-import { dateTime, shortDate } from "../../translations/formats";
 import {
   blankDraft,
   draftOf,

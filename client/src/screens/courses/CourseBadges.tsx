@@ -1,24 +1,27 @@
-import { minutesUntil, nextCountdownChange } from "@local-courses/core/rules/deadline";
-import { fromIso } from "@local-courses/core/rules/koreaTime";
+import { COUNTDOWN_BADGES } from "@local-courses/core/look/badges";
+import {
+  countdownTarget,
+  minutesUntil,
+  nextCountdownChange,
+  type CountdownTarget,
+} from "@local-courses/core/rules/deadline";
 import type { ShownStatus } from "@local-courses/core/rules/shownStatus";
 import type { Course } from "@local-courses/core/schemas/course";
+import { cautionTexts, countdownText } from "@local-courses/core/wording/courseWording";
 import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/text/Badge";
 import { useNow } from "../../hooks/useNow";
-import { cautionTexts, countdownText } from "../../translations/courseWording";
 
 /** Keeps its own time, so that a tick re-renders this badge and nothing else. */
-function Countdown({ to, moment }: { to: "opening" | "deadline"; moment: number }): ReactNode {
+function Countdown({ to, moment }: CountdownTarget): ReactNode {
   const { t } = useTranslation();
   const minutes = minutesUntil(
     moment,
     useNow(useCallback((now) => nextCountdownChange(moment, now), [moment])),
   );
   return (
-    minutes !== null && (
-      <Badge kind={to === "opening" ? "soon" : "urgent"} label={countdownText(t, to, minutes)} />
-    )
+    minutes !== null && <Badge kind={COUNTDOWN_BADGES[to]} label={countdownText(t, to, minutes)} />
   );
 }
 
@@ -31,14 +34,10 @@ export function CourseBadges({
   status: ShownStatus;
 }): ReactNode {
   const { t } = useTranslation();
-  const { applyStart, applyStartHasTime, applyEnd, applyEndHasTime } = course;
-  const [to, moment] =
-    status === "upcoming"
-      ? (["opening", applyStartHasTime && applyStart] as const)
-      : (["deadline", applyEndHasTime && applyEnd] as const);
+  const target = countdownTarget(course, status);
   return (
     <>
-      {moment && <Countdown to={to} moment={fromIso(moment)} />}
+      {target && <Countdown {...target} />}
       {cautionTexts(t, course).map((label) => (
         <Badge key={label} label={label} />
       ))}

@@ -1,4 +1,4 @@
-import { seatWarning } from "@local-courses/core/rules/seats";
+import { applyAction } from "@local-courses/core/rules/applyAction";
 import type { ShownStatus } from "@local-courses/core/rules/shownStatus";
 import type { Course, Institution } from "@local-courses/core/schemas/course";
 import BellOn from "@material-design-icons/svg/filled/notifications_active.svg";
@@ -18,9 +18,6 @@ interface Props extends Partial<ButtonProps> {
   course: Course;
 }
 
-export const hasOwnPage = (course: Course, institution: Institution | undefined): boolean =>
-  course.applyUrl !== institution?.sourceUrl;
-
 interface ApplyProps extends Props {
   status: ShownStatus;
   institution: Institution | undefined;
@@ -37,10 +34,7 @@ export function ApplyButton({
   ...button
 }: ApplyProps): ReactNode {
   const { t } = useTranslation();
-  const ownPage = hasOwnPage(course, institution);
-  const warning = seatWarning(course);
-  const waits = status === "open" && warning === "waitlist";
-  const action = !ownPage ? "frontPage" : status !== "open" ? "view" : waits ? "wait" : "apply";
+  const { action, promising } = applyAction(course, status, institution);
   const name = t(`courses.actions.${action}`);
 
   async function open(): Promise<void> {
@@ -50,14 +44,14 @@ export function ApplyButton({
       body: t("courses.findOnSite", { institution: institution?.name, title: course.title }),
       action: t("courses.openSite"),
     };
-    if (!ownPage && inRow && !(await confirm(where))) return;
+    if (action === "frontPage" && inRow && !(await confirm(where))) return;
     openInBrowser(course.applyUrl);
     if (status === "open") askIfApplied(course);
   }
   const quiet = inRow ? "onCard" : "outlined";
   return (
     <Button
-      kind={status === "open" && !warning ? "main" : quiet}
+      kind={promising ? "main" : quiet}
       label={inRow ? t(`courses.shortActions.${action}`) : name}
       // A list holds many buttons of one label.
       aria-label={t("courses.actionOn", { action: name, title: course.title })}

@@ -1,7 +1,10 @@
+import { STATUS_BADGES } from "@local-courses/core/look/badges";
+import { hasOwnPage } from "@local-courses/core/rules/applyAction";
 import { nextBoundary } from "@local-courses/core/rules/courseSections";
 import { inCurrentRound } from "@local-courses/core/rules/rounds";
 import { isOver, shownStatus, type ShownStatus } from "@local-courses/core/rules/shownStatus";
 import type { Course, CourseDetail as Detail } from "@local-courses/core/schemas/course";
+import { dateTime } from "@local-courses/core/wording/formats";
 import CalendarIcon from "@material-design-icons/svg/filled/event.svg";
 import Info from "@material-design-icons/svg/filled/info.svg";
 import Share from "@material-design-icons/svg/filled/share.svg";
@@ -18,7 +21,7 @@ import { Loaded } from "../../components/messages/Loaded";
 import { Notice } from "../../components/messages/Notice";
 import { SampleNotice } from "../../components/messages/Notices";
 import { AppText } from "../../components/text/AppText";
-import { Badge, type BadgeKind } from "../../components/text/Badge";
+import { Badge } from "../../components/text/Badge";
 import { SectionTitle } from "../../components/text/Titles";
 import { useInstitutions } from "../../hooks/useCity";
 import { useNow } from "../../hooks/useNow";
@@ -26,21 +29,14 @@ import { addToCalendar } from "../../services/calendar/addToCalendar";
 import { deadlineEvents, openingEvents, sessionEvents } from "../../services/calendar/courseEvents";
 import { fetchCourse } from "../../services/courses";
 import { useApplications } from "../../stores/follows";
-import { dateTime } from "../../translations/formats";
 import { AppliedQuestion, useUnanswered } from "./AppliedQuestion";
 import { CourseBadges } from "./CourseBadges";
-import { ApplyButton, hasOwnPage, NotifyToggle } from "./CourseButtons";
+import { ApplyButton, NotifyToggle } from "./CourseButtons";
 import { ClassFacts, RegistrationFacts } from "./CourseFactGroups";
 import { NextAlert } from "./NextAlert";
 import { shareCourses } from "./shareCourses";
 import { useInstitutionOf } from "./useInstitutionOf";
 import { useHeldCourse } from "./useMyCourses";
-
-const STATUS_KINDS: Partial<Record<ShownStatus, BadgeKind>> = {
-  upcoming: "soon",
-  open: "open",
-  cancelled: "urgent",
-};
 
 function CalendarButtons({ course, status }: { course: Course; status: ShownStatus }): ReactNode {
   const { t } = useTranslation();
@@ -100,7 +96,7 @@ function CoursePage({ held, detail }: { held: Course; detail: Detail | undefined
       <SampleNotice />
       <Card className="gap-2 p-4">
         <View className="flex-row flex-wrap gap-1.5">
-          <Badge kind={STATUS_KINDS[status]} label={t(`courses.statuses.${status}`)} />
+          <Badge kind={STATUS_BADGES[status]} label={t(`courses.statuses.${status}`)} />
           {!over && <CourseBadges course={course} status={status} />}
         </View>
         <SectionTitle size={24} selectable>

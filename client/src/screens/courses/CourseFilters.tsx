@@ -1,10 +1,10 @@
 import { DAY_PARTS, NO_FILTER, type CourseFilter } from "@local-courses/core/rules/courseFilter";
 import { AUDIENCES, SUBJECT_FIELDS } from "@local-courses/core/rules/courseTags";
 import type { Course, Institution } from "@local-courses/core/schemas/course";
+import { weekdayName } from "@local-courses/core/wording/formats";
 import { memo, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipRow } from "../../components/controls/Chip";
-import { weekdayName } from "../../translations/formats";
 import { useCourseFilter } from "./courseFilter";
 import { FilterChip, type ChoiceList } from "./FilterChip";
 import { matcherOn, type ShownSections } from "./useCourseSections";

@@ -1,5 +1,9 @@
+import { STATUS_BADGES } from "@local-courses/core/look/badges";
+import { LARGE_TEXT } from "@local-courses/core/look/textSizes";
+import type { Section } from "@local-courses/core/rules/sectionRows";
 import { isOver, type ShownStatus } from "@local-courses/core/rules/shownStatus";
 import type { Course, Institution } from "@local-courses/core/schemas/course";
+import { rowWording } from "@local-courses/core/wording/courseRowWording";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,13 +12,8 @@ import { CardRow, type CardEdges } from "../../components/layout/CardRow";
 import { AppText } from "../../components/text/AppText";
 import { Badge } from "../../components/text/Badge";
 import { useTextScale } from "../../services/textScale";
-import { rowWording } from "../../translations/courseRowWording";
 import { CourseBadges } from "./CourseBadges";
 import { ApplyButton, NotifyToggle } from "./CourseButtons";
-import type { Section } from "./sectionRows";
-
-/** From this text scale on, buttons beside the text would leave it a few letters a line. */
-const BUTTONS_BELOW_FROM = 1.4;
 
 interface Props extends CardEdges {
   course: Course;
@@ -34,7 +33,8 @@ export const CourseListRow = memo(function CourseListRow({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const stacked = useTextScale() >= BUTTONS_BELOW_FROM;
+  // At large text, buttons beside it would leave it a few letters a line.
+  const stacked = useTextScale() >= LARGE_TEXT;
   const over = isOver(status);
   const words = rowWording(t, course, { status, section, today, institution: institution?.name });
 
@@ -53,12 +53,7 @@ export const CourseListRow = memo(function CourseListRow({
                 {words.moment}
               </AppText>
             )}
-            {words.state && (
-              <Badge
-                kind={status === "upcoming" ? "soon" : status === "cancelled" ? "urgent" : "plain"}
-                label={words.state}
-              />
-            )}
+            {words.state && <Badge kind={STATUS_BADGES[status]} label={words.state} />}
             {!over && <CourseBadges course={course} status={status} />}
           </View>
           <AppText testID="course-title" size={18} bold={!over}>

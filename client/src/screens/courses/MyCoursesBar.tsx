@@ -1,13 +1,13 @@
 import { minutesUntil } from "@local-courses/core/rules/deadline";
 import { fromIso, koreaDay } from "@local-courses/core/rules/koreaTime";
 import { mostPressing } from "@local-courses/core/rules/myCourses";
+import { countdownText, momentText, relativeTo } from "@local-courses/core/wording/courseWording";
+import { joinFacts } from "@local-courses/core/wording/formats";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { BarText } from "../../components/text/Titles";
-import { countdownText, momentText, relativeTo } from "../../translations/courseWording";
-import { joinFacts } from "../../translations/formats";
 import { AppliedQuestion, useUnanswered } from "./AppliedQuestion";
 import { ApplyButton } from "./CourseButtons";
 import { useInstitutionOf } from "./useInstitutionOf";

@@ -1,22 +1,12 @@
-import type { TFunction } from "i18next";
+import type { HeadingRow } from "@local-courses/core/rules/sectionRows";
+import { headingText } from "@local-courses/core/wording/courseRowWording";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { BarText } from "../../components/text/Titles";
-import { dayHeading } from "../../translations/formats";
-import type { SectionRow } from "./sectionRows";
-
-type Heading = Extract<SectionRow, { type: "heading" }>;
-
-function headingText(t: TFunction, { section, day }: Heading, today: string): string {
-  if (!day)
-    return t(section === "openingSoon" ? "courses.openingUndated" : `courses.sections.${section}`);
-  const date = dayHeading(t, day, today);
-  return section === "openingSoon" ? t("courses.openingOn", { date }) : date;
-}
 
 interface Props {
-  row: Heading;
+  row: HeadingRow;
   today: string;
   /** The copy that sticks to the top, which a screen reader need not hear again. */
   stuck: boolean;

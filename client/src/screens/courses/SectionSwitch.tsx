@@ -1,10 +1,10 @@
 import type { CourseSections } from "@local-courses/core/rules/courseSections";
+import type { Section } from "@local-courses/core/rules/sectionRows";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { BarText } from "../../components/text/Titles";
 import { useTextScale } from "../../services/textScale";
-import type { Section } from "./sectionRows";
 
 const SWITCHED = ["closingThisWeek", "open", "openingSoon"] as const;
 /** Below this width, counted in normal-sized text, the first label is cut to one word. */

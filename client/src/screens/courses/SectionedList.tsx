@@ -1,3 +1,10 @@
+import { LARGE_TEXT } from "@local-courses/core/look/textSizes";
+import {
+  FILLER,
+  headingKey,
+  sectionRows,
+  type SectionRow,
+} from "@local-courses/core/rules/sectionRows";
 import { shownStatus } from "@local-courses/core/rules/shownStatus";
 import type { CourseList } from "@local-courses/core/schemas/course";
 import School from "@material-design-icons/svg/filled/school.svg";
@@ -16,16 +23,12 @@ import { clearFilters, setSearch } from "./courseFilter";
 import { CourseFilters } from "./CourseFilters";
 import { CourseListRow } from "./CourseListRow";
 import { SectionHeading } from "./SectionHeading";
-import { FILLER, headingKey, sectionRows, type SectionRow } from "./sectionRows";
 import { SectionSwitch } from "./SectionSwitch";
 import { useCourseSections, type ShownSections } from "./useCourseSections";
 import { useInstitutionOf } from "./useInstitutionOf";
 import { useSectionInView } from "./useSectionInView";
 import { EmptyWeek, WeekEnd } from "./WeekNotes";
 import { WeekStrip } from "./WeekStrip";
-
-/** From this text scale on, the strip gives way to the courses. */
-const LARGE_TEXT = 1.4;
 
 function NoCourses({ shown: { found, searching } }: { shown: ShownSections }): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,7 @@
 // What the pinned section says besides its courses: why it is empty, and what follows it.
 import type { Course } from "@local-courses/core/schemas/course";
+import { deadlineText, momentText, relativeTo } from "@local-courses/core/wording/courseWording";
+import { joinFacts, shortDate } from "@local-courses/core/wording/formats";
 import Event from "@material-design-icons/svg/filled/event.svg";
 import EventAvailable from "@material-design-icons/svg/filled/event_available.svg";
 import FilterOff from "@material-design-icons/svg/filled/filter_alt_off.svg";
@@ -15,8 +17,6 @@ import { Sheet } from "../../components/layout/Sheet";
 import { Notice } from "../../components/messages/Notice";
 import { useCity, useInstitutions } from "../../hooks/useCity";
 import { useConnected } from "../../stores/connection";
-import { deadlineText, momentText, relativeTo } from "../../translations/courseWording";
-import { joinFacts, shortDate } from "../../translations/formats";
 import { clearFilters } from "./courseFilter";
 import { shareCourses } from "./shareCourses";
 import type { ShownSections } from "./useCourseSections";

@@ -1,11 +1,11 @@
 import { weekdayOf } from "@local-courses/core/rules/koreaTime";
 import type { ClosingDay } from "@local-courses/core/rules/weekOutlook";
+import { dayHeading, weekdayName } from "@local-courses/core/wording/formats";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { BarText } from "../../components/text/Titles";
 import { useTextScale } from "../../services/textScale";
-import { dayHeading, weekdayName } from "../../translations/formats";
 
 /** Below this width, counted in normal-sized text, a column holds the weekday alone. */
 const DATES_FROM = 380;

@@ -1,17 +1,17 @@
 import { isOver, shownStatus } from "@local-courses/core/rules/shownStatus";
 import type { Course } from "@local-courses/core/schemas/course";
-import { t } from "i18next";
-import { trueNow } from "../../services/clock";
-import { linkTo } from "../../services/deepLinks";
-import { shareText } from "../../services/share";
 import {
   audienceText,
   cautionTexts,
   deadlineText,
   openingText,
   scheduleText,
-} from "../../translations/courseWording";
-import { joinFacts, shortDate } from "../../translations/formats";
+} from "@local-courses/core/wording/courseWording";
+import { joinFacts, shortDate } from "@local-courses/core/wording/formats";
+import { t } from "i18next";
+import { trueNow } from "../../services/clock";
+import { linkTo } from "../../services/deepLinks";
+import { shareText } from "../../services/share";
 import type { InstitutionOf } from "./useInstitutionOf";
 
 /** Text for a chat room: dates in full, since it is read later, and each course's page in this app. */

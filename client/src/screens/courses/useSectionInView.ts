@@ -1,8 +1,8 @@
+import type { Section, SectionRow } from "@local-courses/core/rules/sectionRows";
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useMemo, useRef, useState, type RefObject } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
-import type { Section, SectionRow } from "./sectionRows";
 import type { ShownSections } from "./useCourseSections";
 
 interface SectionInView {

@@ -1,13 +1,14 @@
 import type { Product } from "@local-courses/core/schemas/product";
+import { won } from "@local-courses/core/wording/formats";
+import { saleState } from "@local-courses/core/wording/productWording";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Card } from "../../components/layout/Card";
 import { AppText } from "../../components/text/AppText";
-import { won } from "../../translations/formats";
 import { ProductImage } from "./ProductImage";
-import { SaleBadge, saleState } from "./SaleBadge";
+import { SaleBadge } from "./SaleBadge";
 
 export function ProductCard({ product, now }: { product: Product; now: number }): ReactNode {
   const { t } = useTranslation();

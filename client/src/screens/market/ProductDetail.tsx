@@ -1,6 +1,7 @@
 import { isOnSale } from "@local-courses/core/rules/orderability";
-import { FREE_SHIPPING_FROM, SHIPPING_FEE } from "@local-courses/core/rules/orderPrice";
 import type { Product } from "@local-courses/core/schemas/product";
+import { joinFacts, won } from "@local-courses/core/wording/formats";
+import { productFacts } from "@local-courses/core/wording/productWording";
 import Ended from "@material-design-icons/svg/filled/event_busy.svg";
 import ShareIcon from "@material-design-icons/svg/filled/share.svg";
 import { type StaticScreenProps } from "@react-navigation/native";
@@ -19,7 +20,6 @@ import { AppText } from "../../components/text/AppText";
 import { linkTo } from "../../services/deepLinks";
 import { marketInfoQuery, productQuery, productsQuery } from "../../services/market/products";
 import { shareText } from "../../services/share";
-import { dateTime, joinFacts, shortDate, won } from "../../translations/formats";
 import { AddToCart } from "./AddToCart";
 import { CartButton } from "./CartButton";
 import { ProductGallery } from "./ProductGallery";
@@ -38,7 +38,6 @@ export function ProductPage({
   const market = useQuery(marketInfoQuery).data;
   const onSale = isOnSale(product, now);
   const price = won(t, product.price);
-  const pickup = product.pickupAllowed && market?.pickup !== null;
   const share = (): Promise<void> =>
     shareText(`${joinFacts(product.name, price)}\n${linkTo(`products/${product.id}`)}`);
 
@@ -62,17 +61,9 @@ export function ProductPage({
       </View>
       {product.description !== "" && <AppText>{product.description}</AppText>}
       <RowGroup>
-        <FactRow label={t("market.region")} value={product.region} />
-        <FactRow label={t("market.deadline")} value={dateTime(t, product.saleDeadline)} />
-        <FactRow label={t("market.deliveryDate")} value={shortDate(t, product.deliveryDate)} />
-        {onSale && (
-          <FactRow label={t("market.stock")} value={t("market.left", { stock: product.stock })} />
-        )}
-        <FactRow
-          label={t("cart.method")}
-          value={t(pickup ? "market.deliveryOrPickup" : "market.deliveryOnly")}
-          note={t("cart.feeRule", { fee: won(t, SHIPPING_FEE), from: won(t, FREE_SHIPPING_FROM) })}
-        />
+        {productFacts(t, product, market, now).map((fact) => (
+          <FactRow key={fact.label} {...fact} />
+        ))}
       </RowGroup>
       <View className="flex-row flex-wrap gap-2">
         <Button

@@ -1,4 +1,5 @@
 import { addDays } from "@local-courses/core/rules/koreaTime";
+import { dayHeading, fullDate } from "@local-courses/core/wording/formats";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,7 +7,6 @@ import { Button } from "../../components/controls/Button";
 import { AppText } from "../../components/text/AppText";
 import { SectionTitle } from "../../components/text/Titles";
 import { useToday } from "../../hooks/useNow";
-import { dayHeading, fullDate } from "../../translations/formats";
 
 /** `stuck` is the copy at the top of the list, which a screen reader need not hear again. */
 export function DayHeading({ day, stuck }: { day: string; stuck: boolean }): ReactNode {

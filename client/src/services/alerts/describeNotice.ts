@@ -1,7 +1,7 @@
 import type { CourseNotice, Notice } from "@local-courses/core/schemas/notification";
+import { momentText } from "@local-courses/core/wording/courseWording";
+import { joinFacts, shortDate } from "@local-courses/core/wording/formats";
 import type { TFunction } from "i18next";
-import { momentText } from "../../translations/courseWording";
-import { joinFacts, shortDate } from "../../translations/formats";
 import { orderNoticeText } from "../../translations/orderWording";
 import type { Push } from "./push";
 

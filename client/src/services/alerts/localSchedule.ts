@@ -10,10 +10,10 @@ import {
 } from "@local-courses/core/rules/courseAlerts";
 import { MINUTE, SECOND } from "@local-courses/core/rules/koreaTime";
 import type { Course } from "@local-courses/core/schemas/course";
+import { joinFacts } from "@local-courses/core/wording/formats";
 import { t } from "i18next";
 import { useAlertSettings, useUnscheduled } from "../../stores/alertSettings";
 import { useAlertLedger, useFollows, useSavedCourses } from "../../stores/follows";
-import { joinFacts } from "../../translations/formats";
 import { trueNow } from "../clock";
 import { describeNotice } from "./describeNotice";
 import {

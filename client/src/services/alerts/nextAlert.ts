@@ -1,10 +1,10 @@
 import { nextAlert, type NextAlert } from "@local-courses/core/rules/courseAlerts";
 import { toIso } from "@local-courses/core/rules/koreaTime";
 import type { Course } from "@local-courses/core/schemas/course";
+import { dateTime } from "@local-courses/core/wording/formats";
 import type { TFunction } from "i18next";
 import { useUnscheduled } from "../../stores/alertSettings";
 import { useFollows } from "../../stores/follows";
-import { dateTime } from "../../translations/formats";
 import { followerOf } from "./ledger";
 
 /** "unscheduled": the phone would not take the alarm. */

@@ -1,10 +1,10 @@
+import { PALETTES } from "@local-courses/core/look/palette";
 import { DAY } from "@local-courses/core/rules/koreaTime";
 // The package's root API throws in Expo Go.
 import * as Calendar from "expo-calendar/legacy";
 import * as SecureStore from "expo-secure-store";
 import { t } from "i18next";
 import { Platform } from "react-native";
-import { PALETTES } from "../../theme/palette";
 import type { CalendarEvent, CalendarOutcome, EventSet, EventTime } from "./courseEvents";
 
 /** What was written, so that a date that the source moved can be told from the resident's own edit. */

@@ -1,5 +1,4 @@
 export const common = {
-  back: "Back",
   cancel: "Cancel",
   close: "Close",
   done: "Done",
@@ -14,13 +13,7 @@ export const common = {
   loading: "Loading…",
   loadFailed: "This could not be loaded",
   refresh: "Refresh",
-  lastUpdated: "Last updated {{time}}",
   offline: "Offline. Showing what was saved; alerts, orders and feedback need a connection.",
-  sample: "Sample",
-  sampleData: "Sample data: this city is made up.",
-  staleSources: "Some sources may be out of date",
-  andMore: "{{names}} and {{count}} more",
-  see: "See",
   copied: "Copied. Paste it anywhere to share.",
   cannotShare: "This browser can neither share nor copy.",
   cannotOpen: "The page could not be opened.",
@@ -29,19 +22,6 @@ export const common = {
   signIn: "Sign in",
   signInNeeded: "Sign in to use this",
   staffOnly: "This screen is for staff",
-  won: "₩{{amount}}",
-};
-
-export const dates = {
-  weekdays: "Sun Mon Tue Wed Thu Fri Sat",
-  months: "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec",
-  monthDay: "{{month}} {{day}}",
-  withWeekday: "{{weekday}}, {{date}}",
-  withYear: "{{date}}, {{year}}",
-  today: "Today",
-  tomorrow: "Tomorrow",
-  yesterday: "Yesterday",
-  midnight: "midnight",
 };
 
 export const problems = {

@@ -1,6 +1,4 @@
 export const shell = {
-  appName: "Local Courses",
-  tabs: { Courses: "Courses", News: "News", Market: "Market", More: "More" },
   myActivity: "My activity",
   together: "Make it better",
   app: "App",
@@ -24,7 +22,6 @@ export const shell = {
   aboutBody:
     "It gathers what the institutions and publishers below have made public, and is not run by any of them or by the city. Their own sites have the last word on dates, fees and seats. All times are Korea time.",
   sources: { courses: "Course sources", news: "News sources" },
-  lastRead: "Read {{time}}",
   neverRead: "Not read yet",
   mayBeStale: "May be out of date",
   licencesBody: "The app is built on these open-source libraries.",

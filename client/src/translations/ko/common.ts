@@ -1,5 +1,4 @@
 export const common = {
-  back: "뒤로",
   cancel: "취소",
   close: "닫기",
   done: "완료",
@@ -14,13 +13,7 @@ export const common = {
   loading: "불러오는 중…",
   loadFailed: "불러오지 못했어요",
   refresh: "새로 고침",
-  lastUpdated: "{{time}} 업데이트",
   offline: "오프라인이라 저장된 내용을 보여 드려요. 알림, 주문, 의견은 연결된 뒤에 쓸 수 있어요.",
-  sample: "예시",
-  sampleData: "예시 데이터예요. 실제 도시가 아니에요.",
-  staleSources: "일부 출처의 정보가 최신이 아닐 수 있어요",
-  andMore: "{{names}} 외 {{count}}곳",
-  see: "보기",
   copied: "복사했어요. 원하는 곳에 붙여 넣으세요.",
   cannotShare: "이 브라우저에서는 공유하거나 복사할 수 없어요.",
   cannotOpen: "페이지를 열지 못했어요.",
@@ -29,19 +22,6 @@ export const common = {
   signIn: "로그인",
   signInNeeded: "로그인하면 쓸 수 있어요",
   staffOnly: "운영자만 볼 수 있는 화면이에요",
-  won: "{{amount}}원",
-};
-
-export const dates = {
-  weekdays: "일 월 화 수 목 금 토",
-  months: "1월 2월 3월 4월 5월 6월 7월 8월 9월 10월 11월 12월",
-  monthDay: "{{month}} {{day}}일",
-  withWeekday: "{{date}}({{weekday}})",
-  withYear: "{{year}}년 {{date}}",
-  today: "오늘",
-  tomorrow: "내일",
-  yesterday: "어제",
-  midnight: "밤 12시",
 };
 
 export const problems = {

@@ -1,9 +1,9 @@
+import { ko as shared } from "@local-courses/core/wording/ko/index";
 import type { en } from "../en";
 import { account, accountFieldProblems, accountProblems } from "./accounts";
 import { admin } from "./admin";
 import { alerts, calendar } from "./alerts";
-import { common, dates, fieldProblems, problems } from "./common";
-import { courses, myCourses } from "./courses";
+import { common, fieldProblems, problems } from "./common";
 import { feedback } from "./feedback";
 import { addresses, cart, checkout, market, marketFieldProblems, marketProblems } from "./market";
 import { orders, shop } from "./orders";
@@ -11,19 +11,17 @@ import { news } from "./news";
 import { shell } from "./shell";
 
 export const ko: typeof en = {
-  common,
-  dates,
-  shell,
+  ...shared,
+  common: { ...shared.common, ...common },
+  shell: { ...shared.shell, ...shell },
   account,
   alerts,
   calendar,
   feedback,
   admin,
-  courses,
-  myCourses,
   news,
-  market,
-  cart,
+  market: { ...shared.market, ...market },
+  cart: { ...shared.cart, ...cart },
   checkout,
   addresses,
   orders,

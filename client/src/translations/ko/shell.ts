@@ -1,6 +1,4 @@
 export const shell = {
-  appName: "우리 동네 강좌",
-  tabs: { Courses: "강좌", News: "소식", Market: "장터", More: "더보기" },
   myActivity: "내 활동",
   together: "함께 만들기",
   app: "앱",
@@ -24,7 +22,6 @@ export const shell = {
   aboutBody:
     "아래 기관과 언론사가 공개한 정보를 한곳에 모아 보여 드리며, 시청이나 해당 기관이 운영하지 않아요. 일정, 수강료, 정원은 각 기관의 안내가 우선이에요. 모든 시각은 한국 시간이에요.",
   sources: { courses: "강좌 출처", news: "소식 출처" },
-  lastRead: "{{time}} 확인",
   neverRead: "아직 확인 전",
   mayBeStale: "최신이 아닐 수 있음",
   licencesBody: "이 앱은 아래 오픈소스 라이브러리로 만들었어요.",

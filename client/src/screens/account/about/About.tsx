@@ -1,4 +1,5 @@
 import type { SourceTopic } from "@local-courses/core/schemas/city";
+import { dateTime, joinFacts } from "@local-courses/core/wording/formats";
 import OpenInNew from "@material-design-icons/svg/filled/open_in_new.svg";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +12,6 @@ import { AppText } from "../../../components/text/AppText";
 import { SectionTitle } from "../../../components/text/Titles";
 import { useCity } from "../../../hooks/useCity";
 import { openInBrowser } from "../../../services/browser";
-import { dateTime, joinFacts } from "../../../translations/formats";
 
 function SourceList({ topic }: { topic: SourceTopic }): ReactNode {
   const { t } = useTranslation();

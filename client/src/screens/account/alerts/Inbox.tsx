@@ -1,3 +1,4 @@
+import { recentTime } from "@local-courses/core/wording/formats";
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +8,6 @@ import { useToday } from "../../../hooks/useNow";
 import { describeNotice } from "../../../services/alerts/describeNotice";
 import { inboxQuery } from "../../../services/alerts/inbox";
 import { openPush } from "../../../services/alerts/openPush";
-import { recentTime } from "../../../translations/formats";
 import { AlertGroup } from "./AlertGroup";
 
 const SHOWN_AT_FIRST = 3;

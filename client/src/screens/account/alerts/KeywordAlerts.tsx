@@ -1,5 +1,6 @@
 import { MAX_KEYWORD_ALERTS } from "@local-courses/core/rules/accountLimits";
 import type { KeywordAlert } from "@local-courses/core/schemas/alert";
+import { joinFacts } from "@local-courses/core/wording/formats";
 import Add from "@material-design-icons/svg/filled/add.svg";
 import Delete from "@material-design-icons/svg/filled/delete.svg";
 import { useNavigation } from "@react-navigation/native";
@@ -14,7 +15,6 @@ import { useWrite } from "../../../hooks/useWrite";
 import { canCheckInBackground } from "../../../services/alerts/backgroundCheck";
 import { deleteKeywordAlert, keywordAlertsQuery } from "../../../services/alerts/keywordAlerts";
 import { useConnected } from "../../../stores/connection";
-import { joinFacts } from "../../../translations/formats";
 import { AlertGroup } from "./AlertGroup";
 
 function KeywordRow({ id, keyword, audience, institutionId }: KeywordAlert): ReactNode {

@@ -1,4 +1,5 @@
 import type { Feedback } from "@local-courses/core/schemas/feedback";
+import { joinFacts, recentTime } from "@local-courses/core/wording/formats";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,7 +7,6 @@ import { Card } from "../../../components/layout/Card";
 import { AppText } from "../../../components/text/AppText";
 import { Badge } from "../../../components/text/Badge";
 import { useToday } from "../../../hooks/useNow";
-import { joinFacts, recentTime } from "../../../translations/formats";
 
 const STATUS_BADGES = { open: "plain", planned: "soon", done: "open" } as const;
 

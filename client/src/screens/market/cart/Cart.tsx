@@ -1,10 +1,10 @@
+import { won } from "@local-courses/core/wording/formats";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ScrollPage } from "../../../components/layout/ScrollPage";
 import { Loaded } from "../../../components/messages/Loaded";
-import { won } from "../../../translations/formats";
 import { CartAction } from "./CartAction";
 import { CartDates } from "./CartDates";
 import { CartLineCard } from "./CartLineCard";

@@ -1,8 +1,8 @@
+import { dateTime, shortDate } from "@local-courses/core/wording/formats";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FactRow } from "../../../components/layout/FactRow";
 import { RowGroup } from "../../../components/layout/RowGroup";
-import { dateTime, shortDate } from "../../../translations/formats";
 import type { PricedCart } from "./useCart";
 
 export function CartDates({ cart }: { cart: PricedCart }): ReactNode {

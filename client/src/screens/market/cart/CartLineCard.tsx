@@ -1,5 +1,6 @@
 import { lineProblem } from "@local-courses/core/rules/orderability";
 import type { CartLine } from "@local-courses/core/schemas/cart";
+import { won } from "@local-courses/core/wording/formats";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +12,6 @@ import { Badge } from "../../../components/text/Badge";
 import { setCartQty } from "../../../services/market/cart";
 import { showProblem } from "../../../services/problemText";
 import { useConnected } from "../../../stores/connection";
-import { won } from "../../../translations/formats";
 import { ProductImage } from "../ProductImage";
 import { QuantityStepper } from "../QuantityStepper";
 

@@ -1,9 +1,9 @@
 import { FREE_SHIPPING_FROM, SHIPPING_FEE } from "@local-courses/core/rules/orderPrice";
+import { joinFacts, won } from "@local-courses/core/wording/formats";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RadioGroup } from "../../../components/controls/RadioGroup";
 import { useCartStore } from "../../../stores/cart";
-import { joinFacts, won } from "../../../translations/formats";
 import type { PricedCart } from "./useCart";
 
 export function MethodChoice({ cart }: { cart: PricedCart }): ReactNode {

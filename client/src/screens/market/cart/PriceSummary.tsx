@@ -1,9 +1,9 @@
 import type { OrderPrice } from "@local-courses/core/rules/orderPrice";
+import { won } from "@local-courses/core/wording/formats";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FactRow } from "../../../components/layout/FactRow";
 import { RowGroup } from "../../../components/layout/RowGroup";
-import { won } from "../../../translations/formats";
 
 interface Props {
   price: OrderPrice;

@@ -1,4 +1,5 @@
 import type { Address } from "@local-courses/core/schemas/address";
+import { dateTime, shortDate, won } from "@local-courses/core/wording/formats";
 import Plus from "@material-design-icons/svg/filled/add.svg";
 import Science from "@material-design-icons/svg/filled/science.svg";
 import Warning from "@material-design-icons/svg/filled/warning.svg";
@@ -12,7 +13,6 @@ import { ScrollPage } from "../../../components/layout/ScrollPage";
 import { Loaded } from "../../../components/messages/Loaded";
 import { Notice } from "../../../components/messages/Notice";
 import { useCartStore } from "../../../stores/cart";
-import { dateTime, shortDate, won } from "../../../translations/formats";
 import { contactText, placeText } from "../addresses/addressText";
 import { ContactFields } from "../addresses/ContactFields";
 import { CartAction } from "../cart/CartAction";

@@ -1,9 +1,9 @@
 import type { Order } from "@local-courses/core/schemas/order";
+import { won } from "@local-courses/core/wording/formats";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/controls/Button";
 import { useWrite } from "../../../hooks/useWrite";
-import { won } from "../../../translations/formats";
 
 export function CancelOrder({
   order,

@@ -1,11 +1,11 @@
 import type { Order } from "@local-courses/core/schemas/order";
+import { dateTime, joinFacts, shortDate, won } from "@local-courses/core/wording/formats";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 import { Card } from "../../../components/layout/Card";
 import { AppText } from "../../../components/text/AppText";
-import { dateTime, joinFacts, shortDate, won } from "../../../translations/formats";
 import { orderNumber } from "../../../translations/orderWording";
 import { placeText } from "../addresses/addressText";
 import { OrderBadges } from "./OrderBadges";

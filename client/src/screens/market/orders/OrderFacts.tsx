@@ -1,9 +1,9 @@
 import type { Order } from "@local-courses/core/schemas/order";
+import { shortDate } from "@local-courses/core/wording/formats";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FactRow } from "../../../components/layout/FactRow";
 import { RowGroup } from "../../../components/layout/RowGroup";
-import { shortDate } from "../../../translations/formats";
 import { orderNumber } from "../../../translations/orderWording";
 import { placeText } from "../addresses/addressText";
 import { PriceSummary } from "../cart/PriceSummary";

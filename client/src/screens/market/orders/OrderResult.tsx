@@ -1,5 +1,6 @@
 import { buyerMayCancel } from "@local-courses/core/rules/orderSteps";
 import type { Order } from "@local-courses/core/schemas/order";
+import { dateTime, won } from "@local-courses/core/wording/formats";
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import type { StackNavigationProp } from "@react-navigation/stack";
 import { useQuery } from "@tanstack/react-query";
@@ -13,7 +14,6 @@ import { Loaded } from "../../../components/messages/Loaded";
 import { AppText } from "../../../components/text/AppText";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { endOrder, orderQuery, refreshAfterOrderChange } from "../../../services/market/orders";
-import { dateTime, won } from "../../../translations/formats";
 import { useSaleClock } from "../useSaleClock";
 import { CancelOrder } from "./CancelOrder";
 import { OrderBadges } from "./OrderBadges";

@@ -1,5 +1,6 @@
 import { stepsAhead, type OrderStatus } from "@local-courses/core/rules/orderSteps";
 import type { Order } from "@local-courses/core/schemas/order";
+import { dateTime } from "@local-courses/core/wording/formats";
 import Stopped from "@material-design-icons/svg/filled/cancel.svg";
 import Reached from "@material-design-icons/svg/filled/check_circle.svg";
 import Ahead from "@material-design-icons/svg/filled/radio_button_unchecked.svg";
@@ -9,7 +10,6 @@ import { View } from "react-native";
 import { RowGroup } from "../../../components/layout/RowGroup";
 import { AppText } from "../../../components/text/AppText";
 import { Icon } from "../../../components/text/Icon";
-import { dateTime } from "../../../translations/formats";
 
 function Step({ status, at }: { status: OrderStatus; at?: string }): ReactNode {
   const { t } = useTranslation();

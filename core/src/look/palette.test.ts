@@ -1,3 +1,4 @@
+import { describe, expect, test } from "vitest";
 import { PALETTES } from "./palette";
 
 function luminance(hex) {

@@ -1,8 +1,9 @@
-import type { CourseSections } from "@local-courses/core/rules/courseSections";
-import { fromIso } from "@local-courses/core/rules/koreaTime";
-import { FEW_SEATS, seatsLeft } from "@local-courses/core/rules/seats";
-import { isOver, type ShownStatus } from "@local-courses/core/rules/shownStatus";
-import type { Course } from "@local-courses/core/schemas/course";
+import type { CourseSections } from "../rules/courseSections";
+import { fromIso } from "../rules/koreaTime";
+import { FEW_SEATS, seatsLeft } from "../rules/seats";
+import type { HeadingRow } from "../rules/sectionRows";
+import { isOver, type ShownStatus } from "../rules/shownStatus";
+import type { Course } from "../schemas/course";
 import type { TFunction } from "i18next";
 import {
   audienceText,
@@ -16,7 +17,7 @@ import {
   scheduleText,
   seatCountText,
 } from "./courseWording";
-import { joinFacts } from "./formats";
+import { dayHeading, joinFacts } from "./formats";
 
 export interface RowPlace {
   status: ShownStatus;
@@ -39,6 +40,13 @@ export interface RowWording {
 
 /** A source's wording past this length is left to Detail. */
 const LONGEST_WORDING = 24;
+
+export function headingText(t: TFunction, { section, day }: HeadingRow, today: string): string {
+  if (!day)
+    return t(section === "openingSoon" ? "courses.openingUndated" : `courses.sections.${section}`);
+  const date = dayHeading(t, day, today);
+  return section === "openingSoon" ? t("courses.openingOn", { date }) : date;
+}
 
 function underDayHeading(
   t: TFunction,

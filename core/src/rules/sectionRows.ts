@@ -1,8 +1,7 @@
-import type { CourseSections } from "@local-courses/core/rules/courseSections";
-import { fromIso, koreaDay } from "@local-courses/core/rules/koreaTime";
-import type { Course } from "@local-courses/core/schemas/course";
-import { edgesAt, type CardEdges } from "../../components/layout/CardRow";
-import type { ShownSections } from "./useCourseSections";
+import type { CourseSections } from "./courseSections";
+import { fromIso, koreaDay } from "./koreaTime";
+import type { Course } from "../schemas/course";
+import type { WeekOutlook } from "./weekOutlook";
 
 export type Section = keyof CourseSections;
 
@@ -10,8 +9,10 @@ export type SectionRow = { key: string; section: Section } & (
   | { type: "strip" | "emptyWeek" | "weekEnd" | "nothing" | "filler" }
   /** `day` is a deadline's or an opening's, in the two sections that go by days. */
   | { type: "heading"; day: string | null }
-  | ({ type: "course"; course: Course } & CardEdges)
+  | { type: "course"; course: Course; first: boolean; last: boolean }
 );
+
+export type HeadingRow = Extract<SectionRow, { type: "heading" }>;
 
 export const FILLER: SectionRow = { type: "filler", key: "filler", section: "recentlyClosed" };
 
@@ -33,8 +34,15 @@ function byOpeningDay(courses: Course[], today: string): Map<string | null, Cour
   return days;
 }
 
+interface Shown {
+  sections: CourseSections;
+  outlook: WeekOutlook;
+  today: string;
+  searching: boolean;
+}
+
 /** The sections as one flat list. */
-export function sectionRows({ sections, outlook, today, searching }: ShownSections): SectionRow[] {
+export function sectionRows({ sections, outlook, today, searching }: Shown): SectionRow[] {
   const rows: SectionRow[] = [];
   const addToWeek = (type: "strip" | "emptyWeek" | "weekEnd" | "nothing"): number =>
     rows.push({ type, key: type, section: "closingThisWeek" });
@@ -50,7 +58,8 @@ export function sectionRows({ sections, outlook, today, searching }: ShownSectio
         key: key + course.id,
         section,
         course,
-        ...edgesAt(index, courses.length),
+        first: index === 0,
+        last: index === courses.length - 1,
       }),
     );
   }

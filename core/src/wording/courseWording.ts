@@ -1,13 +1,7 @@
-import { deadlineMove } from "@local-courses/core/rules/deadline";
-import {
-  endOfKoreaDay,
-  fromIso,
-  koreaClock,
-  koreaDay,
-  weekdayOf,
-} from "@local-courses/core/rules/koreaTime";
-import { seatWarning } from "@local-courses/core/rules/seats";
-import type { ClassSession, Course } from "@local-courses/core/schemas/course";
+import { deadlineMove } from "../rules/deadline";
+import { endOfKoreaDay, fromIso, koreaClock, koreaDay, weekdayOf } from "../rules/koreaTime";
+import { seatWarning } from "../rules/seats";
+import type { ClassSession, Course } from "../schemas/course";
 import type { TFunction } from "i18next";
 import { joinFacts, monthDay, nearDay, shortDate, weekdayName, won } from "./formats";
 

@@ -1,4 +1,4 @@
-import { addDays, koreaClock, koreaDay, weekdayOf } from "@local-courses/core/rules/koreaTime";
+import { addDays, koreaClock, koreaDay, weekdayOf } from "../rules/koreaTime";
 import type { TFunction } from "i18next";
 
 // Days are Korean calendar days (`YYYY-MM-DD`) and times are Korea time, wherever the device is.
@@ -45,6 +45,13 @@ export function recentTime(t: TFunction, instant: number, today: string): string
 
 export const won = (t: TFunction, amount: number): string =>
   t("common.won", { amount: amount.toLocaleString("en-US") });
+
+/** A labelled line of a detail page. */
+export interface Fact {
+  label: string;
+  value: string;
+  note?: string | null;
+}
 
 export const joinFacts = (...facts: (string | false | null | undefined)[]): string =>
   facts.filter(Boolean).join(" · ");
