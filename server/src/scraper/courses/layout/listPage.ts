@@ -60,6 +60,16 @@ function recordsOf(page: ShownPage, { columns, selectors }: Settings): CourseRec
   return lists.length > 0 || saysEmpty(page) ? lists : findLists(page, true);
 }
 
+/** Nothing has a capacity of zero, so a list with `20/0` and no `3/20` puts the capacity first. */
+function turnRatios(values: Value[]): void {
+  const RATIO = /^(\d+)( ?명? ?\/ ?)(\d+)/;
+  const ratios = values.filter(({ type, role }) => type === "count" && role === "seats");
+  const pairs = ratios.map(({ text }) => RATIO.exec(text)?.map(Number) ?? []);
+  const isPlain = pairs.some(([, first = 1, , second = 0]) => first === 0 || first < second);
+  if (isPlain || !pairs.some((pair) => pair[3] === 0)) return;
+  for (const value of ratios) value.text = value.text.replace(RATIO, "$3$2$1");
+}
+
 /** A second list for narrow screens repeats the first, perhaps with its titles cut short. */
 const areCopies = (list: CourseItem[], other: CourseItem[]): boolean =>
   list.length === other.length &&
@@ -95,6 +105,7 @@ export function readListPage(page: ShownPage, settings: Settings, today: string)
       return withSelected(page, record, values, settings);
     });
     warnings.push(...votePeriods(rows, today));
+    turnRatios(rows.flat());
     for (const section of groupBy([...rows.keys()], (row) => records[row]!.elements[0]!.parent)) {
       sharePeriods(
         above(records[section[0]!]!),

@@ -57,7 +57,11 @@ function isLabel(
     return label.role !== "applyEnd" || !isStem || !!colon;
   // One in brackets is a remark on the value before it.
   if (index > 0 && /\([^)]*$/.test(input.slice(0, index + 1))) return false;
-  if (colon) return !isStem || (colon !== "]" && (index < 3 || !/^\D+$/.test(after)));
+  if (colon)
+    return (
+      !isStem ||
+      (colon !== "]" && ((index < 3 && label.role !== "classPeriod") || !/^\D+$/.test(after)))
+    );
   const amount = AMOUNT.exec(after)?.[0];
   return amount
     ? fits(typeOf(amount), label)

@@ -7,6 +7,7 @@ import { loadHtml } from "../../html/loadHtml";
 import { textOf } from "../../html/text";
 import { readHeadings, type Headings } from "./headings";
 import { readPieces, type PageText } from "./pieces";
+import { mentionedType } from "./valueTypes";
 
 /** A page as its reader sees it. `$` still has everything, for the pager and for hidden keys. */
 export interface ShownPage extends PageText {
@@ -32,7 +33,13 @@ export function showPage(text: string, columns?: InstitutionSource["columns"]): 
   const hidden = new Set([...hiddenElements($)].filter((element) => !holdsCourses($, element)));
   for (const struck of $("del, s, strike")) {
     const beside = [struck.prev, struck.next, struck.next?.next].flatMap((node) => node ?? []);
-    if (hasDates(textOf(struck)) && hasDates(textOf(beside))) hidden.add(struck);
+    // A date or a price that was struck out for a new one is gone; one with no successor still stands.
+    const type = mentionedType(textOf(struck));
+    const isReplaced =
+      type === "fee"
+        ? mentionedType(textOf(beside)) === type
+        : hasDates(textOf(struck)) && hasDates(textOf(beside));
+    if (isReplaced) hidden.add(struck);
   }
   const body = $("body")[0] ?? $("html")[0]!;
   const headings = readHeadings($, columns);

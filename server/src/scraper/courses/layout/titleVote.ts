@@ -23,6 +23,7 @@ export function titleSigns(piece: Piece, scope?: Scope): TitleSigns {
   const [named, grouped] = [roles.includes("title"), roles.includes("group")];
   return {
     named,
+    namedAsCourse: named && /강좌|강의|과목/.test(scope!.labels[0]!.words),
     grouped,
     labelledOtherwise: roles.length > 0 && !named && !grouped,
     typed: piece.type !== "text" || (piece.labels.length > 0 && element.name !== "a"),
@@ -137,8 +138,9 @@ function wholeTitle(row: Placed[], title: Placed, isRare: (one: Placed) => boole
       return false;
     const { piece } = one;
     if (piece.element === element) {
+      const isFact = one.signs.labelledOtherwise || piece.labels[0] || /[~∼]/.test(piece.text);
       if (piece.line === line)
-        return isRare(one) || (!one.signs.typed && !one.signs.labelledOtherwise);
+        return isRare(one) || (!isFact && (element === link || !one.signs.typed));
       return element === link && isRare(one) && !one.signs.typed;
     }
     const isInside = piece.element === link || piece.element.parent === (link ?? element);

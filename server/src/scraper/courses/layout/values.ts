@@ -129,19 +129,31 @@ function shareOut(all: Piece[], scope: Scope, values: Map<Piece, Value[]>): void
 
   const pieces = all.filter((piece) => ![...ends.values(), ...counts].includes(piece));
   const types = pieces.map(typeOf);
+  // Rounds that follow each other take one turn between them.
+  const isRound = (index: number): boolean =>
+    types[index] === "dates" && NAMES_ROUND.test(pieces[index]!.text);
+  const hasTurnEach = types.filter((type) => type === "dates").length === fitting("dates").length;
+  const turns = [...pieces.keys()].filter(
+    (index) => hasTurnEach || !(isRound(index) && isRound(index - 1)),
+  );
   let last: Value | undefined;
   pieces.forEach((piece, index) => {
     const type = types[index]!;
-    const [labels, peers] = [fitting(type), pieces.filter((_, other) => types[other] === type)];
+    const labels = fitting(type);
+    const peers = turns.filter((other) => types[other] === type);
     // Which period is which cannot then be told by order, so the vote decides.
     const isUnsure = type === "dates" && labels.length > 1 && peers.length !== labels.length;
     const label = isUnsure
       ? undefined
-      : (labels[peers.indexOf(piece)] ?? labels.at(-1) ?? looseLabel(piece, scope, last));
+      : (labels[peers.findLastIndex((other) => other <= index)] ??
+        labels.at(-1) ??
+        looseLabel(piece, scope, last));
     const text = ends.has(piece) ? `${piece.text} ~ ${ends.get(piece)!.text}` : piece.text;
     const staysApart = /^(period|when|state)$/.test(label?.role ?? "") && type !== "text";
-    if (label && label === last?.label && !staysApart) last.text += (piece.gap || " ") + text;
-    else
+    if (label && label === last?.label && !staysApart) {
+      last.text += (piece.gap || " ") + text;
+      if (last.type === "text") last.type = type;
+    } else
       values.set(piece, [{ text, type, element: piece.element, scope, label, role: label?.role }]);
     if (label) last = values.get(piece)?.[0] ?? last;
   });

@@ -27,6 +27,8 @@ export const WEIGHTS = {
   /** A place's score is the mean of its pieces' signs, plus `varies` and `inEveryRow` by share. */
   title: {
     named: 6,
+    /** Beside `강좌명`, a column headed `과정명` or `프로그램명` names a group of courses. */
+    namedAsCourse: 2,
     grouped: 3,
     labelledOtherwise: -5,
     typed: -8,

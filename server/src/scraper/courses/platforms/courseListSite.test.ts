@@ -267,3 +267,75 @@ describe("a course's own page", () => {
     });
   });
 });
+
+test("a list whose counts end in zero gives the capacity first", async () => {
+  const html = tableOf(["강좌명", "정원"], ["도예", "20 / 0"], ["요가", "10 / 3"]);
+  expect((await read(html)).courses).toMatchObject([
+    { capacity: 20 },
+    { capacity: 10, applied: 3 },
+  ]);
+});
+
+test("a price that was struck out for another is gone", async () => {
+  const html = row(["접수기간", "수강료"], [APPLY, "<del>20,000원</del> 10,000원"]);
+  expect(await first(html)).toMatchObject({ fee: 10_000 });
+});
+
+test.each([
+  ["a word before it", row(["접수", "교육"], [`인터넷<br>${APPLY}`, CLASS])],
+  ["a badge like a label", card(`<i class="state">접수</i><i>${CLASS}</i><i>${APPLY}</i>`, "12명")],
+  [
+    "an earlier round",
+    row(["접수기간/교육기간"], [`1차 2026-12-28 ~ 2026-12-30<br>2차 ${APPLY}<br>${CLASS}`]),
+  ],
+])("the registration is told from the classes despite %s", async (_what, html) => {
+  const { warnings, courses } = await read(html, { page: "<p>대상 : 성인</p><p>장소 : 공방</p>" });
+  expect(courses).toMatchObject([{ applyEnd: END_OF_8TH, classStart: "2027-02-02" }]);
+  expect(warnings).toEqual([]);
+});
+
+describe("the title", () => {
+  const DATED = `<p>접수기간 : ${APPLY}</p>`;
+  const BY = ["한빛 생활문화 강사단 연합", "새솔 마을 배움 협동조합"];
+  const two = (draw) =>
+    cards(...["도예", "요가"].map((title, index) => draw(title, BY[index], index) + DATED));
+  const twoRows = (headings, draw) =>
+    tableOf(
+      [...headings, "접수기간"],
+      ...["도예", "요가"].map((title, index) => [...draw(title, BY[index]), APPLY]),
+    );
+
+  test.each([
+    ["is labelled", twoRows(["주관", "교육명"], (title, by) => [link(by, by), title])],
+    ["is labelled as a course's", twoRows(["과정명", "강좌명"], (title, by) => [by, title])],
+    ["stands under a word for courses", twoRows(["주관", "프로그램"], (title, by) => [by, title])],
+    ["has no other label", two((title, by) => `<p>${title}</p><p>강사 : ${link(by, by)}</p>`)],
+    ["is linked", two((title, by) => `<p>${by}</p><p>${link(title, title)}</p>`)],
+    ["is a heading", two((title, by) => `<p>${by}</p><h4>${title}</h4>`)],
+    ["is stressed", two((title) => `<p>${title}반</p><b>${title}</b>`)],
+    ["is no byline", two((title, by) => `<p class="org">${by}</p><p>${title}</p>`)],
+    ["is no picture", two((title) => `<img alt="${title} 사진"><p>${title}</p>`)],
+    ["is the longer", two((title, _by, index) => `<p>${"낮밤"[index]}</p><p>${title}</p>`)],
+    ["varies", two((title) => `<p>겨울 특별 강습회</p><p>${title}</p>`)],
+  ])("is the place that %s", async (_sign, html) => {
+    expect((await read(html)).courses).toMatchObject([{ title: "도예" }, { title: "요가" }]);
+  });
+
+  test.each([
+    "독서 / 2월 3일 / 초등 20명",
+    "교육 : 미래의 학교",
+    "자원봉사자 모집 20명",
+    "도예 <b>초급</b>반",
+  ])("stays whole as %s", async (title) => {
+    const html = tableOf(["강좌명", "접수기간"], [link(1, title), APPLY], [link(2, "요가"), APPLY]);
+    expect(await first(html)).toMatchObject({ title: title.replace(/<\/?b>/g, "") });
+  });
+
+  test("is taken from its tooltip when it is cut short", async () => {
+    const html = tableOf(
+      ["강좌명", "접수기간"],
+      ['<a title="흙으로 빚는 그릇">흙으로 빚…</a>', APPLY],
+    );
+    expect(await first(html)).toMatchObject({ title: "흙으로 빚는 그릇" });
+  });
+});
