@@ -69,7 +69,6 @@ function registrationScore(value: Value, row: Value[], today: string): number {
     fitsState: fitsState(value, row, today),
     comesFirst: mean(order),
     otherIsLabelled: Number(others.some(isClass)) - 2 * Number(others.some(isApply)),
-    timedEnds: /\d:\d\d.*~.*\d[./월-].*\d:\d\d/.test(value.text),
     classHours:
       /매주|요일/.test(afterDates) ||
       clocksIn(afterDates).length > 1 ||

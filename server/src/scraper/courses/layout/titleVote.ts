@@ -96,10 +96,7 @@ export function voteTitles(rows: Row[]): Piece[][] {
       const varies = new Set(all.map(({ piece }) => piece.text)).size / rows.length;
       const inEveryRow = all.length / rows.length;
       const own = mean(all.map(({ signs }) => weigh(WEIGHTS.title, signs)));
-      return [
-        all[0]!.place,
-        { inEveryRow, score: own + weigh(WEIGHTS.title, { varies, inEveryRow }) },
-      ];
+      return [all[0]!.place, { inEveryRow, score: own + weigh(WEIGHTS.title, { varies }) }];
     }),
   );
   const scoreOf = ({ place }: Placed): number => places.get(place)!.score;

@@ -7,8 +7,10 @@
  * 3. `titleVote` lines the records up and picks the place of the title.
  * 4. `values` gives every other piece the role of its label, where its type fits.
  * 5. `periodVote` settles the dates and hours that no label explains, or leaves them with a warning.
+ *    `sharedPeriods` adds a period that is stated once above the list.
  * 6. `courseTexts` joins each record's values into the source's words by role.
  *
+ * `listPage` runs these steps, and `coursePage` runs 1, 4 and 6 on a course's own page.
  * Wherever signs are weighed against each other, the weights are these.
  */
 export const WEIGHTS = {
@@ -24,7 +26,7 @@ export const WEIGHTS = {
     /** With no second record to show where one ends, each piece that it takes in has a price. */
     lonePiece: -0.15,
   },
-  /** A place's score is the mean of its pieces' signs, plus `varies` and `inEveryRow` by share. */
+  /** A place's score is the mean of its pieces' signs, plus `varies` by its share of distinct texts. */
   title: {
     named: 6,
     /** Beside `강좌명`, a column headed `과정명` or `프로그램명` names a group of courses. */
@@ -39,7 +41,6 @@ export const WEIGHTS = {
     picture: -3,
     long: 1.5,
     varies: 3,
-    inEveryRow: 2,
   },
   /** Above zero for registration, below for classes; within `margin` of zero, neither. */
   period: {
@@ -47,7 +48,6 @@ export const WEIGHTS = {
     fitsState: 3,
     comesFirst: 2,
     otherIsLabelled: 1,
-    timedEnds: 1,
     classHours: -2,
     lastsMonths: -2,
     calledPeriod: -1.5,

@@ -112,6 +112,13 @@ describe("a range with no label", () => {
     expect((await read(html)).courses.at(-1)).toMatchObject({ title: "도예", applyEnd: null });
   });
 
+  test.each([
+    ["it is called only a period", bare("성인", `기간 : ${CLASS}`)],
+    ["the registration is labelled", bare("성인", CLASS, "접수기간 : 2027-01-04 ~ 2027-03-20")],
+  ])("is the class period when %s", async (_when, html) => {
+    expect(await first(html)).toMatchObject({ classStart: "2027-02-02" });
+  });
+
   test("is left out with a warning when the order and the states disagree", async () => {
     const { courses, warnings } = await read(bare("접수중", "2026-12-20 ~ 2026-12-24", APPLY));
     expect(courses).toMatchObject([{ applyEnd: null, classStart: null }]);
@@ -338,4 +345,25 @@ describe("the title", () => {
     );
     expect(await first(html)).toMatchObject({ title: "흙으로 빚는 그릇" });
   });
+});
+
+test("a labelled state overrules a badge", async () => {
+  const html = card("<em>접수중</em>", `접수기간 : ${APPLY}`, "상태 : 마감");
+  expect(await first(html)).toMatchObject({ sourceState: "closed" });
+});
+
+test("a lone card takes in the link beside its facts", async () => {
+  const html = `<div><div><b>도예</b><p>접수기간 : ${APPLY}</p></div><p>${link(1, "상세보기")}</p></div>`;
+  expect(await first(html)).toMatchObject({ externalId: "/view?no=1" });
+});
+
+test("a card's own list of rounds is no list of courses", async () => {
+  const rounds = cards(
+    `<i>회원</i> 1차 접수 : 2026-12-28 ~ 2026-12-30`,
+    `<i>비회원</i> 2차 접수 : ${APPLY}`,
+  );
+  const html = cards(
+    `<h3>${link(1, "도예")}</h3><p>교육기간 : ${CLASS}</p><p>정원 : 12명</p>${rounds}`,
+  );
+  expect((await read(html)).courses).toMatchObject([{ title: "도예", applyEnd: END_OF_8TH }]);
 });
