@@ -55,3 +55,7 @@ export function hiddenElements($: CheerioAPI): Set<Element> {
   for (const element of $("[style]")) set(element, hides(element.attribs.style));
   return hidden;
 }
+
+/** Its class is one that a linked style sheet commonly hides, which cannot be checked. */
+export const seemsHidden = ({ attribs }: Element): boolean =>
+  /(^|\s)(hidden|hide|d-none)(\s|$)/.test(attribs.class ?? "");

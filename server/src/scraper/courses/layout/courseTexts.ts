@@ -2,9 +2,10 @@ import { COLUMNS, type Column } from "../../../config/institutionSource";
 import { parseAudiences } from "../../fields/audience";
 import type { CourseTexts } from "../../fields/courseFacts";
 import { parseState } from "../../fields/state";
+import { seemsHidden } from "../../html/hidden";
 import { NAMES_ROUND } from "./labels";
-import type { Value } from "./values";
 import { highest, weigh } from "./tally";
+import type { Value } from "./values";
 import { WEIGHTS } from "./weights";
 
 const MAX_TEXT = 2000;
@@ -25,7 +26,7 @@ export const stateOf = (values: Value[]): Value | undefined =>
         ofClasses: /^\[?(교육|강좌|강의|수업|운영|수강|학습|행사|진행)(?!.*(접수|신청|모집))/.test(
           text,
         ),
-        maybeHidden: /(^|\s)(hidden|hide|d-none)(\s|$)/.test(element.attribs.class ?? ""),
+        maybeHidden: seemsHidden(element),
       }),
   );
 

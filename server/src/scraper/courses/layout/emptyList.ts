@@ -2,6 +2,7 @@ import type { Element } from "domhandler";
 import { datesIn } from "../../fields/calendarDays";
 import { ancestorsOf } from "../../html/ancestors";
 import { isFurniture } from "../../html/furniture";
+import { seemsHidden } from "../../html/hidden";
 import { textOf } from "../../html/text";
 import type { Piece } from "./pieces";
 import type { ShownPage } from "./shownPage";
@@ -13,13 +14,12 @@ export const TROUBLE =
   /점검|오류|에러|장애(?!인)|권한|차단|비정상|중단|불러오|로딩|잠시|찾을 수 없|(조회|검색) ?중|error|loading/i;
 const COUNT = /(?:총|전체|total)[가-힣 :]{0,8}(\d[\d,]*) ?(?:건|개(?![가-힣]))/i;
 const FETCHES = /\.ajax\(|\$\.(post|get|getJSON)\(|\.load\(|fetch\(|axios|XMLHttpRequest/;
-const UNSHOWN_CLASS = /(^|\s)(hidden|hide|d-none)(\s|$)/;
 const TEMPLATE_ATTRIBUTE = /^(v|ng)-(if|else|show|for|repeat)/;
 export const TEMPLATE_MARK = /\{\{|\$\{/;
 
 const isAside = (element: Element): boolean =>
   isFurniture(element) ||
-  UNSHOWN_CLASS.test(element.attribs.class ?? "") ||
+  seemsHidden(element) ||
   Object.keys(element.attribs).some((name) => TEMPLATE_ATTRIBUTE.test(name));
 
 const pathOf = ({ element }: Piece): Element[] => [element, ...ancestorsOf(element)];

@@ -119,7 +119,8 @@ export function readListPage(page: ShownPage, settings: Settings, today: string)
     });
 
     const untitled = items.find(
-      ({ texts }) => !texts.title && (texts.applyPeriod || texts.classPeriod),
+      ({ texts, used }) =>
+        !texts.title && (texts.applyPeriod || texts.classPeriod || (texts.state && used.size > 1)),
     );
     if (untitled) {
       throw new SourceFailure(

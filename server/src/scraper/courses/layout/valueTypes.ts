@@ -79,12 +79,11 @@ export function typeOf(written: string): ValueType {
   if (isStateBadge(text)) return "state";
   if (/^(선착순?|추첨제?)(접수|모집)?$/.test(bare)) return "selection";
   if (FEE.test(text)) return "fee";
-  if (/^[(\s]*(\d{1,3}(,\d{3})+|\d{1,6})[\d\s()]{0,8}$/.test(text) && !/\d{8}/.test(text))
-    return "number";
+  if (/\d{8}/.test(text)) return timeType(text) ?? "text";
+  if (/^[(\s]*(\d{1,3}(,\d{3})+|\d{1,6})[\d\s()]{0,8}$/.test(text)) return "number";
   // `3/10` is a count; as a date it would have a weekday, a year or a second date.
   const hasDateMarks = /[~.-] ?\d|\d:\d|\d{4}\/|\d\d\/\d\d\/\d\d/.test(text);
-  if (/\d/.test(text) && !hasDateMarks && lettersIn(text.replace(COUNT_WORDS, "")) === 0) {
-    if (!/^\d{8}/.test(text)) return "count";
-  }
+  if (/\d/.test(text) && !hasDateMarks && lettersIn(text.replace(COUNT_WORDS, "")) === 0)
+    return "count";
   return timeType(text) ?? "text";
 }

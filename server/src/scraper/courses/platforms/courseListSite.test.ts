@@ -146,6 +146,15 @@ describe("a card with no recognised title", () => {
     },
   );
 
+  test("fails the read though it has no dates", async () => {
+    const html = tableOf(
+      ["강좌명", "정원", "상태"],
+      ["도예", "12", "접수중"],
+      ["", "10", "접수중"],
+    );
+    await expect(read(html)).rejects.toThrow(/no title/);
+  });
+
   test("fails the read when it has no name at all", async () => {
     await expect(read(among(`<h3>${link(2, '<img src="a.png">')}</h3>`))).rejects.toThrow(
       /no title/,
