@@ -16,6 +16,11 @@ export const feedbackSchema = z.object({
   reply: z.string().nullable(),
   createdAt: instantSchema,
   editedAt: instantSchema.nullable().describe("When its author last changed it"),
+  course: z
+    .object({ id: z.uuid(), title: z.string() })
+    .nullable()
+    .default(null)
+    .describe("What it is about"),
   mine: z.boolean(),
 });
 export type Feedback = z.infer<typeof feedbackSchema>;
@@ -25,6 +30,11 @@ export const feedbackInputSchema = z.object({
   body: typedText(FEEDBACK_LENGTH),
 });
 export type FeedbackInput = z.infer<typeof feedbackInputSchema>;
+
+export const newFeedbackSchema = feedbackInputSchema.extend({
+  courseId: z.uuid().optional().describe("The course that the post is about"),
+});
+export type NewFeedback = z.infer<typeof newFeedbackSchema>;
 
 export const feedbackAnswerSchema = z.object({
   status: z.enum(FEEDBACK_STATUSES, "required"),

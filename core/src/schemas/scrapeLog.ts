@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { FAILURE_KINDS } from "../rules/failureKinds";
 import { sourceHealthSchema } from "./city";
 import { instantSchema } from "./common";
 
@@ -10,7 +11,8 @@ export const scrapeRunSchema = z.object({
   startedAt: instantSchema,
   finishedAt: instantSchema,
   status: sourceHealthSchema.shape.lastStatus,
-  reason: z.string().nullable(),
+  failureKind: z.enum(FAILURE_KINDS).nullable().default(null),
+  reason: z.string().nullable().describe("The failure in detail, in English"),
   warnings: z.array(z.string()),
   found: z.int(),
   added: z.int(),

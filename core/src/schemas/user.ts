@@ -34,6 +34,10 @@ export const signUpSchema = z.object({
   password: newPasswordSchema,
 });
 
+const agreed = z.boolean("consentNeeded").refine(Boolean, "consentNeeded");
+export const consentSchema = z.object({ atLeast14: agreed, terms: agreed, privacy: agreed });
+export type Consent = z.infer<typeof consentSchema>;
+
 /** What the app adds to a sign-in or sign-up. */
 export const deviceSchema = z.object({
   deviceId: z

@@ -47,3 +47,24 @@ test.each([
 ])("a file with %s is refused by name", (_name, content) => {
   expect(() => load(content)).toThrow(/Cannot read .*city.json as UTF-8 JSON/);
 });
+
+const TERMS = "# 1. 서비스\n\n똠얌 강좌도 보여 줍니다.";
+const withTerms = (save: (text: string) => Uint8Array, terms = save(`${TERMS}\n`)) => {
+  const city = save(cityText({ operator: { terms: "약관.txt" } }));
+  return loadCity(join(folderForTest({ "city.json": city, "약관.txt": terms }), "city.json"));
+};
+
+test.each(["utf8", "utf16le", "utf16be"])(
+  "files that Notepad saved as %s read the same",
+  (name) => {
+    const save = (text) => iconv.encode(text.replaceAll("\n", "\r\n"), name, { addBOM: true });
+    expect(withTerms(save)).toMatchObject({ name: "한빛", policies: { terms: TERMS } });
+  },
+);
+
+test("a policy that is ANSI, empty or missing is refused with its key and the cause", () => {
+  const ansi = iconv.encode(TERMS, "cp949");
+  expect(() => withTerms(Buffer.from, ansi)).toThrow(/operator.terms.*Save it again as UTF-8/);
+  expect(() => withTerms(Buffer.from, Buffer.from("\r\n"))).toThrow(/operator.terms.*empty/);
+  expect(() => load(cityText({ operator: { terms: "gone.txt" } }))).toThrow(/terms.*gone.txt/);
+});

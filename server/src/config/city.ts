@@ -1,10 +1,12 @@
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync } from "node:fs";
 import { dirname, join, resolve } from "node:path";
 import { z } from "zod";
 import { institutionSourceSchema } from "./institutionSource";
 import { marketSettingsSchema } from "./marketSettings";
 import { newsSourceSchema } from "./newsSource";
+import { operatorSchema, readPolicies, type Policies } from "./operator";
 import { CITIES_DIR } from "./packageInfo";
+import { readSavedText } from "./savedText";
 import { SAMPLE_CITY } from "./settings";
 import { SetupError } from "./SetupError";
 
@@ -21,6 +23,7 @@ export const cityFileSchema = z.strictObject({
   institutions: z.array(institutionSourceSchema).superRefine(uniqueIds).default([]),
   news: z.array(newsSourceSchema).superRefine(uniqueIds).default([]),
   market: marketSettingsSchema.prefault({}),
+  operator: operatorSchema.prefault({}),
 });
 export type CityFile = z.input<typeof cityFileSchema>;
 
@@ -28,14 +31,19 @@ export interface City extends z.output<typeof cityFileSchema> {
   sample: boolean;
   /** The folder against which the file's relative paths resolve. */
   folder: string;
+  policies: Policies;
 }
 
 function readJson(path: string): unknown {
   try {
-    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(readFileSync(path)));
+    return JSON.parse(readSavedText(path));
   } catch (error) {
     throw new SetupError(`Cannot read ${path} as UTF-8 JSON: ${(error as Error).message}`);
   }
+}
+
+export function cityOf(file: z.output<typeof cityFileSchema>, folder: string): City {
+  return { ...file, sample: false, folder, policies: readPolicies(file.operator, folder) };
 }
 
 const shippedPath = (name: string): string => join(CITIES_DIR, `${name}.json`);
@@ -53,9 +61,5 @@ export function loadCity(nameOrPath: string): City {
   }
   const { data, error } = cityFileSchema.safeParse(readJson(path));
   if (error) throw new SetupError(`${path} has a mistake:\n${z.prettifyError(error)}`);
-  return {
-    ...data,
-    sample: path === shippedPath(SAMPLE_CITY),
-    folder: dirname(path),
-  };
+  return { ...cityOf(data, dirname(path)), sample: path === shippedPath(SAMPLE_CITY) };
 }

@@ -5,11 +5,13 @@ import type { Context } from "../context";
 import { requireRole } from "./access";
 import { accountRoutes } from "./accounts";
 import { cityRoutes } from "./city";
+import { correctionRoutes } from "./corrections";
 import { courseRoutes } from "./courses";
 import { feedbackRoutes } from "./feedback";
 import { healthRoutes } from "./health";
 import { marketRoutes } from "./market";
 import { newsRoutes } from "./news";
+import { overviewRoutes } from "./overview";
 import type { Api, FeatureRoutes } from "./routeTypes";
 import { sourceRoutes } from "./sources";
 
@@ -19,6 +21,8 @@ const FEATURES: FeatureRoutes[] = [
   courseRoutes,
   newsRoutes,
   sourceRoutes,
+  overviewRoutes,
+  correctionRoutes,
   ...accountRoutes,
   feedbackRoutes,
   ...marketRoutes,

@@ -11,6 +11,7 @@ import type { Context } from "../context";
 import { registerApi } from "./api";
 import { registerAppLinks } from "./appLinks";
 import { limitWrites } from "./limitWrites";
+import { registerOperatorPages } from "./operatorPages";
 import { sendProblem } from "./problems";
 import type { Api } from "./routeTypes";
 import { registerShortcuts } from "./shortcuts";
@@ -50,6 +51,7 @@ export async function buildApp(
   if (writesPerMinute) await limitWrites(app, writesPerMinute);
   await registerApi(app, context);
   registerAppLinks(app, phoneApp);
+  registerOperatorPages(app, context.city);
   await registerWebApp(app);
   return app;
 }

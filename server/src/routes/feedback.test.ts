@@ -27,6 +27,7 @@ test("shows a post to others with nothing about its author", async () => {
     {
       ...INPUT,
       id: post.id,
+      course: null,
       createdAt: post.createdAt,
       status: "open",
       reply: null,

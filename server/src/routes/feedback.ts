@@ -5,6 +5,7 @@ import {
   feedbackPageSchema,
   feedbackQuerySchema,
   feedbackSchema,
+  newFeedbackSchema,
 } from "@local-courses/core/schemas/feedback";
 import {
   answerPost,
@@ -47,7 +48,7 @@ export const feedbackRoutes: FeatureRoutes = {
         schema: {
           summary: "Post feedback",
           headers: writeKeyHeaders,
-          body: feedbackInputSchema,
+          body: newFeedbackSchema,
           response: { 201: feedbackSchema },
         },
       },

@@ -1,3 +1,4 @@
+import { sourceHealthSchema } from "@local-courses/core/schemas/city";
 import {
   heldRemovalSchema,
   scrapeLogQuerySchema,
@@ -6,6 +7,7 @@ import {
 import { z } from "zod";
 import type { ReadRequest } from "../context";
 import { confirmRemoval } from "../controllers/courses/heldRemovals";
+import { readSoon } from "../controllers/sources/schedule";
 import { scrapeLog } from "../controllers/sources/scrapeLog";
 import type { FeatureRoutes } from "./routeTypes";
 
@@ -13,13 +15,15 @@ const STARTED = { 202: z.void().describe("Started") };
 
 export const sourceRoutes: FeatureRoutes = {
   staff(api, context) {
-    let running: Promise<unknown> | undefined;
-    api.addHook("onClose", async () => running);
+    const running = new Map<ReadRequest, Promise<unknown>>();
+    api.addHook("onClose", () => Promise.all(running.values()));
     function startReading(request: ReadRequest): void {
-      running ??= context
+      if ([...running.keys()].some(({ force }) => force && request.force)) return;
+      const reading = context
         .readSources(request)
         .catch((error) => context.log.error(error, "Run now"))
-        .finally(() => (running = undefined));
+        .finally(() => running.delete(request));
+      running.set(request, reading);
     }
 
     api.get(
@@ -44,6 +48,22 @@ export const sourceRoutes: FeatureRoutes = {
       },
       async (_request, reply) => {
         startReading({ force: true });
+        return reply.code(202).send();
+      },
+    );
+
+    api.post(
+      "/sources/:topic/:id/reads",
+      {
+        schema: {
+          summary: "Start reading one source",
+          params: sourceHealthSchema.pick({ topic: true, id: true }),
+          response: STARTED,
+        },
+      },
+      async ({ params }, reply) => {
+        await readSoon(context, params);
+        startReading({});
         return reply.code(202).send();
       },
     );

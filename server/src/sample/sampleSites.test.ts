@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { TEST_NOW } from "../testing/fixedRecords";
 import { serverForTest } from "../testing/serverForTest";
 import { coursesAt } from "./sites/calendar/courses";
-import { markup } from "./sites/markup";
+import { markup } from "../markup";
 import { INSTITUTIONS } from "./sites/sources";
 
 test("an address that names no page is a readable 404", async () => {

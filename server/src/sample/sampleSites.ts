@@ -1,7 +1,7 @@
 import type { IncomingMessage, RequestListener } from "node:http";
 import { readCapped } from "../scraper/fetching/limits";
 import { page } from "./sites/layout";
-import { markup } from "./sites/markup";
+import { markup } from "../markup";
 import { foundationSite } from "./sites/platforms/foundation";
 import { librarySite } from "./sites/platforms/library";
 import { newspaperSite } from "./sites/platforms/newspaper";

@@ -1,6 +1,6 @@
 import type { CityFile } from "../config/city";
 import { page, paged } from "../sample/sites/layout";
-import { markup } from "../sample/sites/markup";
+import { markup } from "../markup";
 import { startLoopbackSite, type LoopbackSite, type SiteHandler } from "./loopbackSite";
 
 export interface ListedCourse {

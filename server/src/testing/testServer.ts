@@ -1,4 +1,4 @@
-import { cityFileSchema, loadCity, type CityFile } from "../config/city";
+import { cityFileSchema, cityOf, loadCity, type CityFile } from "../config/city";
 import type { PaymentGateway } from "../gateways/paymentGateway";
 import { consoleLog } from "../log";
 import { insertCourses } from "../models/courses/courses";
@@ -45,11 +45,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     city:
       options.city === "sample"
         ? loadCity("sample")
-        : {
-            ...cityFileSchema.parse({ ...TEST_CITY, ...options.city }),
-            sample: false,
-            folder: ".",
-          },
+        : cityOf(cityFileSchema.parse({ ...TEST_CITY, ...options.city }), "."),
     database: options.database ?? own!.location,
     now: () => clock.now,
     // What a test stores shows in its very next request.

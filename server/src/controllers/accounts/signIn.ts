@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { toIso } from "@local-courses/core/rules/koreaTime";
-import type { Credentials, Role, SignedIn, User } from "@local-courses/core/schemas/user";
+import type { Consent, Credentials, Role, SignedIn, User } from "@local-courses/core/schemas/user";
 import type { Context } from "../../context";
 import type { UserRow } from "../../models/accounts/tables";
 import { deleteToken } from "../../models/accounts/tokens";
@@ -14,9 +14,9 @@ import { digestOf, issueToken } from "./tokens";
 
 export async function createUser(
   { db, now }: Context,
-  fields: Pick<UserRow, "authSubject" | "passwordHash" | "role">,
+  fields: Pick<UserRow, "authSubject" | "passwordHash" | "role"> & Partial<UserRow>,
 ): Promise<UserRow> {
-  const blank = { displayName: null, pushToken: null };
+  const blank = { displayName: null, pushToken: null, consentedAt: null };
   const user = { id: randomUUID(), createdAt: toIso(now()), ...blank, ...fields };
   if (await insertUser(db, user)) return user;
   throw new Refusal(409, "usernameTaken", "That username is taken", { username: "usernameTaken" });
@@ -38,7 +38,7 @@ async function openSession(context: Context, user: UserRow, guest: Guest): Promi
 
 export async function signUp(
   context: Context,
-  { username, password }: Credentials,
+  { username, password, consent }: Credentials & { consent?: Consent },
   guest: Guest,
   key?: WriteKey,
 ): Promise<SignedIn> {
@@ -48,6 +48,7 @@ export async function signUp(
       authSubject: username,
       passwordHash,
       role: "resident",
+      consentedAt: consent ? toIso(context.now()) : null,
     });
     return openSession(inside, user, guest);
   });

@@ -59,7 +59,7 @@ export function courseTask(context: Context, institution: InstitutionSource): So
     interval: SWEEP_INTERVAL,
     retryDelay,
     async read(start) {
-      // The lease makes this the only writer, so these rows still hold when the result is stored.
+      // Under the lease only this changes the source's own values, so they hold until it stores.
       const details = await courseDetailsOf(context.db, institution.id);
       const stored = {
         courses: await coursesOf(context.db, institution.id),

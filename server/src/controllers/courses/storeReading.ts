@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from "node:util";
 import { isCurrent } from "@local-courses/core/rules/courseStatus";
 import { saveCourseDetails } from "../../models/courses/courseDetails";
-import { insertCourses, updateCourses } from "../../models/courses/courses";
+import { insertCourses } from "../../models/courses/courses";
 import type { CourseDetailRow, StoredCourse } from "../../models/courses/tables";
 import type { Db } from "../../models/database";
 import type { CourseReading } from "../../scraper/courses/readCourses";
 import { NO_COUNTS, type RunResult, type RunStart } from "../sources/sourceRun";
+import { storeUnderCorrections } from "./corrections";
 import { notesOf, withoutNotes } from "./courseNotes";
 import { deadlinesOf, nextReadAt, retryDelay } from "./readSchedule";
 import { reconcile } from "./reconcile";
@@ -61,14 +62,17 @@ export async function storeReading(
       ...NO_COUNTS,
       found,
       warnings,
-      failure: `${removed.length} of ${currentCount} current courses are missing; they stay until a second read agrees`,
+      failure: {
+        kind: "massRemoval",
+        message: `${removed.length} of ${currentCount} current courses are missing; they stay until a second read agrees`,
+      },
       memory: heldBack,
       nextRunAt: heldBack.seenAt + RECHECK_DELAY,
     };
   }
 
   await insertCourses(trx, added, { announced: isFirstImport });
-  await updateCourses(trx, [...changed, ...removed]);
+  await storeUnderCorrections(trx, source.id, [...changed, ...removed]);
   await saveCourseDetails(
     trx,
     changedDetails([...stored.courses, ...added], reading, stored.details),
@@ -79,7 +83,7 @@ export async function storeReading(
     changed: isFirstImport ? 0 : changed.length,
     removed: removed.length,
     warnings,
-    failure,
+    failure: failure ? { kind: "incomplete", message: failure } : undefined,
     memory: null,
     nextRunAt: failure
       ? now + retryDelay(source.failures + 1)

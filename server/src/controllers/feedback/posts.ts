@@ -6,9 +6,13 @@ import type {
   FeedbackInput,
   FeedbackPage,
   FeedbackQuery,
+  NewFeedback,
 } from "@local-courses/core/schemas/feedback";
 import type { User } from "@local-courses/core/schemas/user";
 import type { Context } from "../../context";
+import { findCourses } from "../../models/accounts/newCourses";
+import { findCourse } from "../../models/courses/courses";
+import type { Db } from "../../models/database";
 import {
   deletePost,
   findPost,
@@ -19,10 +23,24 @@ import {
 import type { FeedbackRow } from "../../models/feedback/tables";
 import { notFound, Refusal } from "../Refusal";
 
-function shownTo(reader: User, row: FeedbackRow | undefined): Feedback {
+async function allShownTo(db: Db, reader: User, rows: FeedbackRow[]): Promise<Feedback[]> {
+  const courses = await findCourses(
+    db,
+    rows.flatMap(({ courseId }) => courseId ?? []),
+  );
+  return rows.map(({ userId, courseId, ...post }) => {
+    const course = courseId && courses.get(courseId);
+    return {
+      ...post,
+      course: course ? { id: course.id, title: course.title } : null,
+      mine: userId === reader.id,
+    };
+  });
+}
+
+async function shownTo(db: Db, reader: User, row: FeedbackRow | undefined): Promise<Feedback> {
   if (!row) throw notFound("post");
-  const { userId, ...post } = row;
-  return { ...post, mine: userId === reader.id };
+  return (await allShownTo(db, reader, [row]))[0]!;
 }
 
 export async function listPosts(
@@ -31,22 +49,30 @@ export async function listPosts(
   query: FeedbackQuery,
 ): Promise<FeedbackPage> {
   const { rows, nextCursor } = await latestPosts(db, query);
-  return { posts: rows.map((row) => shownTo(reader, row)), nextCursor };
+  return { posts: await allShownTo(db, reader, rows), nextCursor };
 }
 
 export async function readPost({ db }: Context, reader: User, id: string): Promise<Feedback> {
-  return shownTo(reader, await findPost(db, id));
+  return shownTo(db, reader, await findPost(db, id));
 }
 
 export async function createPost(
   { db, now }: Context,
   author: User,
-  input: FeedbackInput,
+  { courseId, ...input }: NewFeedback,
 ): Promise<Feedback> {
+  if (courseId && !(await findCourse(db, courseId))) throw notFound("course");
   const identity = { id: randomUUID(), userId: author.id, createdAt: toIso(now()) };
-  const post: FeedbackRow = { ...input, ...identity, status: "open", reply: null, editedAt: null };
+  const post: FeedbackRow = {
+    ...input,
+    ...identity,
+    courseId: courseId ?? null,
+    status: "open",
+    reply: null,
+    editedAt: null,
+  };
   await insertPost(db, post);
-  return shownTo(author, post);
+  return shownTo(db, author, post);
 }
 
 /** A changed post is open again, because its status and reply were given to other words. */
@@ -58,9 +84,10 @@ export async function editPost(
 ): Promise<Feedback> {
   const post = await findPost(db, id);
   if (post?.userId !== author.id) throw notFound("post");
-  if (post.body === input.body && post.category === input.category) return shownTo(author, post);
+  if (post.body === input.body && post.category === input.category)
+    return shownTo(db, author, post);
   const edit = { ...input, status: "open" as const, editedAt: toIso(now()) };
-  return shownTo(author, await updatePost(db, { id }, edit));
+  return shownTo(db, author, await updatePost(db, { id }, edit));
 }
 
 /** Removes the post if `userId` wrote it; with no `userId`, whoever did. */
@@ -79,5 +106,5 @@ export async function answerPost(
   if (!answered && (await findPost(db, id))) {
     throw new Refusal(409, "postChanged", "The author changed this post during the answer");
   }
-  return shownTo(staff, answered);
+  return shownTo(db, staff, answered);
 }

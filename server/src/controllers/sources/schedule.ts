@@ -5,13 +5,19 @@
  */
 import { MINUTE, toIso } from "@local-courses/core/rules/koreaTime";
 import type { Context } from "../../context";
-import { dueSources, freeSources, makeDue } from "../../models/sources/sources";
+import { allSources, dueSources, freeSources, makeDue } from "../../models/sources/sources";
 import type { SourceKey, SourceRow } from "../../models/sources/tables";
+import { notFound } from "../Refusal";
 import { recordFailure, type SourceTask } from "./sourceRun";
 import { sourceTasks } from "./sourceTasks";
 
 /** How far the clocks of two servers may differ. */
 const CLOCK_SLACK = 5 * MINUTE;
+
+const READER_DIED = {
+  kind: "internal",
+  message: "The reading process stopped or hung before this read was done",
+} as const;
 
 export const rowOf = (rows: SourceRow[], { topic, id }: SourceKey): SourceRow | undefined =>
   rows.find((row) => row.topic === topic && row.id === id);
@@ -35,9 +41,8 @@ export async function mendSchedule(context: Context): Promise<void> {
     const source = rowOf(free, task);
     if (source?.leaseId && source.leaseUntil) {
       const lease = { topic: task.topic, id: task.id, leaseId: source.leaseId };
-      const reason = "The reading process stopped or hung before this read was done";
       const start = { source, startedAt: now };
-      await recordFailure(context, task, lease, start, reason, delayAfterDeath(source, task));
+      await recordFailure(context, task, lease, start, READER_DIED, delayAfterDeath(source, task));
     } else if (source && isFromTheFuture(source, task, now)) {
       await makeDue(context.db, source, now);
     }
@@ -47,4 +52,11 @@ export async function mendSchedule(context: Context): Promise<void> {
 export async function dueTasks(context: Context): Promise<SourceTask[]> {
   const due = await dueSources(context.db, context.now());
   return sourceTasks(context).filter((task) => rowOf(due, task));
+}
+
+/** Brings one source's next read forward to now, whatever its back-off says. */
+export async function readSoon({ db, now }: Context, key: SourceKey): Promise<void> {
+  const source = rowOf(await allSources(db), key);
+  if (!source) throw notFound("source");
+  await makeDue(db, source, now());
 }

@@ -14,13 +14,15 @@ import { takeLease, updateLeased, type Lease } from "../../models/sources/source
 import type { SourceKey, SourceRow } from "../../models/sources/tables";
 import { SourceFailure } from "../../scraper/SourceFailure";
 
+type Failure = Pick<SourceFailure, "kind" | "message">;
+
 export interface RunResult extends ScrapeCounts {
   warnings: string[];
   nextRunAt: number;
   /** Kept as JSON for the source's next run. */
   memory?: unknown;
   /** Set when a read that looked complete is not trusted yet. */
-  failure?: string;
+  failure?: Failure;
 }
 
 export interface RunStart {
@@ -51,11 +53,14 @@ const LEASE = 30 * SECOND;
 const WARNINGS_KEPT = 20;
 export const NO_COUNTS: ScrapeCounts = { found: 0, added: 0, changed: 0, removed: 0 };
 
-export function failureReason(context: Context, error: unknown): string {
-  if (error instanceof SourceFailure) return error.message;
+function failureOf(context: Context, error: unknown): Failure {
+  if (error instanceof SourceFailure) return error;
   context.log.error(error);
-  return `Unexpected error: ${(error as Error).message}`;
+  return { kind: "internal", message: `Unexpected error: ${(error as Error).message}` };
 }
+
+export const failureReason = (context: Context, error: unknown): string =>
+  failureOf(context, error).message;
 
 /** Stores the result, the source's state and the log entry together, if the lease still holds. */
 function finish(
@@ -76,7 +81,8 @@ function finish(
       startedAt: toIso(startedAt),
       finishedAt: toIso(context.now()),
       status: failure ? "failed" : "ok",
-      reason: failure ?? null,
+      failureKind: failure?.kind ?? null,
+      reason: failure?.message ?? null,
       warnings: warnings.slice(0, WARNINGS_KEPT),
       ...counts,
     };
@@ -99,7 +105,7 @@ export function recordFailure(
   task: SourceTask,
   lease: Lease,
   start: Pick<RunStart, "source" | "startedAt">,
-  failure: string,
+  failure: Failure,
   retryIn = task.retryDelay(start.source.failures + 1),
 ): Promise<ScrapeRun | null> {
   const result = { ...NO_COUNTS, warnings: [], failure, nextRunAt: context.now() + retryIn };
@@ -139,7 +145,7 @@ export async function runSource(
       await updateLeased(db, lease, { leaseId: null, leaseUntil: null });
       return null;
     }
-    return await recordFailure(context, task, lease, start, failureReason(context, error));
+    return await recordFailure(context, task, lease, start, failureOf(context, error));
   } finally {
     clearInterval(renewal);
   }

@@ -72,6 +72,15 @@ export async function markDelivered(db: Db, userId: string, ids: string[]): Prom
   return rows.map(({ id }) => id);
 }
 
+/** They stay in the inboxes, but those that have not rung yet never will. */
+export async function silenceNotificationsOf(db: Db, refId: string): Promise<void> {
+  await db
+    .updateTable("notifications")
+    .set({ delivered: 1 })
+    .where((row) => row.and({ refId, delivered: 0 }))
+    .execute();
+}
+
 export async function deleteNotificationsBefore(db: Db, instant: number): Promise<void> {
   await db.deleteFrom("notifications").where("sentAt", "<", toIso(instant)).execute();
 }

@@ -2,7 +2,11 @@ import type { Application, KeywordAlert } from "@local-courses/core/schemas/aler
 import type { Notice } from "@local-courses/core/schemas/notification";
 import type { User } from "@local-courses/core/schemas/user";
 
-export type UserRow = User & { passwordHash: string };
+export type UserRow = User & {
+  passwordHash: string;
+  /** When they agreed to the terms and the privacy notice, and said that they are 14 or older. */
+  consentedAt: string | null;
+};
 
 export interface FollowRow {
   userId: string;

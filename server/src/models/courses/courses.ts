@@ -1,9 +1,10 @@
 import { LINGER } from "@local-courses/core/rules/courseStatus";
 import { toIso } from "@local-courses/core/rules/koreaTime";
 import { batches, type Db } from "../database";
-import type { CourseRow, StoredCourse } from "./tables";
+import type { CorrectableCourse, CourseRow, StoredCorrection, StoredCourse } from "./tables";
 
-export function courseFromRow({ announced: _announced, ...row }: CourseRow): StoredCourse {
+export function courseFromRow(columns: CourseRow): StoredCourse {
+  const { announced: _announced, correction: _correction, ...row } = columns;
   return {
     ...row,
     audiences: JSON.parse(row.audiences),
@@ -15,7 +16,13 @@ export function courseFromRow({ announced: _announced, ...row }: CourseRow): Sto
   };
 }
 
-function toRow(course: StoredCourse): Omit<CourseRow, "announced"> {
+export function correctableFromRow(row: CourseRow): CorrectableCourse {
+  if (!row.correction) return { scraped: courseFromRow(row), correction: null };
+  const { covered, ...correction }: StoredCorrection = JSON.parse(row.correction);
+  return { scraped: { ...courseFromRow(row), ...covered }, correction };
+}
+
+export function courseToRow(course: StoredCourse): Omit<CourseRow, "announced" | "correction"> {
   return {
     ...course,
     audiences: JSON.stringify(course.audiences),
@@ -32,13 +39,14 @@ export async function findCourse(db: Db, id: string): Promise<StoredCourse | und
   return row && courseFromRow(row);
 }
 
+/** As the source has them, with no correction. */
 export async function coursesOf(db: Db, institutionId: string): Promise<StoredCourse[]> {
   const rows = await db
     .selectFrom("courses")
     .selectAll()
     .where("institutionId", "=", institutionId)
     .execute();
-  return rows.map(courseFromRow);
+  return rows.map((row) => correctableFromRow(row).scraped);
 }
 
 /** One institution's courses without its archive: a superset of those that `isListed` accepts. */
@@ -64,14 +72,14 @@ export async function insertCourses(
   { announced }: { announced: boolean },
 ): Promise<void> {
   for (const batch of batches(courses)) {
-    const rows = batch.map((course) => ({ ...toRow(course), announced: Number(announced) }));
+    const rows = batch.map((course) => ({ ...courseToRow(course), announced: Number(announced) }));
     await db.insertInto("courses").values(rows).execute();
   }
 }
 
 export async function updateCourses(db: Db, courses: StoredCourse[]): Promise<void> {
   for (const course of courses) {
-    const { id, ...columns } = toRow(course);
+    const { id, ...columns } = courseToRow(course);
     await db.updateTable("courses").set(columns).where("id", "=", id).execute();
   }
 }

@@ -1,3 +1,4 @@
+import type { Correction, CourseValues } from "@local-courses/core/schemas/correction";
 import type { Course, CourseNotes } from "@local-courses/core/schemas/course";
 
 /**
@@ -18,6 +19,22 @@ export interface CourseRow extends Omit<
   applyEndHasTime: number;
   /** 0 until keyword alerts have been matched against the course. */
   announced: number;
+  /** A `StoredCorrection`. The other columns then hold the corrected values. */
+  correction: string | null;
+}
+
+export interface StoredCorrection {
+  values: Correction;
+  /** The source's own values of the columns that the correction covers. */
+  covered: Partial<StoredCourse>;
+  /** What the source said when staff last saved the correction. */
+  sourceThen: CourseValues;
+}
+
+export interface CorrectableCourse {
+  /** As the source has it. */
+  scraped: StoredCourse;
+  correction: Omit<StoredCorrection, "covered"> | null;
 }
 
 /** What the lists never need: a course's notes, and the record of reading its own page. */

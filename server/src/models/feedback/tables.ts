@@ -1,6 +1,9 @@
 import type { Feedback } from "@local-courses/core/schemas/feedback";
 
-export type FeedbackRow = Omit<Feedback, "mine"> & { userId: string };
+export type FeedbackRow = Omit<Feedback, "mine" | "course"> & {
+  userId: string;
+  courseId: string | null;
+};
 
 export interface FeedbackTables {
   feedback: FeedbackRow;

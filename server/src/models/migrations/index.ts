@@ -9,6 +9,7 @@ import * as newsStories from "./007-news-stories";
 import * as receiptsAndDevices from "./008-receipts-and-devices";
 import * as paymentReturn from "./009-payment-return";
 import * as followStates from "./010-follow-states";
+import * as operator from "./011-operator";
 
 /** A released migration never changes: a new format is a new entry at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "008-receipts-and-devices": receiptsAndDevices,
   "009-payment-return": paymentReturn,
   "010-follow-states": followStates,
+  "011-operator": operator,
 };

@@ -92,3 +92,12 @@ export async function updateLeased(
     .executeTakeFirst();
   return numUpdatedRows > 0n;
 }
+
+/** Makes this transaction take turns with the one that stores a read of the source. */
+export async function lockSource(trx: Db, { topic, id }: SourceKey): Promise<void> {
+  await trx
+    .updateTable("sources")
+    .set((row) => ({ failures: row.ref("failures") }))
+    .where((row) => row.and({ topic, id }))
+    .execute();
+}

@@ -1,5 +1,6 @@
 import { normalizeIP } from "@fastify/rate-limit";
 import {
+  consentSchema,
   deviceSchema,
   signedInSchema,
   signInSchema,
@@ -26,7 +27,12 @@ export const authRoutes: FeatureRoutes = {
         schema: {
           summary: "Create a resident's account and sign in",
           headers: writeKeyHeaders,
-          body: signUpSchema.extend(deviceSchema.shape),
+          body: signUpSchema.extend({
+            ...deviceSchema.shape,
+            consent: consentSchema
+              .optional()
+              .describe("Its time is recorded. A caller that leaves it out must have asked for it"),
+          }),
           response: { 201: signedInSchema },
         },
       },

@@ -1,5 +1,5 @@
 import { range } from "./calendar/choice";
-import { Markup, markup } from "./markup";
+import { Markup, markup } from "../../markup";
 import { numberParam, type SiteReply } from "./site";
 
 const STYLE = new Markup(`

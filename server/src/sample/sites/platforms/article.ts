@@ -1,6 +1,6 @@
 import type { SampleStory } from "../calendar/stories";
 import { page } from "../layout";
-import { markup } from "../markup";
+import { markup } from "../../../markup";
 import type { SiteReply } from "../site";
 
 export const articlePage = (siteName: string, story: SampleStory, date: string): SiteReply =>

@@ -2,7 +2,7 @@ import { koreaClock, koreaDay } from "@local-courses/core/rules/koreaTime";
 import { scatter } from "../calendar/choice";
 import type { SampleCourse } from "../calendar/courses";
 import { dayAndTime, weekdayName } from "../calendar/days";
-import { markup, type Markup } from "../markup";
+import { markup, type Markup } from "../../../markup";
 
 export type Facts = Record<string, string>;
 

@@ -2,7 +2,7 @@ import type { InstitutionSource } from "../../../config/institutionSource";
 import { coursesAt, findCourse, type SampleCourse } from "../calendar/courses";
 import { weekdayName } from "../calendar/days";
 import { page, paged } from "../layout";
-import { markup, type Markup } from "../markup";
+import { markup, type Markup } from "../../../markup";
 import type { Platform } from "../site";
 import { applyPeriod, classPeriod, courseNotes, feeText, selectionText } from "./courseWording";
 

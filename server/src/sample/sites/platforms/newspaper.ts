@@ -3,7 +3,7 @@ import iconv from "iconv-lite";
 import type { NewsSource } from "../../../config/newsSource";
 import { dayAndTime } from "../calendar/days";
 import { findStory, storiesAt, type SampleStory } from "../calendar/stories";
-import { markup } from "../markup";
+import { markup } from "../../../markup";
 import type { Platform, SiteReply } from "../site";
 import { articlePage } from "./article";
 

@@ -2,7 +2,7 @@ import { koreaDay } from "@local-courses/core/rules/koreaTime";
 import type { NewsSource } from "../../../config/newsSource";
 import { findStory, noticeAt, storiesAt, type SampleStory } from "../calendar/stories";
 import { page, paged } from "../layout";
-import { markup, type Markup } from "../markup";
+import { markup, type Markup } from "../../../markup";
 import type { Platform } from "../site";
 import { articlePage } from "./article";
 

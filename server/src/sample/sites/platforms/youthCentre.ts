@@ -2,7 +2,7 @@ import { koreaClock, koreaDay } from "@local-courses/core/rules/koreaTime";
 import type { InstitutionSource } from "../../../config/institutionSource";
 import { coursesAt, findCourse, type SampleCourse } from "../calendar/courses";
 import { fragment, page, paged } from "../layout";
-import { markup, type Markup } from "../markup";
+import { markup, type Markup } from "../../../markup";
 import type { Platform } from "../site";
 import { classTime, courseFacts, definitionList, feeText, lastApplyDay } from "./courseWording";
 
