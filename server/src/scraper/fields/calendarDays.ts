@@ -15,7 +15,7 @@ const FUTURE_WEIGHT = 1.5;
 const FURTHEST_AHEAD = 300 * DAY;
 
 /** `YYYY-MM-DD`, or null if the calendar has no such day in this century. */
-function calendarDay(year: number, month: number, day: number): string | null {
+export function calendarDay(year: number, month: number, day: number): string | null {
   if (year < 2000 || year > 2099) return null;
   const date = new Date(Date.UTC(year, month - 1, day));
   const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;

@@ -8,6 +8,7 @@ import {
   startOfKoreaDay,
 } from "@local-courses/core/rules/koreaTime";
 import type { Published } from "@local-courses/core/rules/newsOrder";
+import { calendarDay } from "../fields/calendarDays";
 
 const LONGEST_DATE = 80;
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
@@ -35,18 +36,12 @@ const ONLY_CLOCK = /^(오늘 )?(오[전후] )?\d\d?:\d\d(:\d\d)?$/;
 const AGO = /^(?:(\d{1,3}) ?(초|분|시간|일) ?전|(방금|오늘|어제)(?: ?전)?)$/;
 const UNITS: Record<string, number> = { 초: SECOND, 분: MINUTE, 시간: HOUR, 일: DAY, 어제: DAY };
 
-function realDay(year: number, month: number, day: number): string | null {
-  const date = new Date(Date.UTC(year, month - 1, day));
-  const isReal = year >= 1990 && year < 2200 && date.getUTCMonth() === month - 1;
-  return isReal ? date.toISOString().slice(0, 10) : null;
-}
-
 function readDay(text: string, now: number): string | null {
   for (const spelling of DAY_SPELLINGS) {
     const { year, month, day } = spelling.exec(text)?.groups ?? {};
     if (!month) continue;
     const inYear = (candidate: number): string | null =>
-      realDay(candidate, Number(month) || MONTHS.indexOf(month) + 1, Number(day));
+      calendarDay(candidate, Number(month) || MONTHS.indexOf(month) + 1, Number(day));
     if (year) return inYear(Number(year) + (year.length === 2 ? 2000 : 0));
     // With no year it is the latest such day; a day's grace allows for a post dated ahead.
     const tomorrow = koreaDay(now + DAY);

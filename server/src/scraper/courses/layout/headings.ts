@@ -2,7 +2,7 @@ import type { CheerioAPI } from "cheerio";
 import { isTag, type Element } from "domhandler";
 import type { InstitutionSource } from "../../../config/institutionSource";
 import { textOf } from "../../html/text";
-import { labelsOf, type Label } from "./labels";
+import { labelsOf, type Label, type Role } from "./labels";
 
 const MAX_SPAN = 100;
 const MAX_HEADINGS = 20;
@@ -29,6 +29,10 @@ export interface Headings {
 
 export const childrenOf = ({ children }: Element): Element[] => children.filter(isTag);
 
+/** Equal for elements that are styled alike: their tag and their first class, less its number. */
+export const shapeOf = ({ name, attribs }: Element): string =>
+  `${name}.${attribs.class?.trim().split(/\s/)[0]!.replace(/\d+/g, "") ?? ""}`;
+
 /** A row with one cell per column: a cell that spans several stands in each. */
 interface Line {
   element: Element;
@@ -51,6 +55,25 @@ function gridOf(rows: Element[]): Line[] {
     }
   });
   return lines;
+}
+
+/** The columns of a table that has its headings down the side and a course in each column. */
+function courseColumns([top, ...lines]: Line[]): Line[] | undefined {
+  const roleOf = (cell?: Element): Role | undefined => labelsOf(textOf(cell))[0]?.role;
+  const [corner, ...names] = top?.cells ?? [];
+  const isName = (cell: Element): boolean =>
+    !roleOf(cell) && !/^(\d+ ?[차기]|\S{2})$/.test(textOf(cell));
+  const isTurned =
+    new Set(names).size > 1 &&
+    lines.length > 1 &&
+    lines.every(({ cells }) => cells.length === top!.cells.length && cells[2]!.name === "td") &&
+    lines.filter(({ cells }) => roleOf(cells[0])).length > lines.length / 2 &&
+    (roleOf(corner) === "title" ? !names.some(roleOf) : !roleOf(corner) && names.every(isName));
+  if (!isTurned) return undefined;
+  return top!.cells.map((element, column) => ({
+    element,
+    cells: [element, ...lines.map(({ cells }) => cells[column]!)],
+  }));
 }
 
 function headingText(cell?: Element): string {
@@ -167,6 +190,11 @@ export function readHeadings($: CheerioAPI, pinned: InstitutionSource["columns"]
   for (const table of $("table")) {
     const rows = $(table).children("thead, tbody").children("tr").toArray();
     const lines = gridOf(rows);
+    const [side, ...courses] = (!pinned && courseColumns(lines)) || [];
+    if (side) {
+      label([side], courses);
+      continue;
+    }
     const isHeader = ({ element, cells }: Line): boolean =>
       (element.parent as Element).name === "thead" || cells.every(({ name }) => name === "th");
     const firstBody = lines.findIndex((line) => !isHeader(line) && !readsAsHeader(line.cells));

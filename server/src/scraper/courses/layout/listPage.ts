@@ -2,6 +2,7 @@ import type { Element } from "domhandler";
 import { datesIn } from "../../fields/calendarDays";
 import { cleanText, textOf } from "../../html/text";
 import { SourceFailure } from "../../SourceFailure";
+import { voteBadges } from "./badgeVote";
 import { textsOf, type ReadValues } from "./courseTexts";
 import { saysEmpty } from "./emptyList";
 import { votePeriods } from "./periodVote";
@@ -95,6 +96,7 @@ export function readListPage(page: ShownPage, settings: Settings, today: string)
   const found = recordsOf(page, settings);
   const above = textAbove(page.piecesIn(page.body), found.flat());
   for (const records of found) {
+    voteBadges(records.map(({ pieces }) => pieces));
     const titles = voteTitles(records);
     const rows = records.map((record, index) => {
       const title = titles[index]!;

@@ -5,8 +5,9 @@ import { parseState } from "../../fields/state";
 import { isClock, timeTokens } from "../../fields/timeTokens";
 import { parseTimetable } from "../../fields/timetable";
 import { stateOf } from "./courseTexts";
+import type { Role } from "./labels";
 import type { Value } from "./values";
-import { groupBy, mean, weigh } from "./tally";
+import { mean, placesOf, weigh } from "./tally";
 import { WEIGHTS } from "./weights";
 
 const LONGEST_REGISTRATION = 62 * DAY;
@@ -63,6 +64,8 @@ function registrationScore(value: Value, row: Value[], today: string): number {
   });
   const next = row[row.indexOf(value) + 1];
   const [, afterDates = ""] = /.*\d[./월-] ?\d\d?(.*)/.exec(value.text) ?? [];
+  const aloneIsCalled = (name: Role): boolean =>
+    value.role === name && !others.some(({ role }) => role === name);
   const score = weigh(WEIGHTS.period, {
     saysSo:
       Number(/접수|신청|모집/.test(value.text)) - Number(/교육|수업|강의|운영/.test(value.text)),
@@ -74,8 +77,9 @@ function registrationScore(value: Value, row: Value[], today: string): number {
       clocksIn(afterDates).length > 1 ||
       (next?.type === "hours" && isWeekly(next.text)),
     lastsMonths: !!days && Date.parse(days.last) - Date.parse(days.first) > LONGEST_REGISTRATION,
-    calledPeriod: value.role === "period" && !others.some(({ role }) => role === "period"),
-    calledWhen: value.role === "when" && !others.some(({ role }) => role === "when"),
+    calledPeriod: aloneIsCalled("period"),
+    calledOtherPeriod: aloneIsCalled("period") && /[가-힣]기간/.test(value.label!.words),
+    calledWhen: aloneIsCalled("when"),
   });
   if (!isDay(value)) return score;
   // One bare day is never a deadline, and is a class only if something besides the state says so.
@@ -84,27 +88,14 @@ function registrationScore(value: Value, row: Value[], today: string): number {
   return isPosted ? 0 : Math.min(score, 0);
 }
 
-/** The rows' picked values, grouped by their label and their turn among a row's picked ones. */
-function places(
-  rows: Value[][],
-  pick: (value: Value) => boolean,
-): { value: Value; row: Value[] }[][] {
-  const all = rows.flatMap((row) =>
-    row.filter(pick).map((value, turn, { length }) => ({
-      value,
-      row,
-      place: `${value.label?.words} ${turn}/${length}`,
-    })),
-  );
-  return groupBy(all, ({ place }) => place);
-}
+const labelWords = ({ label }: Value): string | undefined => label?.words;
 
 /** Hours are those of registration when they stand with its period and are not a class's. */
 export function voteHours(rows: Value[][]): void {
   const isHours = ({ role = "hours", type }: Value): boolean =>
     role === "hours" && type === "hours";
-  for (const place of places(rows, isHours)) {
-    const votes = place.map(({ value, row }) => {
+  for (const place of placesOf(rows, isHours, labelWords)) {
+    const votes = place.map(({ item: value, row }) => {
       const before = row.slice(0, row.indexOf(value)).findLast(({ type }) => type !== "state");
       const [opens, closes] = clocksIn(value.text);
       if (!before || !isApply(before) || isWeekly(value.text) || clocksIn(before.text).length > 0)
@@ -117,21 +108,21 @@ export function voteHours(rows: Value[][]): void {
       const sharesLabel = value.scope === before.scope && value.scope?.labels.length === 1;
       return Number(sharesLabel || hasClassHours || isTooLong);
     });
-    for (const { value } of place) value.role = mean(votes) > 0.5 ? "applyHours" : "schedule";
+    for (const { item: value } of place) value.role = mean(votes) > 0.5 ? "applyHours" : "schedule";
   }
 }
 
 /** Gives a role to the dates and hours that have none. Returns a warning for each place left open. */
 export function votePeriods(rows: Value[][], today: string): string[] {
-  const verdicts = places(rows, isUndecided).map((place) => ({
+  const verdicts = placesOf(rows, isUndecided, labelWords).map((place) => ({
     place,
-    score: mean(place.map(({ value, row }) => registrationScore(value, row, today))),
+    score: mean(place.map(({ item: value, row }) => registrationScore(value, row, today))),
   }));
   const warnings = verdicts.flatMap(({ place, score }) => {
     const isClear = Math.abs(score) >= WEIGHTS.period.margin;
-    for (const { value } of place)
+    for (const { item: value } of place)
       value.role = isClear ? (score > 0 ? "applyPeriod" : "classPeriod") : undefined;
-    const { value, row } = place[0]!;
+    const { item: value, row } = place[0]!;
     const matters =
       !isClear && /[~∼]/.test(value.text) && !(row.some(isApply) && row.some(isClass));
     return matters

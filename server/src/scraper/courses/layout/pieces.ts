@@ -4,6 +4,7 @@ import { cleanText, isBlock, isUnseen, textOf } from "../../html/text";
 import type { Headings, Scope } from "./headings";
 import { labelsOf, QUALIFIER, type Label } from "./labels";
 import { partsOf, type Part } from "./runningText";
+import { typeOf } from "./valueTypes";
 
 /** Text that the markup does not part, or parts only in the middle of a value. */
 interface Run extends Pick<Part, "text" | "gap"> {
@@ -57,7 +58,7 @@ function standingLabels(
   // What ends its cell announces nothing.
   if (!/^(text|state)$/.test(type) || (heading && after?.heading !== heading)) return [];
   const labels = labelsOf(text);
-  if (labels.length === 0 || isAllOf(/^a$/)) return [];
+  if (labels.length === 0 || isAllOf(/^(a|button)$/)) return [];
   const isTerm = isAllOf(/^(th|dt)$/);
   const isBadgeWord =
     labels.length === 1 && /(접수|신청|모집|예약|마감|종료|대기자?)[\])]?$|^..$/.test(text);
@@ -93,10 +94,14 @@ function standIn({
   return text || /^(td|dd)$/.test(name) ? { text, standsFor: "picture" } : undefined;
 }
 
-/** A field's own `label` is part of a search form. */
-const labelsField = ({ name, attribs, children }: Element): boolean =>
-  name === "label" &&
-  ("for" in attribs || children.some((child) => isTag(child) && child.name === "input"));
+/** A field's own `label` is part of a search form, unless it is a name to tick. */
+function labelsField(element: Element): boolean {
+  const { name, attribs, children } = element;
+  if (name !== "label") return false;
+  const hasField = "for" in attribs || children.some((one) => isTag(one) && one.name === "input");
+  const text = textOf(element);
+  return hasField && (typeOf(text) !== "text" || labelsOf(text).length > 0);
+}
 
 /** For narrow screens, a cell may carry its heading in an attribute. */
 function ownHeading({ attribs }: Element): Scope | undefined {

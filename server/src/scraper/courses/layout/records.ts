@@ -1,7 +1,7 @@
 import type { Element } from "domhandler";
 import { ATTACHMENT, isFurniture } from "../../html/furniture";
 import { scriptCall } from "../../html/links";
-import { childrenOf, type Scope } from "./headings";
+import { childrenOf, shapeOf, type Scope } from "./headings";
 import type { Piece } from "./pieces";
 import type { ShownPage } from "./shownPage";
 import { titleSigns } from "./titleVote";
@@ -70,8 +70,6 @@ function clueOf(piece: Piece, scope?: Scope): Clue {
   };
 }
 
-const shapeOf = ({ name, attribs }: Element): string =>
-  `${name}.${attribs.class?.trim().split(/\s/)[0]!.replace(/\d+/g, "") ?? ""}`;
 const has = ({ facts }: Pick<Candidate, "facts">, kinds: RegExp): boolean =>
   [...facts.keys()].some((fact) => kinds.test(fact));
 const amountOf = ({ facts }: Pick<Candidate, "facts">): number => sum([...facts.values()]);
@@ -253,23 +251,37 @@ const areAkin = (one: Candidate, model: Candidate): boolean =>
     : shapeOf(one.elements[0]!) === shapeOf(model.elements[0]!) &&
       amountOf(one) >= WEIGHTS.record.wholeShare * amountOf(model));
 
-/** The page's lists of courses in their order. Each is akin to the one that is worth the most. */
-export function findLists(page: ShownPage, inFurniture = false): CourseRecord[][] {
-  // Of two that are worth the same, the outer comes first, since it has the links and keys.
-  const ranked = groupBy(candidatesIn(page, inFurniture), ({ list }) => list)
+/** The groups of alike candidates that could be lists, the best first. */
+function rankLists(candidates: Candidate[]): Candidate[][] {
+  const lists = groupBy(candidates, ({ list }) => list)
     .map(coursesOf)
     .map((courses) => ({ courses, worth: listWorth(courses), isRun: courses[0]?.kind === "run" }))
-    .filter(({ worth }) => worth > 0)
+    .filter(({ worth }) => worth > 0);
+  // Beside a table of named courses, a lone box with no link holds what they have in common.
+  const hasTable = lists.some(
+    ({ courses: [first, second] }) => second && first!.kind === "row" && first!.facts.has("title"),
+  );
+  const isBox = ([first, second]: Candidate[]): boolean =>
+    !second && first!.kind !== "row" && !linkKind(first!);
+  // Of two that are worth the same, the outer comes first, since it has the links and keys.
+  return lists
+    .filter(({ courses }) => !(hasTable && isBox(courses)))
     .reverse()
-    .sort((a, b) => b.worth - a.worth || Number(a.isRun) - Number(b.isRun));
+    .sort((a, b) => b.worth - a.worth || Number(a.isRun) - Number(b.isRun))
+    .map(({ courses }) => courses);
+}
+
+/** The page's lists of courses in their order. Each is akin to the one that is worth the most. */
+export function findLists(page: ShownPage, inFurniture = false): CourseRecord[][] {
+  const bestOf = (courses: Candidate[]): Candidate => highest(courses, ({ worth }) => worth)!;
   const lists: Candidate[][] = [];
   const taken = new Set<Piece>();
-  const bestOf = (courses: Candidate[]): Candidate => highest(courses, ({ worth }) => worth)!;
-  const model = ranked[0] && bestOf(ranked[0].courses);
-  for (const { courses } of ranked) {
+  let model: Candidate | undefined;
+  for (const courses of rankLists(candidatesIn(page, inFurniture))) {
     const pieces = courses.flatMap((course) => course.pieces);
-    if (pieces.some((piece) => taken.has(piece)) || (lists[0] && !areAkin(bestOf(courses), model!)))
-      continue;
+    if (pieces.some((piece) => taken.has(piece))) continue;
+    if (model && !areAkin(bestOf(courses), model)) continue;
+    model ??= bestOf(courses);
     lists.push(courses);
     for (const piece of pieces) taken.add(piece);
   }

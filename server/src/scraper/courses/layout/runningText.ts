@@ -27,13 +27,13 @@ const SEPARATOR = new RegExp(
 );
 const BRACKETED_END =
   /^[[(【](?:..[^\])】]{1,8}|마감|종료|폐강)[\])】]|[[(【](?:[^[(【]{3,10}|마감|종료|폐강)[\])】]$/g;
+const WORD_BEFORE_RANGE = /^[가-힣]{2,4}(?= \d[^~]{0,30}~)/;
 const AMOUNT = /^(월 ?)?[\d,]+ ?[명원]?(?=$|[ /(])/;
 
 /** Parts values that share a line: `성인 | 무료`, `[접수중] 도예`, or one range after another. */
 function valueParts(line: string, gap: string): Part[] {
-  const marked = line
-    .trim()
-    .replace(BRACKETED_END, (end) => (isStateBadge(end) ? `|${end}|` : end));
+  const setApart = (word: string): string => (isStateBadge(word) ? `|${word}|` : word);
+  const marked = line.trim().replace(BRACKETED_END, setApart).replace(WORD_BEFORE_RANGE, setApart);
   return marked.split(SEPARATOR).flatMap((whole, index, all): Part[] => {
     if (index % 2 === 1 || (!whole && all.length > 1)) return [];
     const [, end, next] = /~.*~/.test(whole) ? datesIn(whole) : [];

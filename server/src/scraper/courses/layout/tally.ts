@@ -23,3 +23,21 @@ export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): I
 /** The first of the items with the highest score. */
 export const highest = <Item>(items: Item[], scoreOf: (item: Item) => number): Item | undefined =>
   items.map((item) => ({ item, score: scoreOf(item) })).sort((a, b) => b.score - a.score)[0]?.item;
+
+/** Lines the rows' picked items up, by their turn among a row's picked ones and by their name. */
+export function placesOf<Item>(
+  rows: Item[][],
+  pick: (item: Item) => boolean,
+  nameOf?: (item: Item) => string | undefined,
+): { item: Item; row: Item[] }[][] {
+  const all = rows.flatMap((row) =>
+    row
+      .filter(pick)
+      .map((item, turn, { length }) => ({
+        item,
+        row,
+        place: `${nameOf?.(item)} ${turn}/${length}`,
+      })),
+  );
+  return groupBy(all, ({ place }) => place);
+}

@@ -7,6 +7,7 @@ import { groupBy, highest, mean, weigh } from "./tally";
 import { WEIGHTS } from "./weights";
 
 const TITLE_CLASS = /tit|subj|sbj|(lec|edu|course|prog|class)\w*(name|nm)/i;
+const STRESS_CLASS = /^name$|bold/;
 /** Classes such as `small_tit` and `lib_name` mark the line beside the title. */
 const BYLINE_CLASS = /small|sub(?!j)|cate|ctgr|lib|org|place|teacher|desc|badge|label|tag/i;
 const BYLINE_TEXT =
@@ -37,7 +38,8 @@ export function titleSigns(piece: Piece, scope?: Scope): TitleSigns {
     stressed: around
       .slice(0, 2)
       .some(
-        ({ name, attribs }) => /^(strong|b|dt|th|caption)$/.test(name) || attribs.class === "name",
+        ({ name, attribs }) =>
+          /^(strong|b|dt|th|caption)$/.test(name) || STRESS_CLASS.test(attribs.class ?? ""),
       ),
     byline: BYLINE_CLASS.test(element.attribs.class ?? "") || BYLINE_TEXT.test(text),
     picture: piece.standsFor !== undefined,

@@ -4,7 +4,7 @@
  * 1. `pieces` cuts the shown text into pieces. Each has a type (`valueTypes`) or is a label, known
  *    by its head word (`labels`). A column's heading labels its cells (`headings`).
  * 2. `records` finds the repeated element, row or card, that has a name and facts of a course.
- * 3. `titleVote` lines the records up and picks the place of the title.
+ * 3. `badgeVote` tells a state from a label, and `titleVote` picks the place of the title.
  * 4. `values` gives every other piece the role of its label, where its type fits.
  * 5. `periodVote` settles the dates and hours that no label explains, or leaves them with a warning.
  *    `sharedPeriods` adds a period that is stated once above the list.
@@ -51,6 +51,8 @@ export const WEIGHTS = {
     classHours: -2,
     lastsMonths: -2,
     calledPeriod: -1.5,
+    /** On top of that, for `전시기간` or `훈련기간`: a registration is seldom called anything else. */
+    calledOtherPeriod: -1.5,
     calledWhen: -4,
     margin: 1.5,
   },
