@@ -12,7 +12,7 @@ const course = listedCourse({ title: "도예", applyEnd: isoAt("2027-01-06 18:00
 const REPLIES = {
   "/courses": { courses: [course], institutions: [] },
   "/city": { name: "한빛", sample: false, now: new Date(TEST_NOW).toISOString(), sources: [] },
-  "/news": { items: [], nextCursor: null },
+  "/news/stories": { stories: [], nextCursor: null, listedUntil: "1970-01-01T00:00:00.000Z" },
 };
 
 test("on a phone, Apply opens the in-app browser and a card leaves while the app is away", async () => {

@@ -9,7 +9,11 @@ import { cityStatusSchema } from "@local-courses/core/schemas/city";
 import { courseDetailSchema, courseListSchema } from "@local-courses/core/schemas/course";
 import { feedbackPageSchema, feedbackSchema } from "@local-courses/core/schemas/feedback";
 import { marketInfoSchema } from "@local-courses/core/schemas/market";
-import { newsPageSchema, staffNewsPageSchema } from "@local-courses/core/schemas/news";
+import {
+  noticeListSchema,
+  staffNewsPageSchema,
+  storyPageSchema,
+} from "@local-courses/core/schemas/news";
 import { inboxSchema } from "@local-courses/core/schemas/notification";
 import {
   orderPageSchema,
@@ -27,7 +31,7 @@ import {
 import { scrapeLogSchema } from "@local-courses/core/schemas/scrapeLog";
 import { userSchema } from "@local-courses/core/schemas/user";
 import { detailedCourse, isoAt } from "@local-courses/core/testing/courses";
-import { newsItem } from "@local-courses/core/testing/news";
+import { newsItem, newsStory } from "@local-courses/core/testing/news";
 
 // One record of each kind, all with this id, and with an empty text wherever the API allows one.
 // Each reply passes its route's schema, so that no screen is tested on what the server never sends.
@@ -43,6 +47,7 @@ const source = {
   lastStatus: "failed",
 };
 const story = newsItem(0, { id: ID, storyId: ID, summary: "", headline: `${course.title} 모집` });
+const listed = newsStory(0, story, [{ ...story, saysMore: true }]);
 const contact = { recipient: "받는이", phone: "01012345678" };
 const place = { postcode: "12345", line1: "호수로 12", line2: "" };
 const product = {
@@ -128,7 +133,10 @@ export const REPLIES = {
     institutions: [{ ...source, kind: "library", sourceUrl: SITE }],
   }),
   [`/courses/${ID}`]: courseDetailSchema.parse(course),
-  "/news": newsPageSchema.parse(page({ items: [story] })),
+  "/news/stories": storyPageSchema.parse(page({ stories: [listed], listedUntil: listed.listedAt })),
+  "/news/notices": noticeListSchema.parse({
+    notices: [{ story: listed, from: listed.listedAt, until: course.applyEnd, hasTime: true }],
+  }),
   "/market": marketInfoSchema.parse({
     pickup: { place: "광장", time: "" },
     postcodeSearchUrl: "",

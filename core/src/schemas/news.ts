@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { SEARCH_LENGTH_LIMIT } from "../rules/newsSearch";
+import { NEWS_TOPICS } from "../rules/newsTopics";
 import { instantSchema } from "./common";
 
 export const newsKindSchema = z.enum(["cityPress", "localPaper"]);
@@ -59,11 +60,35 @@ export const newsStorySchema = z.object({
 });
 export type NewsStory = z.infer<typeof newsStorySchema>;
 
+const listingTime = z.iso.datetime({ precision: 3 }).optional();
+
+export const storyQuerySchema = newsQuerySchema.extend({
+  topic: z.enum(NEWS_TOPICS).optional().describe("Everyday notices, or calls for people"),
+  listedUntil: listingTime.describe("Leaves out later stories, so that pages hold still"),
+  listedAfter: listingTime.describe("Only stories that were listed later, wherever they sort"),
+  orAbove: newsQuerySchema.shape.cursor.describe(
+    "With `listedAfter`: also the stories above this `sortKey`",
+  ),
+});
+export type StoryQuery = z.infer<typeof storyQuerySchema>;
+
 export const storyPageSchema = z.object({
   stories: z.array(newsStorySchema),
   nextCursor: z.string().nullable(),
+  listedUntil: instantSchema.describe("The latest `listedAt` of any story, on any page"),
 });
 export type StoryPage = z.infer<typeof storyPageSchema>;
+
+export const comingNoticeSchema = z.object({
+  story: newsStorySchema,
+  from: instantSchema,
+  until: instantSchema.describe("The first instant at which it is over"),
+  hasTime: z.boolean().describe("False when the story gives only the days"),
+});
+export type ComingNotice = z.infer<typeof comingNoticeSchema>;
+
+export const noticeListSchema = z.object({ notices: z.array(comingNoticeSchema) });
+export type NoticeList = z.infer<typeof noticeListSchema>;
 
 export const newsHiddenSchema = z.object({ hidden: z.boolean() });
 

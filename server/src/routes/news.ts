@@ -3,9 +3,12 @@ import {
   newsHiddenSchema,
   newsPageSchema,
   newsQuerySchema,
+  noticeListSchema,
   staffNewsPageSchema,
   storyPageSchema,
+  storyQuerySchema,
 } from "@local-courses/core/schemas/news";
+import { listComingNotices } from "../controllers/news/comingNotices";
 import {
   listArticles,
   listStories,
@@ -19,12 +22,14 @@ const PUBLIC_LISTS = [
   {
     path: "/news/stories",
     summary: "One page of stories, each with its reprints, newest first",
+    querystring: storyQuerySchema,
     page: storyPageSchema,
     list: listStories,
   },
   {
     path: "/news",
     summary: "One page of single articles, newest first",
+    querystring: newsQuerySchema,
     page: newsPageSchema,
     list: listArticles,
   },
@@ -32,20 +37,31 @@ const PUBLIC_LISTS = [
 
 export const newsRoutes: FeatureRoutes = {
   guest(api, context) {
-    for (const { path, summary, page, list } of PUBLIC_LISTS) {
+    for (const { path, summary, querystring, page, list } of PUBLIC_LISTS) {
       const sendFirstPage = preparedReply(context, "news", async () => ({
         json: JSON.stringify(await list(context, {})),
       }));
       api.shortcuts.set(`/api${path}`, sendFirstPage);
       api.get(
         path,
-        { schema: { summary, querystring: newsQuerySchema, response: { 200: page } } },
+        { schema: { summary, querystring, response: { 200: page } } },
         (request, reply) => {
           if (!Object.values(request.query).some(Boolean)) return sendFirstPage(request, reply);
           return list(context, request.query);
         },
       );
     }
+
+    api.get(
+      "/news/notices",
+      {
+        schema: {
+          summary: "Cuts and closures with a certain date that are not over, soonest first",
+          response: { 200: noticeListSchema },
+        },
+      },
+      () => listComingNotices(context),
+    );
   },
 
   staff(api, context) {

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { HOUR, toIso } from "@local-courses/core/rules/koreaTime";
 import { newsSortKey } from "@local-courses/core/rules/newsOrder";
+import { batches } from "../models/database";
 import { markChanged } from "../models/marks";
 import { insertNews } from "../models/news/newsItems";
+import { latestListedAt } from "../models/news/newsStories";
 import type { StoredNews } from "../models/news/tables";
 import type { TestServer } from "./testServer";
 
@@ -33,7 +35,21 @@ export async function addNews(
       ...given,
     };
   });
+  // Like a sweep, each call lists its stories later than the last, though the clock stands still.
+  const latest = await latestListedAt(server.context.db);
   await insertNews(server.context.db, items);
+  const tied = items.filter(({ firstSeenAt }) => firstSeenAt === toIso(server.clock.now));
+  for (const batch of latest >= server.clock.now ? batches(tied) : []) {
+    await server.context.db
+      .updateTable("newsItems")
+      .set({ listedAt: toIso(latest + 1) })
+      .where(
+        "id",
+        "in",
+        batch.map(({ id }) => id),
+      )
+      .execute();
+  }
   await markChanged(server.context.db, "news");
   return items;
 }

@@ -6,6 +6,8 @@ import { Icon, type Glyph } from "../text/Icon";
 interface Props extends Omit<PressableProps, "children"> {
   label: string;
   selected?: boolean;
+  /** Shown after the label, unless it is 0. */
+  count?: number;
   endIcon?: Glyph;
 }
 
@@ -25,7 +27,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Drawn 40 high inside a touch target of 48. */
-export function Chip({ label, selected, endIcon, ...props }: Props): ReactNode {
+export function Chip({ label, selected, count = 0, endIcon, ...props }: Props): ReactNode {
   const tone = selected ? "onAccent" : "ink";
   const look = selected
     ? "border-accent bg-accent group-active:bg-accentPressed"
@@ -38,11 +40,18 @@ export function Chip({ label, selected, endIcon, ...props }: Props): ReactNode {
       {...props}
     >
       <View
-        className={`min-h-10 min-w-12 flex-row items-center justify-center gap-0.5 rounded-full border pl-3 ${endIcon ? "pr-2" : "pr-3"} ${look}`}
+        className={`min-h-10 min-w-12 flex-row items-center justify-center gap-0.5 rounded-full border pl-3 ${endIcon || count > 0 ? "pr-2" : "pr-3"} ${look}`}
       >
         <AppText size={14} bold tone={tone} className="shrink">
           {label}
         </AppText>
+        {count > 0 && (
+          <View className="ml-0.5 min-w-6 items-center rounded-full bg-urgent px-1.5 py-0.5">
+            <AppText size={14} bold tone="onBadge">
+              {count}
+            </AppText>
+          </View>
+        )}
         {endIcon && <Icon glyph={endIcon} size={18} tone={tone} />}
       </View>
     </Pressable>

@@ -26,6 +26,11 @@ function StaffNewsCard({ item }: { item: StaffNewsItem }): ReactNode {
       <AppText size={18} bold>
         {item.headline}
       </AppText>
+      {item.reprints.map(({ id, publisher, headline }) => (
+        <AppText key={id} size={14}>
+          {joinFacts(publisher, headline)}
+        </AppText>
+      ))}
       <View className="flex-row flex-wrap items-center gap-2">
         {item.hidden && <Badge kind="urgent" label={t("admin.hidden")} />}
         <AppText size={14} tone="inkSoft">

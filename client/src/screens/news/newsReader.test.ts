@@ -1,15 +1,15 @@
-import { newsItem } from "@local-courses/core/testing/news";
+import { newsStory } from "@local-courses/core/testing/news";
 import { trimFeed } from "../../services/news";
 import * as reader from "./newsReader";
 
-const story = (rank) => ({ id: `story ${rank}`, face: newsItem(rank), reprints: [] });
+const story = (rank) => newsStory(rank);
 const upTo = (count) => Array.from({ length: count }, (_, index) => index);
 
 test("the oldest read mark makes room", () => {
-  reader.useReadStories.setState({ ids: upTo(reader.READ_LIMIT).map(String) });
-  reader.markRead("latest");
+  reader.useReadStories.setState({ ids: upTo(reader.MARK_LIMIT).map(String) });
+  reader.addMarks(reader.useReadStories, ["latest"]);
   const { ids } = reader.useReadStories.getState();
-  expect([ids.length, ids[0], ids.at(-1)]).toEqual([reader.READ_LIMIT, "1", "latest"]);
+  expect([ids.length, ids[0], ids.at(-1)]).toEqual([reader.MARK_LIMIT, "1", "latest"]);
 });
 
 test("a full saved list refuses a story and loses none", () => {
@@ -21,16 +21,15 @@ test("a full saved list refuses a story and loses none", () => {
   expect(reader.saveStory(story(1000))).toBe(true);
 });
 
-test("a word that cannot be muted says why", () => {
-  expect([" ", "부고", "부 고"].map(reader.muteWord)).toEqual(["empty", undefined, "repeated"]);
-  expect(upTo(reader.MUTED_LIMIT).map(String).map(reader.muteWord).at(-1)).toBe("full");
+test("a word that cannot be added says why", () => {
+  const mute = (word) => reader.addWord("mutedWords", word);
+  expect([" ", "Sale", " sale"].map(mute)).toEqual(["empty", undefined, "repeated"]);
+  expect(upTo(reader.WORD_LIMITS.mutedWords).map(String).map(mute).at(-1)).toBe("full");
 });
 
-test("the device keeps the top of a long feed, with a cursor that continues it", () => {
-  const items = upTo(400).map((index) => newsItem(-index));
-  expect(trimFeed({ items, nextCursor: null, waitingIds: [] })).toEqual({
-    items: items.slice(0, 150),
-    nextCursor: items[149].sortKey,
-    waitingIds: [],
+test("the device keeps the top of a long feed", () => {
+  expect(trimFeed({ pages: upTo(9), pageParams: upTo(9) })).toEqual({
+    pages: upTo(5),
+    pageParams: upTo(5),
   });
 });

@@ -1,26 +1,23 @@
 import { koreaDay } from "@local-courses/core/rules/koreaTime";
-import type { Story } from "@local-courses/core/rules/newsStories";
+import type { NewsStory } from "@local-courses/core/schemas/news";
+import type { CardEdges } from "../../components/layout/CardRow";
 
 export type NewsRow = { key: string } & (
-  | { type: "notes" | "readLine" | "end" | "filler" }
+  | { type: "top" | "end" | "filler" }
   | { type: "day"; day: string }
-  | { type: "story"; story: Story }
+  | ({ type: "story"; story: NewsStory } & CardEdges)
 );
 
-/**
- * The stories as one flat list. The list holds its place by key, so a new `round` lets go of it.
- * The first row never changes, which keeps the search box in view while the results do.
- */
-export function newsRows(stories: Story[], readUpTo: string, round: number): NewsRow[] {
-  const rows: NewsRow[] = [{ type: "notes", key: "notes" }];
-  const firstOld = stories.findIndex(({ face }) => face.sortKey <= readUpTo);
-  let lastDay: string | undefined;
-  stories.forEach((story, index) => {
-    if (index === firstOld && index > 0) rows.push({ type: "readLine", key: `${round} line` });
-    const day = koreaDay(Date.parse(story.face.publishedAt));
-    if (day !== lastDay) rows.push({ type: "day", key: `${round} ${day}`, day });
-    lastDay = day;
-    rows.push({ type: "story", key: `${round} ${story.id}`, story });
-  });
-  return [...rows, { type: "end", key: `${round} end ${stories.length}` }];
+/** The stories as one flat list, a card to a day. */
+export function newsRows(stories: NewsStory[]): NewsRow[] {
+  const days = stories.map(({ article }) => koreaDay(Date.parse(article.publishedAt)));
+  const rows: NewsRow[] = [{ type: "top", key: "top" }];
+  for (const [index, story] of stories.entries()) {
+    const day = days[index]!;
+    const [first, last] = [day !== days[index - 1], day !== days[index + 1]];
+    if (first) rows.push({ type: "day", key: day, day });
+    rows.push({ type: "story", key: story.id, story, first, last });
+  }
+  // The list holds its place by key, and must not follow its end down as older stories load.
+  return [...rows, { type: "end", key: `end ${stories.length}` }];
 }

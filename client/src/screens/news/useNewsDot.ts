@@ -1,17 +1,13 @@
-import { ALL_NEWS, arrangeStories, isUnseen } from "@local-courses/core/rules/newsStories";
+import { isMuted } from "@local-courses/core/rules/newsStories";
+import { hasArrivals } from "@local-courses/core/rules/newsUnread";
 import { useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
-import { newsQuery } from "../../services/news";
-import { useNewsSettings, useSeenNews } from "./newsReader";
+import { firstPageQuery } from "../../services/news";
+import { useNewsSettings, useNewsVisits } from "./newsReader";
 
-/** Whether the feed holds a story that the reader has not been shown and has not muted. */
+/** Whether an unmuted story has come since the reader last had the list open. */
 export function useNewsDot(): boolean {
-  const feed = useQuery(newsQuery(ALL_NEWS)).data;
+  const page = useQuery(firstPageQuery).data;
   const mutedWords = useNewsSettings((settings) => settings.mutedWords);
-  const seen = useSeenNews();
-  return useMemo(() => {
-    if (!feed) return false;
-    const { stories, waitingIds } = arrangeStories(feed.items, feed.waitingIds, mutedWords);
-    return waitingIds.length > 0 || stories.some((story) => isUnseen(story, seen));
-  }, [feed, mutedWords, seen]);
+  const visits = useNewsVisits();
+  return page !== undefined && hasArrivals(page, visits, (story) => !isMuted(story, mutedWords));
 }

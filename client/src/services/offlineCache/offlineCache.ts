@@ -4,6 +4,7 @@ import {
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 import { trimFeed } from "../news";
+import { upgradeCachedNews } from "../newsVersion1";
 import { isPublic, queryClient } from "../queryClient";
 import { SERVER_URL } from "../serverAddress";
 import { deserializeCache, serializeCache } from "./cacheFormat";
@@ -23,6 +24,7 @@ export async function openOfflineCache(): Promise<void> {
   };
   // An unreadable cache is dropped by the library, and the lists are fetched again.
   await persistQueryClientRestore({ ...cache, maxAge: Infinity }).catch(() => {});
+  upgradeCachedNews();
   // However young the saved lists are, a start asks for newer ones.
   await queryClient.invalidateQueries({ refetchType: "none" });
   persistQueryClientSubscribe({

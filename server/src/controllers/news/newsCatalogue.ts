@@ -25,6 +25,8 @@ export interface NewsCatalogue {
   articles: NewsItem[];
   stories: CataloguedStory[];
   hiddenStoryIds: Set<string>;
+  /** The latest `listedAt` of the stories. */
+  listedUntil: string;
   wholeStory(story: CataloguedStory): NewsStory;
   /** The articles' texts, numbered by their places. It is built at the first search. */
   index(): Promise<TextIndex>;
@@ -39,12 +41,18 @@ async function indexArticles(articles: NewsItem[]): Promise<TextIndex> {
   return index;
 }
 
-function assemble({ id, sortKey, listedAt }: CataloguedStory, members: NewsItem[]): NewsStory {
+function assemble(
+  { id, sortKey, listedAt }: CataloguedStory,
+  members: NewsItem[],
+  cityName: string,
+): NewsStory {
   // The story's own article is missing only when its publisher has left the city file.
   const article = members.find((member) => member.id === id) ?? members[0]!;
+  // Papers add the name of the city, which tells its residents nothing.
+  const shown = `${cityName}시, ${article.headline}`;
   const reprints = members
     .filter((member) => member !== article)
-    .map((member) => ({ ...member, saysMore: saysMore(member.headline, article.headline) }));
+    .map((member) => ({ ...member, saysMore: saysMore(member.headline, shown) }));
   return { id, sortKey, listedAt, article, reprints };
 }
 
@@ -80,10 +88,11 @@ async function loadCatalogue(context: Context): Promise<NewsCatalogue> {
     articles,
     stories,
     hiddenStoryIds,
+    listedUntil,
     wholeStory(story) {
       if (!assembled.has(story.id)) {
         const members = story.members.map((place) => articles[place]!);
-        assembled.set(story.id, assemble(story, members));
+        assembled.set(story.id, assemble(story, members, context.city.name));
       }
       return assembled.get(story.id)!;
     },

@@ -1,10 +1,13 @@
 import { searchWords } from "@local-courses/core/rules/newsSearch";
+import { isAbout } from "@local-courses/core/rules/newsTopics";
+import { isBeyond } from "@local-courses/core/rules/newsUnread";
 import type {
   NewsItem,
   NewsPage,
   NewsQuery,
   StaffNewsPage,
   StoryPage,
+  StoryQuery,
 } from "@local-courses/core/schemas/news";
 import pLimit from "p-limit";
 import type { Context } from "../../context";
@@ -13,7 +16,7 @@ import { markChanged } from "../../models/marks";
 import { updateStoryHidden } from "../../models/news/newsList";
 import { yieldToRequests } from "../../yieldToRequests";
 import { notFound } from "../Refusal";
-import { newsCatalogue, type NewsCatalogue } from "./newsCatalogue";
+import { newsCatalogue, type CataloguedStory, type NewsCatalogue } from "./newsCatalogue";
 
 const PAGE_SIZE = 30;
 
@@ -33,7 +36,7 @@ async function search(catalogue: NewsCatalogue, q = ""): Promise<Selection["pass
   return index.holding(words);
 }
 
-async function select(context: Context, query: NewsQuery): Promise<Selection> {
+async function select(context: Context, query: StoryQuery): Promise<Selection> {
   const catalogue = await newsCatalogue(context);
   const holdsWords = await search(catalogue, query.q);
   const chosen = query.publisher ? query.publisher.split(",").map((id) => id.trim()) : undefined;
@@ -41,7 +44,10 @@ async function select(context: Context, query: NewsQuery): Promise<Selection> {
     (!query.kind || source === query.kind) && (!chosen || chosen.includes(publisherId));
   return {
     ...catalogue,
-    passes: (place) => holdsWords(place) && isFromChosen(catalogue.articles[place]!),
+    passes: (place) =>
+      holdsWords(place) &&
+      isFromChosen(catalogue.articles[place]!) &&
+      (!query.topic || isAbout(catalogue.articles[place]!, query.topic)),
   };
 }
 
@@ -70,15 +76,22 @@ export async function listArticles(context: Context, query: NewsQuery): Promise<
   return { items: found, nextCursor };
 }
 
+function isListedWithin(story: CataloguedStory, query: StoryQuery): boolean {
+  const { listedUntil, listedAfter, orAbove = story.sortKey } = query;
+  if (listedUntil && story.listedAt > listedUntil) return false;
+  return !listedAfter || isBeyond(story, { firstSeenAt: listedAfter, sortKey: orAbove });
+}
+
 /** A story is listed, whole, when any of its articles meets the filters. */
-export async function listStories(context: Context, query: NewsQuery): Promise<StoryPage> {
-  const { stories, hiddenStoryIds, passes, wholeStory } = await select(context, query);
+export async function listStories(context: Context, query: StoryQuery): Promise<StoryPage> {
+  const { stories, hiddenStoryIds, listedUntil, passes, wholeStory } = await select(context, query);
   const { found, nextCursor } = pageOf(
     stories,
     query,
-    ({ id, members }) => members.some(passes) && !hiddenStoryIds.has(id),
+    (story) =>
+      isListedWithin(story, query) && story.members.some(passes) && !hiddenStoryIds.has(story.id),
   );
-  return { stories: found.map(wholeStory), nextCursor };
+  return { stories: found.map(wholeStory), nextCursor, listedUntil };
 }
 
 export async function listStoriesForStaff(

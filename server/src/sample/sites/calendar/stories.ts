@@ -5,6 +5,7 @@ import {
   STORIES_FROM_ELSEWHERE,
   type PaperStory,
 } from "../content/paperStories";
+import { LAKESIDE_STORIES, NOTICES } from "../content/neighbourhood";
 import { DISTRICTS, PRESS_CLOSING, PRESS_RELEASES } from "../content/pressReleases";
 import { cycle, range, scatter } from "./choice";
 import { courseInTheNews } from "./courses";
@@ -67,6 +68,9 @@ function storiesOfDay(day: number): SampleStory[] {
     // Nearly the same words about another district, day and number: a different story.
     ["town", 16, every(3, release(papersHeadline, 3))],
     ["town", 19, report(LOCAL_STORIES, day + 8, 4)],
+    ["town", 5, report(LAKESIDE_STORIES, day, 0)],
+    // Each is announced five days ahead, so that one is always coming.
+    ["press", 8, every(4, written(cycle(NOTICES, Math.floor(day / 4)), PRESS_CLOSING, day, 1))],
   ];
   return plan.flatMap(([publisherId, hour, words], place) => {
     const id = day * IDS_PER_DAY + place;
@@ -78,7 +82,8 @@ function storiesOfDay(day: number): SampleStory[] {
 function published(publisherId: string, days: number[], now: number): SampleStory[] {
   return days
     .flatMap(storiesOfDay)
-    .filter((story) => story.publisherId === publisherId && story.publishedAt <= now);
+    .filter((story) => story.publisherId === publisherId && story.publishedAt <= now)
+    .sort((a, b) => a.publishedAt - b.publishedAt);
 }
 
 /** What a publisher lists at `now`, newest first. */
