@@ -94,6 +94,30 @@ test("a round that closed early has no closing alert, and the next keeps both", 
   expect(owed({ ...rounds, ...closed })).toEqual(["Open 11 10:00", "Close 15 09:00"]);
 });
 
+test("a course that was seen to close early is not announced as open", () => {
+  const closed = { sourceState: "closed", closedAt: isoAt("2027-01-11 10:20") };
+  expect(owed({ ...window("11 10:00", "15 18:00"), ...closed }, {}, "11 10:30")).toEqual([]);
+  expect(owed({ ...window(null, "15 18:00"), sourceState: "closed" })).toEqual([]);
+});
+
+test("a source that takes no applications yet does not silence the opening", () => {
+  const closed = { sourceState: "closed", closedAt: isoAt("2027-01-05 12:00") };
+  expect(owed({ ...window("11 10:00", "15 18:00"), ...closed })).toEqual(["Open 11 10:00"]);
+});
+
+test.each([
+  ["upcoming", {}, "11 12:00", []],
+  ["open", {}, "11 14:00", ["Open now"]],
+  ["open", { courseOpen: ["11T00:00"] }, "11 14:00", []],
+  ["open", {}, "12 14:00", []],
+])(
+  "followed after 09:00 on an opening day with no hour: its source says %s (%j, at %s)",
+  (sourceState, told, now, alerts) => {
+    const facts = { ...window("11 00:00", null), applyStartHasTime: false, sourceState };
+    expect(owed(facts, { followed: "11 09:30", ...told }, now)).toEqual(alerts);
+  },
+);
+
 test("an application stops the closing alert, and not the news of a cancellation", () => {
   expect(owed({}, { applied: true })).toEqual([]);
   expect(owed({ sourceState: "cancelled" }, { applied: true })).toEqual(["Cancelled now"]);

@@ -7,7 +7,7 @@
  */
 import type { Course, Round } from "../schemas/course";
 import type { CourseNotice } from "../schemas/notification";
-import { courseStatus, isCurrent, type CourseTimes } from "./courseStatus";
+import { isCurrent, type CourseTimes } from "./courseStatus";
 import {
   DAY,
   HOUR,
@@ -18,6 +18,7 @@ import {
   startOfKoreaDay,
 } from "./koreaTime";
 import { closesAt, inCurrentRound, opensAt } from "./rounds";
+import { shownStatus } from "./shownStatus";
 
 export type AlertedCourse = CourseTimes &
   Pick<Course, "id" | "title" | "applyStartHasTime" | "applyEndHasTime">;
@@ -112,21 +113,33 @@ function closingTime(period: Period, followedAt: number): number | undefined {
   return [morning, lastHour].find((time) => time > Math.max(followedAt, openingTime(period)));
 }
 
+/** The course as it would be with this period alone. */
+function inPeriod(course: AlertedCourse, period: Period, now: number): AlertedCourse {
+  const rounds = course.rounds.filter((round) => round === period);
+  return inCurrentRound({ ...course, rounds }, now);
+}
+
 function openingAlert(
   course: AlertedCourse,
   period: Period,
   follower: Follower,
   now: number,
 ): CourseAlert[] {
-  if (now > closesAt(period)) return [];
+  // Some sites say "closed" until they open, so only one that was seen afterwards counts.
+  const closedEarly = course.closedAt !== null && Date.parse(course.closedAt) >= opensAt(period);
+  if (closedEarly || now > closesAt(period)) return [];
   const notice = noticeOf("courseOpen", course, period);
+  const onceShownOpen = (): CourseAlert[] =>
+    shownStatus(inPeriod(course, period, now), now) === "open" ? [{ at: null, notice }] : [];
   if (!period.applyStart) {
-    const opened = course.rounds.length === 0 && courseStatus(course, now) === "open";
-    return opened && !wasToldOf(follower.told(notice.kind), null) ? [{ at: null, notice }] : [];
+    const isNews = course.rounds.length === 0 && !wasToldOf(follower.told(notice.kind), null);
+    return isNews ? onceShownOpen() : [];
   }
   const at = openingTime(period);
   const held = heldOccasion(notice, course, follower);
-  if (!held) return at > follower.followedAt ? [{ at, notice }] : [];
+  if (!held && at > follower.followedAt) return [{ at, notice }];
+  // With no stated hour, a follow after 09:00 may still come before the opening.
+  if (!held) return !notice.hasTime && now < opensAt(period) + DAY ? onceShownOpen() : [];
   // An opening that moved later is corrected when it comes, since that is when the race starts.
   const correction = { at: at > now ? at : null, notice: { ...notice, corrected: true } };
   return corrects(notice, held) ? [correction] : [];
@@ -138,8 +151,7 @@ function wantsClosing(
   follower: Follower,
   now: number,
 ): boolean {
-  const rounds = course.rounds.filter((round) => round === period);
-  const closedEarly = inCurrentRound({ ...course, rounds }, now).sourceState === "closed";
+  const closedEarly = inPeriod(course, period, now).sourceState === "closed";
   return period.applyEnd !== null && !follower.applied && !closedEarly;
 }
 

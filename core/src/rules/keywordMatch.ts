@@ -1,10 +1,10 @@
 import type { KeywordAlertInput } from "../schemas/alert";
 import type { Course } from "../schemas/course";
 import type { KeywordNotice } from "../schemas/notification";
-import { canFollow } from "./courseAlerts";
-import type { CourseTimes } from "./courseStatus";
+import { opensAt } from "./rounds";
+import { isOver, shownStatus, type ShownCourse } from "./shownStatus";
 
-type NewCourse = CourseTimes & Pick<Course, "id" | "title" | "audiences" | "institutionId">;
+type NewCourse = ShownCourse & Pick<Course, "id" | "title" | "audiences" | "institutionId">;
 
 /** Unlike search, this keeps word breaks: an alert for "art" must not ring for "guitar tuning". */
 export const foldKeyword = (text: string): string =>
@@ -16,6 +16,12 @@ const passesAlertFilters = (
 ): boolean =>
   (!audience || course.audiences.includes(audience)) &&
   (!institutionId || course.institutionId === institutionId);
+
+function takesApplications(course: NewCourse, now: number): boolean {
+  const status = shownStatus(course, now);
+  if (status === "closedEarly") return course.rounds.some((round) => opensAt(round) > now);
+  return !isOver(status);
+}
 
 export const isSameAlert = (a: KeywordAlertInput, b: KeywordAlertInput): boolean =>
   foldKeyword(a.keyword) === foldKeyword(b.keyword) &&
@@ -44,7 +50,7 @@ export function keywordNotices<
   now: number,
   isNewFor: (alert: Alert, course: Subject) => boolean = () => true,
 ): (KeywordNotice & Pick<Alert, "userId">)[] {
-  const courses = newCourses.filter((course) => canFollow(course, now));
+  const courses = newCourses.filter((course) => takesApplications(course, now));
   const titles = courses.map(({ title }) => foldKeyword(title));
   const notices = [];
   for (const [folded, sharing] of groupBy(alerts, ({ keyword }) => foldKeyword(keyword))) {

@@ -1,13 +1,14 @@
 import type { Course, CourseStatus } from "../schemas/course";
-import { courseStatus } from "./courseStatus";
+import { courseStatus, type CourseTimes } from "./courseStatus";
 
+export type ShownCourse = CourseTimes & Pick<Course, "applyStartHasTime">;
 export type ShownStatus = CourseStatus | "closedEarly" | "cancelled";
 
 /**
  * What a resident is told of a course in its current round. The API's `status` goes by the dates
  * alone; this also heeds the institution where its word is the more exact.
  */
-export function shownStatus(course: Course, now: number): ShownStatus {
+export function shownStatus(course: ShownCourse, now: number): ShownStatus {
   const status = courseStatus(course, now);
   if (status !== "removed" && course.sourceState === "cancelled") return "cancelled";
   if (status !== "open") return status;

@@ -65,6 +65,24 @@ test("an alarm that could not be set again still rings only once", async () => {
   expect(phone.shown()).toEqual([OPENS]);
 });
 
+test.each([
+  ["upcoming", 1],
+  ["open", 0],
+])(
+  "an opening today with no hour, followed while %s, rings %i times",
+  async (sourceState, times) => {
+    await following({
+      applyStart: isoAt("2027-01-06 00:00"),
+      applyStartHasTime: false,
+      sourceState,
+    });
+    expect(phone.shown()).toEqual([]);
+    await revise({ sourceState: "open" });
+    await phone.comeBack();
+    expect(phone.shown()).toHaveLength(times);
+  },
+);
+
 test("later rounds are set ahead, and named", async () => {
   const rounds = [
     round("1차", "2027-01-07 10:00", "2027-01-08 18:00"),

@@ -46,7 +46,6 @@ export const alerts = {
   follows: "Followed courses",
   followsEmpty: "Tap “Notify me” on a course to hear when registration opens and closes.",
   unfollow: "Stop following {{title}}",
-  ended: "Registration has ended",
   noDeadline: "No dates stated",
   matches: "New courses",
   openNow: "Registration is open",

@@ -44,7 +44,6 @@ export const alerts = {
   follows: "알림 받는 강좌",
   followsEmpty: "강좌에서 ‘알림 받기’를 누르면 접수 시작과 마감을 알려 드려요.",
   unfollow: "{{title}} 알림 끄기",
-  ended: "접수가 끝났어요",
   noDeadline: "접수 기간 안내 없음",
   matches: "새 강좌",
   openNow: "접수 중이에요",

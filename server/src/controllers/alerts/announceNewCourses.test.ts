@@ -67,6 +67,7 @@ test("is silent about a first import and about closed courses", async () => {
   const { server, announce } = await watching({ keyword: "코딩" });
   await server.addCourses({ title: "처음 읽은 코딩" });
   await addNewCourses(server, { title: "끝난 코딩", applyEnd: isoAt("2027-01-06 12:00") });
+  await addNewCourses(server, { title: "일찍 마감한 코딩", sourceState: "closed" });
   expect(await announce()).toEqual([]);
 });
 

@@ -40,7 +40,7 @@ export async function follow(context: Context, userId: string, courseId: string)
   const now = context.now();
   const course = await getCourse(context, courseId);
   if (!canFollow(course, now)) throw new Refusal(409, "courseClosed", "Registration has ended");
-  // An opening with no date cannot be compared with the follow's time later, so it is settled now.
+  // An opening with no date or hour cannot be compared with the follow's time later, so it is settled now.
   const newcomer = { followedAt: now, applied: false, told: () => [] };
   const opened = owedAlerts(course, newcomer, now).find(({ at }) => at === null);
   await insertFollow(context.db, {

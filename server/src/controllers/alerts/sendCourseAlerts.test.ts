@@ -57,6 +57,17 @@ test("sends nothing for a moment before the follow", async () => {
   expect(await runAt("11 10:02")).toBe(0);
 });
 
+test("on an opening day with no hour, those who followed before the site opened hear of it", async () => {
+  const today = { applyStart: isoAt("2027-01-06 00:00"), applyStartHasTime: false };
+  const { server, course, revise, runAt } = await following({ ...today, sourceState: "upcoming" });
+  expect(await runAt("06 14:41")).toBe(0);
+  await revise({ sourceState: "open" });
+  const latecomer = await signedIn(server);
+  await server.call("PUT", `/api/courses/${course.id}/follow`, latecomer);
+  expect([await runAt("06 15:00"), await runAt("06 15:01")]).toEqual([1, 0]);
+  expect(await inboxOf(server, latecomer)).toEqual([]);
+});
+
 test("following again keeps an alert that is already due", async () => {
   const { server, runAt, setFollow } = await following();
   server.clock.now = at("2027-01-11 10:00:30");

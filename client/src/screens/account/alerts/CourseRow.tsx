@@ -1,10 +1,7 @@
-import { cancellationOf, canFollow } from "@local-courses/core/rules/courseAlerts";
-import {
-  courseStatus,
-  isEndedBySource,
-  nextStatusChange,
-} from "@local-courses/core/rules/courseStatus";
+import { cancellationOf } from "@local-courses/core/rules/courseAlerts";
+import { nextStatusChange } from "@local-courses/core/rules/courseStatus";
 import { inCurrentRound } from "@local-courses/core/rules/rounds";
+import { isOver, shownStatus } from "@local-courses/core/rules/shownStatus";
 import type { Course } from "@local-courses/core/schemas/course";
 import { useNavigation } from "@react-navigation/native";
 import type { TFunction } from "i18next";
@@ -19,11 +16,12 @@ function nextStep(t: TFunction, course: Course, now: number): string {
   const cancellation = cancellationOf(course);
   if (cancellation) return t(`alerts.${cancellation}`);
   const round = inCurrentRound(course, now);
-  const upcoming = courseStatus(course, now) === "upcoming";
-  if (!canFollow(course, now) || (!upcoming && isEndedBySource(round))) return t("alerts.ended");
-  const [kind, moment, hasTime] = upcoming
-    ? (["courseOpen", round.applyStart, round.applyStartHasTime] as const)
-    : (["courseClose", round.applyEnd, round.applyEndHasTime] as const);
+  const status = shownStatus(round, now);
+  if (isOver(status)) return t(`courses.statuses.${status}`);
+  const [kind, moment, hasTime] =
+    status === "upcoming"
+      ? (["courseOpen", round.applyStart, round.applyStartHasTime] as const)
+      : (["courseClose", round.applyEnd, round.applyEndHasTime] as const);
   if (!moment) return t("alerts.noDeadline");
   return courseNoticeText(t, { kind, refId: course.id, title: course.title, moment, hasTime });
 }
