@@ -58,6 +58,28 @@ test("a cancelled course says so in the inbox and among the follows", async ({ p
   await expect(rows.filter({ hasText: "중앙도서관" })).toBeVisible();
 });
 
+test("a followed course reads in Alerts as it does in the list", async ({ page, server }) => {
+  const today = { applyStart: isoAt("2027-01-06 00:00"), applyStartHasTime: false };
+  const { account } = await following(server, { ...today, sourceState: "upcoming" });
+  const [full] = await server.addCourses({ sourceState: "closed" });
+  await server.call("PUT", `/api/courses/${full.id}/follow`, account);
+  await openSignedIn(page, "/alerts", account);
+  await expect(page.getByRole("button", { name: "Registration opens Wed, Jan 6" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Closed early" })).toBeVisible();
+});
+
+test("a restarted app keeps its alerts until the account is deleted", async ({ page, server }) => {
+  const { account, course } = await following(server);
+  await openSignedIn(page, "/alerts", account);
+  await expect(page.getByText("Registration closes Wed, Jan 20 18:00")).toBeVisible();
+  const toggle = page.getByRole("switch", { name: "Notify me" }).last();
+  await page.goto(`/courses/${course.id}`);
+  await expect(toggle).toBeChecked();
+  await server.call("DELETE", "/api/account", account);
+  await page.reload();
+  await expect(toggle).not.toBeChecked();
+});
+
 test("an account deleted on another device is no longer notifying", async ({ page, server }) => {
   const { account, course } = await following(server);
   await page.clock.install({ time: server.clock.now });

@@ -1,7 +1,6 @@
 import type { Problem } from "@local-courses/core/schemas/common";
 import { create, isAxiosError, isCancel, type AxiosRequestConfig } from "axios";
 import { useConnection } from "../stores/connection";
-import { forgetFollows } from "../stores/follows";
 import { endSession, useSession } from "../stores/session";
 import { randomId } from "./randomId";
 import { SERVER_URL } from "./serverAddress";
@@ -55,8 +54,6 @@ api.interceptors.response.use(
     const token = useSession.getState().session?.token;
     if (code === "signInRequired" && error.config?.headers.Authorization === `Bearer ${token}`) {
       endSession();
-      // The account may be gone. If it is not, signing in brings them back.
-      forgetFollows();
       askToSignIn();
     }
     throw error;

@@ -4,6 +4,9 @@ import { persistedStore } from "./persistedStore";
 
 // What the phone needs to alert with no token. Closing the app keeps it; signing out does not.
 
+/** Whose they are. The id opens nothing; the phone asks by it whether the account was deleted. */
+export const useAlertOwner = persistedStore("alertOwner", { accountId: "" });
+
 export const useFollows = persistedStore("follows", {
   courseIds: [] as string[],
   followedAt: {} as Record<string, number>,
@@ -36,6 +39,7 @@ export const useAlertLedger = persistedStore("alertLedger", {
 
 /** Removes the account's follows and keywords from this device. Applications are the device's own. */
 export function forgetFollows(): void {
+  useAlertOwner.setState({ accountId: "" });
   useFollows.setState({ courseIds: [], followedAt: {} });
   useKeywords.setState({ alerts: [], knownThrough: {} });
   useApplications.setState({ onServer: {} });

@@ -6,6 +6,7 @@ function alertServer() {
     clockAhead: 0,
     offline: false,
     refusesTokens: false,
+    accountExists: true,
     institutions: [{ id: "central", lastFetchedAt: "2027-01-06T03:00:00.000Z" }],
     courses: [],
     /** Courses that have left the list and still answer at their own address. */
@@ -33,6 +34,7 @@ function alertServer() {
       user: { id: "u1", authSubject: "reader" },
     }),
     "post /auth/sign-out": () => {},
+    "get /accounts/u1": () => ({ exists: server.accountExists }),
     "put /account/push-token": (_id, { pushToken }) => void (server.pushToken = pushToken),
     "get /city": () => ({ now: server.now(), sources: [] }),
     "get /courses": () => ({ courses: server.courses, institutions: server.institutions }),

@@ -6,7 +6,7 @@ import { addNewCourses } from "../testing/newCourses";
 import { serverForTest } from "../testing/serverForTest";
 
 const OPEN_TO_GUESTS =
-  /^(GET \/(health|city|courses|news|market|products|images|payments)(\/.*)?|POST \/auth\/sign-(in|up))$/;
+  /^(GET \/(health|city|courses|news|market|products|images|payments|accounts)(\/.*)?|POST \/auth\/sign-(in|up))$/;
 const POST = { category: "bug", body: "화면이 안 열려요" };
 const BODIES = { "PUT /feedback/{id}": POST, "PUT /addresses/{id}": ADDRESS };
 

@@ -32,11 +32,13 @@ beforeEach(async () => {
   phone.server.requests = [];
 });
 
-test("makes one conditional request, with no token on the wire or the device", async () => {
+test("makes one conditional request for the list, with no token on the wire or the device", async () => {
   expect(await phone.wake()).toEqual([BackgroundTaskResult.Success]);
   await phone.wake();
   expect(phone.server.requests).toEqual([
+    { route: "get /accounts/u1", status: 200, token: undefined },
     { route: "get /courses", status: 200, token: undefined },
+    { route: "get /accounts/u1", status: 200, token: undefined },
     { route: "get /courses", status: 304, token: undefined },
   ]);
   const stored = await phone.storage.multiGet(await phone.storage.getAllKeys());
@@ -120,6 +122,13 @@ test("a source's first import is silent, and its next course is not", async () =
   phone.server.add({ title: "호수 코딩 2", institutionId: "lakeside" });
   await phone.wake();
   expect(phone.system.shown).toMatchObject([{ content: { title: "호수 코딩 2" } }]);
+});
+
+test("an account deleted on another device rings no more", async () => {
+  phone.server.accountExists = false;
+  phone.server.add({ title: "코딩 1" });
+  await phone.wake();
+  expect([phone.shown(), phone.alarms()]).toEqual([[], []]);
 });
 
 test("speaks the resident's language", async () => {

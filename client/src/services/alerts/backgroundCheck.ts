@@ -3,11 +3,15 @@ import { canFollow } from "@local-courses/core/rules/courseAlerts";
 import * as BackgroundTask from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 import { useLastCheck } from "../../stores/alertSettings";
+import { useClockOffset } from "../../stores/clockOffset";
 import { useKeywords } from "../../stores/follows";
 import { storesRestored } from "../../stores/persistedStore";
+import { forgetAccountIfDeleted } from "../account";
+import { cityQuery } from "../city";
 import { trueNow } from "../clock";
 import { fetchListIfChanged } from "../courses";
 import { applyLanguage } from "../language";
+import { queryClient } from "../queryClient";
 import { syncSchedule } from "./localSchedule";
 import { noteFirstLists, ringForNewCourses } from "./newCourses";
 import { followedCourses, saveFromList } from "./savedCourses";
@@ -15,6 +19,12 @@ import { followedCourses, saveFromList } from "./savedCourses";
 const TASK = "checkCourses";
 const MINUTES_BETWEEN = 60;
 const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
+
+/** After a restart, a clock that was wrong is corrected only once the server confirms it. */
+async function confirmClock(): Promise<void> {
+  if (useClockOffset.getState().offset !== 0)
+    await queryClient.prefetchQuery({ ...cityQuery, staleTime: 0 });
+}
 
 async function readList(): Promise<void> {
   const list = await fetchListIfChanged(useLastCheck.getState().etag);
@@ -28,8 +38,10 @@ async function readList(): Promise<void> {
 defineTask(TASK, async () => {
   await storesRestored();
   applyLanguage();
-  // Offline or unchanged, the alarms are still set again.
-  return readList()
+  await confirmClock();
+  // Each step runs though the one before it failed: offline, the alarms are still set again.
+  return forgetAccountIfDeleted()
+    .finally(readList)
     .finally(syncSchedule)
     .then(
       () => Success,

@@ -1,4 +1,4 @@
-import { SECOND } from "@local-courses/core/rules/koreaTime";
+import { MINUTE, SECOND } from "@local-courses/core/rules/koreaTime";
 import { tap } from "expo-notifications";
 import { newPhone, settle } from "../../testing/alertPhone";
 
@@ -62,12 +62,35 @@ test("follows are readable after a restart, offline and with no sign-in", async 
   expect(phone.app("services/alerts/savedCourses").followedCourses()).toEqual([course]);
 });
 
-test("an account deleted on another device stops alerting on this one", async () => {
+describe.each([
+  ["refuses its token", () => settle(20 * SECOND)],
+  ["is asked at the next start", () => phone.open()],
+])("when the server %s, a phone", (_when, hearFromServer) => {
+  async function alarmsLeft(state) {
+    await phone.signIn();
+    await phone.follow(course);
+    Object.assign(server, { refusesTokens: true }, state);
+    await hearFromServer();
+    return phone.alarms();
+  }
+
+  test("goes on alerting for an account that is still there", async () => {
+    expect(await alarmsLeft({})).toEqual(["20 09:00"]);
+  });
+
+  test("stops for one that was deleted on another device", async () => {
+    expect(await alarmsLeft({ accountExists: false })).toEqual([]);
+    expect(stores().useFollows.getState().courseIds).toEqual([]);
+  });
+});
+
+test("an app that stays open with no token learns that its account was deleted", async () => {
   await phone.signIn();
   await phone.follow(course);
-  server.refusesTokens = true;
-  await settle(20 * SECOND);
-  expect([stores().useFollows.getState().courseIds, phone.alarms()]).toEqual([[], []]);
+  await phone.open();
+  server.accountExists = false;
+  await settle(5 * MINUTE);
+  expect(phone.alarms()).toEqual([]);
 });
 
 describe("an application", () => {

@@ -1,10 +1,11 @@
-import { SECOND } from "@local-courses/core/rules/koreaTime";
+import { MINUTE, SECOND } from "@local-courses/core/rules/koreaTime";
 import { QueryObserver } from "@tanstack/react-query";
 import { useAlertSettings } from "../../stores/alertSettings";
 import { useClockOffset } from "../../stores/clockOffset";
 import { useApplications, useFollows, useKeywords, useSavedCourses } from "../../stores/follows";
 import { useSession } from "../../stores/session";
 import { i18n } from "../../translations";
+import { forgetAccountIfDeleted } from "../account";
 import { coursesQuery, type CourseCatalogue } from "../courses";
 import { onReturnToApp } from "../foreground";
 import { queryClient } from "../queryClient";
@@ -30,6 +31,9 @@ const stopAll =
 
 /** For background work that the next poll or change repeats anyway. */
 const retriedLater = (): void => {};
+
+/** A listener for a query whose fetch does all the work. */
+const keepFresh = (): void => {};
 
 const cachedList = (): CourseCatalogue | undefined =>
   queryClient.getQueryData(coursesQuery.queryKey);
@@ -89,7 +93,6 @@ function watchAccount(): Stop {
     notifyOnChangeProps: ["dataUpdatedAt"],
   });
   // Each of these two copies itself to the device whenever it is fetched.
-  const keepFresh = (): void => {};
   return stopAll(
     new QueryObserver(queryClient, followsQuery).subscribe(keepFresh),
     new QueryObserver(queryClient, keywordAlertsQuery).subscribe(keepFresh),
@@ -100,18 +103,30 @@ function watchAccount(): Stop {
   );
 }
 
+/** Starts at a launch and after a refused token, which does not say why it was refused. */
+const watchForDeletion = (): Stop =>
+  new QueryObserver(queryClient, {
+    queryKey: ["accountDeletion"],
+    queryFn: () => forgetAccountIfDeleted().then(() => null),
+    staleTime: 0,
+    refetchInterval: 5 * MINUTE,
+  }).subscribe(keepFresh);
+
+const watchSession = (): Stop =>
+  useSession.getState().session ? watchAccount() : watchForDeletion();
+
 /** Opens tapped pushes, keeps the phone's schedule in step, and collects the inbox while signed in. */
 export function watchAlerts(): Stop {
-  let stopAccount = useSession.getState().session ? watchAccount() : undefined;
+  let stopSession = watchSession();
   return stopAll(
     pushGateway.onReceive(openPush),
     watchList(),
     watchSchedule(),
     useSession.subscribe(({ session }, before) => {
       if (session?.token === before.session?.token) return;
-      stopAccount?.();
-      stopAccount = session ? watchAccount() : undefined;
+      stopSession();
+      stopSession = watchSession();
     }),
-    () => stopAccount?.(),
+    () => stopSession(),
   );
 }

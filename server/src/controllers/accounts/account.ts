@@ -10,6 +10,7 @@ import {
   releasePushToken,
   staffIds,
   updateUser,
+  userExists,
 } from "../../models/accounts/users";
 import { inTransaction, type Db } from "../../models/database";
 import { markChanged } from "../../models/marks";
@@ -22,6 +23,8 @@ export const INBOX_KEPT = 90 * DAY;
 export function findAccount({ db }: Context, username: string): Promise<User | undefined> {
   return findUserByName(db, username);
 }
+
+export const accountExists = ({ db }: Context, id: string): Promise<boolean> => userExists(db, id);
 
 export function promoteToStaff({ db }: Context, user: User): Promise<void> {
   return updateUser(db, user.id, { role: "staff" });

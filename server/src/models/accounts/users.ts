@@ -16,6 +16,11 @@ export function findUserByName(db: Db, username: string): Promise<UserRow | unde
   return db.selectFrom("users").selectAll().where("authSubject", "=", username).executeTakeFirst();
 }
 
+export async function userExists(db: Db, id: string): Promise<boolean> {
+  const user = db.selectFrom("users").select("id").where("id", "=", id);
+  return (await user.executeTakeFirst()) !== undefined;
+}
+
 export async function staffIds(db: Db): Promise<string[]> {
   const staff = await db.selectFrom("users").select("id").where("role", "=", "staff").execute();
   return staff.map(({ id }) => id);

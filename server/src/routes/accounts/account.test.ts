@@ -37,6 +37,16 @@ test("changing the password needs the current one, and signs out other devices",
   expect((await signIn(server, username, "a new password")).status).toBe(200);
 });
 
+test("a caller with no token learns from an account's id only whether it still exists", async () => {
+  const server = await serverForTest();
+  const { token, user, username } = await signedIn(server);
+  const ask = (id) => server.call("GET", `/api/accounts/${id}`);
+  expect((await ask(user.id)).body).toEqual({ exists: true });
+  expect((await ask(username)).status).toBe(400);
+  await server.call("DELETE", "/api/account", { token });
+  expect((await ask(user.id)).body).toEqual({ exists: false });
+});
+
 test("a push token follows the phone's user, and ends at sign-out", async () => {
   const server = await serverForTest();
   const [first, second] = [await signedIn(server), await signedIn(server)];

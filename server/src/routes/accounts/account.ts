@@ -1,9 +1,11 @@
+import { idParamsSchema } from "@local-courses/core/schemas/common";
 import {
   passwordChangeSchema,
   pushTokenSchema,
   userSchema,
 } from "@local-courses/core/schemas/user";
-import { deleteAccount, savePushToken } from "../../controllers/accounts/account";
+import { z } from "zod";
+import { accountExists, deleteAccount, savePushToken } from "../../controllers/accounts/account";
 import { changePassword } from "../../controllers/accounts/passwords";
 import { bearerToken } from "../access";
 import { NO_CONTENT } from "../noContent";
@@ -11,6 +13,21 @@ import type { FeatureRoutes } from "../routeTypes";
 import { writeKeyHeaders, writeKeyOf } from "../writeKey";
 
 export const ownAccountRoutes: FeatureRoutes = {
+  guest(api, context) {
+    // The id is random, and only the account's own devices and the staff have seen it.
+    api.get(
+      "/accounts/:id",
+      {
+        schema: {
+          summary: "Whether an account still exists, for a device that alerts with no token",
+          params: idParamsSchema,
+          response: { 200: z.object({ exists: z.boolean() }) },
+        },
+      },
+      async ({ params }) => ({ exists: await accountExists(context, params.id) }),
+    );
+  },
+
   resident(api, context) {
     api.get(
       "/account",
