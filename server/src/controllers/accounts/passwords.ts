@@ -1,3 +1,4 @@
+import { SECOND } from "@local-courses/core/rules/koreaTime";
 import type { Credentials, PasswordChange, SignedIn, User } from "@local-courses/core/schemas/user";
 import { hash, verify } from "@node-rs/argon2";
 import pLimit from "p-limit";
@@ -20,13 +21,17 @@ import { digestOf } from "./tokens";
 /** Half of Node's four worker threads. Compression and the web app's files need the rest. */
 export const HASHES_AT_ONCE = 2;
 export const HASHES_WAITING = 2000;
+/** The app gives up after 15 seconds. Hashing for those who have left would make everyone late. */
+export const LONGEST_WAIT = 10 * SECOND;
 const hashing = pLimit(HASHES_AT_ONCE);
 
+const tooBusy = (): Refusal =>
+  new Refusal(429, "tooManyRequests", "Too many people are signing in. Try again.");
+
 async function inHashingTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  if (hashing.pendingCount >= HASHES_WAITING) {
-    throw new Refusal(429, "tooManyRequests", "Too many people are signing in. Try again.");
-  }
-  return hashing(work);
+  if (hashing.pendingCount >= HASHES_WAITING) throw tooBusy();
+  const giveUpAt = performance.now() + LONGEST_WAIT;
+  return hashing(() => (performance.now() > giveUpAt ? Promise.reject(tooBusy()) : work()));
 }
 
 /** Argon2id, at the library's defaults of 19 MiB and two passes. */

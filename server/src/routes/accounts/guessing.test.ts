@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { stat } from "node:fs/promises";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import {
   countersOf,
   countWrongPassword,
@@ -15,6 +15,7 @@ import {
   HASHES_AT_ONCE,
   HASHES_WAITING,
   hashPassword,
+  LONGEST_WAIT,
   setPassword,
 } from "../../controllers/accounts/passwords";
 import { signedIn } from "../../testing/accounts";
@@ -139,7 +140,24 @@ test("a file is read ahead of the passwords that wait to be hashed", async () =>
   await Promise.all(hashes);
 });
 
+function stopStopwatch() {
+  vi.useFakeTimers({ toFake: ["performance"] });
+  onTestFinished(() => vi.useRealTimers());
+}
+
+test("a password that has waited almost as long as the app does is refused, not hashed", async () => {
+  stopStopwatch();
+  const late = hashPassword("late").catch(({ code }) => code);
+  vi.advanceTimersByTime(LONGEST_WAIT + 1);
+  const fresh = hashPassword("fresh");
+  expect([await late, await fresh]).toEqual([
+    "tooManyRequests",
+    expect.stringMatching(/^\$argon2/),
+  ]);
+});
+
 test("the line for hashing has an end", async () => {
+  stopStopwatch();
   const { server, owner, guess } = await cityWithOwner();
   // A paused name waits in line like any other, and costs no hash.
   await guess(PER_CALLER.allowed);
