@@ -5,7 +5,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } fr
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { shieldFromSecondTap } from "../../stores/closings";
 import { Button } from "../controls/Button";
-import { SectionTitle } from "../text/Titles";
+import { PageTitle } from "../text/Titles";
 import { DoubleTapShield } from "./DoubleTapShield";
 import { Themed } from "./Themed";
 
@@ -42,7 +42,9 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="flex-row items-center py-2 pl-4 pr-2">
-              <SectionTitle className="flex-1">{title}</SectionTitle>
+              <PageTitle aria-level={2} size={20} className="min-w-0 flex-1">
+                {title}
+              </PageTitle>
               <Button
                 kind="bare"
                 iconOnly

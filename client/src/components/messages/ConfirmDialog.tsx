@@ -11,18 +11,20 @@ export function ConfirmDialog(): ReactNode {
   const { question } = useConfirmation();
   if (!question) return null;
   const { title, body, action, refusal, answer } = question;
+  const answers = (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        kind="outlined"
+        label={refusal ?? t("common.cancel")}
+        className="grow"
+        onPress={() => answer(false)}
+      />
+      <Button label={action} className="grow" onPress={() => answer(true)} />
+    </View>
+  );
   return (
-    <Sheet title={title} onClose={() => answer(false)}>
+    <Sheet title={title} onClose={() => answer(false)} footer={answers}>
       {body && <AppText>{body}</AppText>}
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          kind="outlined"
-          label={refusal ?? t("common.cancel")}
-          className="grow"
-          onPress={() => answer(false)}
-        />
-        <Button label={action} className="grow" onPress={() => answer(true)} />
-      </View>
     </Sheet>
   );
 }
