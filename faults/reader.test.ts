@@ -15,7 +15,9 @@ async function serverMidRead() {
   let answer;
   const answered = new Promise((resolve) => (answer = resolve));
   const city = await realCity({ feedsAnswer: answered });
-  const server = await city.start();
+  const server = await city.startWith({
+    NODE_OPTIONS: `--import=${new URL("skipMinute.mjs", import.meta.url)}`,
+  });
   // A frozen reader cannot notice that a failed test has killed its server.
   onTestFinished(() => void (childrenOf(server).length && process.kill(-server.child.pid, 9)));
   const sources = () => city.db.selectFrom("sources").selectAll().execute();
@@ -39,10 +41,13 @@ test.each([
   ["killed", "SIGKILL", "ended with SIGKILL"],
   ["frozen", "SIGSTOP", "hung and was killed"],
 ])("a %s reader is logged, and replaced after a wait", async (_name, signal, logged) => {
-  const { printed, reader, answer, sources, runsOfDaily, makeDue } = await serverMidRead();
+  const { printed, server, reader, answer, sources, runsOfDaily, makeDue } = await serverMidRead();
+  const skipMinute = () => server.child.kill("SIGUSR2");
   process.kill(reader, signal);
   answer();
+  if (signal === "SIGKILL") await expect.poll(() => childrenOf(server)).toEqual([]);
 
+  skipMinute();
   await expect.poll(() => printed.join("")).toContain(logged);
   await expect.poll(async () => (await runsOfDaily()).length).toBeGreaterThan(0);
   const [run] = await runsOfDaily();
@@ -50,6 +55,7 @@ test.each([
   const { nextRunAt } = (await sources()).find(({ id }) => id === "daily");
   expect(Date.parse(nextRunAt) - Date.parse(run.startedAt)).toBeGreaterThanOrEqual(60_000);
 
+  skipMinute();
   await makeDue();
   await expect.poll(async () => (await runsOfDaily()).at(-1).status).toBe("ok");
 });
