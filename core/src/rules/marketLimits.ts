@@ -6,6 +6,10 @@ export const MAX_PRODUCT_IMAGES = 5;
 /** Room for the full-size photo of a 48, 50 or 64-megapixel phone camera. */
 export const MAX_IMAGE_MEGABYTES = 30;
 export const MAX_IMAGE_MEGAPIXELS = 65;
+/** A progressive or interlaced picture is unpacked whole, not row by row. No camera writes one. */
+export const MAX_PROGRESSIVE_MEGAPIXELS = 25;
+/** The rows held at once grow with the width. Room for a phone's panorama. */
+export const MAX_IMAGE_SIDE = 20_000;
 
 /** Card issuers take no charge under 100 won. */
 export const PRICE = { min: 100, max: 10_000_000 };

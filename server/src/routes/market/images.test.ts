@@ -1,6 +1,6 @@
 import { DAY } from "@local-courses/core/rules/koreaTime";
 import sharp from "sharp";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { pruneImages } from "../../controllers/market/images";
 import { productInput } from "../../testing/marketRecords";
 import { openMarket } from "../../testing/openMarket";
@@ -36,6 +36,22 @@ test("takes a 48-megapixel photo of 20 MB", async () => {
   expect((await upload(await openMarket(), padded)).status).toBe(201);
 });
 
+test("shrinks one picture at a time, which leaves threads for other requests", async () => {
+  const market = await openMarket();
+  const photo = await canvas(3000, 3000).png().toBuffer();
+  const { toBuffer } = sharp.prototype;
+  let [running, most] = [0, 0];
+  const spy = vi.spyOn(sharp.prototype, "toBuffer").mockImplementation(function () {
+    most = Math.max(most, ++running);
+    return toBuffer.call(this).finally(() => running--);
+  });
+  onTestFinished(() => spy.mockRestore());
+
+  const replies = await Promise.all([photo, "", photo, photo].map((each) => upload(market, each)));
+  expect(replies.map(({ status }) => status)).toEqual([201, 415, 201, 201]);
+  expect(most).toBe(1);
+});
+
 test.each([
   ["an empty file", "badImage", async () => ""],
   ["a text file", "badImage", async () => "딸기 사진"],
@@ -50,6 +66,12 @@ test.each([
     async () => (await canvas(900, 900).png().toBuffer()).subarray(0, 900),
   ],
   ["too many pixels", "imageTooLarge", () => canvas(8100, 8100).jpeg().toBuffer()],
+  ["a very long strip", "imageTooLarge", () => canvas(20_001, 9).png().toBuffer()],
+  [
+    "a large progressive picture",
+    "imageTooLarge",
+    () => canvas(5100, 5000).jpeg({ progressive: true }).toBuffer(),
+  ],
   ["too many bytes", "tooLarge", async () => Buffer.alloc(30 * 1024 * 1024 + 1)],
 ])("refuses %s with %s", async (_name, code, bytes) => {
   expect(await upload(await openMarket(), await bytes())).toMatchObject({ code });
