@@ -10,6 +10,7 @@ import * as receiptsAndDevices from "./008-receipts-and-devices";
 import * as paymentReturn from "./009-payment-return";
 import * as followStates from "./010-follow-states";
 import * as operator from "./011-operator";
+import * as oneOpenOrder from "./012-one-open-order";
 
 /** A released migration never changes: a new format is a new entry at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "009-payment-return": paymentReturn,
   "010-follow-states": followStates,
   "011-operator": operator,
+  "012-one-open-order": oneOpenOrder,
 };
