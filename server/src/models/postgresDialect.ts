@@ -62,7 +62,10 @@ function openPool(connectionString: string, max: number, unhurried: boolean): pg
       if (!unhurried) await client.query(LIMITS);
     },
   });
-  pool.on("error", (error) => console.error(`PostgreSQL connection lost: ${error.message}`));
+  pool.on("error", (error) => {
+    // `end` resolves once the goodbyes are sent, so a connection can still be cut after it.
+    if (!pool.ending) console.error(`PostgreSQL connection lost: ${error.message}`);
+  });
   return pool;
 }
 
