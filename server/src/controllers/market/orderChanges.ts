@@ -38,6 +38,11 @@ export const failIfUnpaid = (order: Order, failure: OrderFailure): OrderChange |
 
 /** Derived on every write, so that no order with money in the air can drop out of sight. */
 function nextFollowUp(order: Order, now: number): string | null {
+  if (order.status === "failed" && order.payment === "open") {
+    // A service may call a page that was left open for ever, and these must not crowd out the rest.
+    const age = now - Date.parse(order.createdAt);
+    return toIso(now + Math.max(FOLLOW_UP_GAP, age / 10));
+  }
   if (awaitsGateway(order) || order.payment === "refundDue") return toIso(now + FOLLOW_UP_GAP);
   return order.status === "pending" ? toIso(expiryOf(order)) : null;
 }

@@ -184,13 +184,26 @@ test("a capture that is tried again still has the key that the card page returne
   expect(kept).toEqual([{ paymentReturn: null }]);
 });
 
-describe("a real service whose page charges at once", () => {
+test("a card page that was left long ago is asked about ever less often", async () => {
+  const { server, buyer, product, troubles } = await troubledMarket();
+  await buyer.checkOut([[product, 2]]);
+  troubles.confirm = vi.fn(async () => "open");
+  await later(server, 10 * HOUR);
+  await later(server, 59 * MINUTE);
+  expect(troubles.confirm).toHaveBeenCalledTimes(1);
+  await later(server);
+  expect(troubles.confirm).toHaveBeenCalledTimes(2);
+});
+
+describe("money that a real service reports as paid, with no capture asked for", () => {
   async function chargedOrder() {
     const charged = new Set();
     const payments = {
       test: false,
       start: async () => "http://127.0.0.1:9/card",
       confirm: async ({ ref }) => (charged.has(ref) ? "paid" : "open"),
+      capture: OUTAGES.fails,
+      release: OUTAGES.fails,
       refund: vi.fn(async () => {}),
     };
     const market = await openMarket({ payments });
@@ -205,7 +218,7 @@ describe("a real service whose page charges at once", () => {
     expect(await stockOf(server, product)).toBe(8);
   });
 
-  test("refunds it when the sale has ended", async () => {
+  test("is refunded when the sale has ended", async () => {
     const { server, buyer, product, order, refund } = await chargedOrder();
     server.clock.now = Date.parse(product.saleDeadline);
     expect(await buyer.read(order)).toMatchObject({ failure: "saleEnded", payment: "refunded" });

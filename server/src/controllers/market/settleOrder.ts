@@ -60,7 +60,7 @@ async function changeAfter(
   if (outcome === "authorised") {
     return obstacle ? failIfUnpaid(order, obstacle) : { payment: "capturing" };
   }
-  // A service whose page charges at once can report money for goods that are gone.
+  // Money is never lost: if it was taken without the goods being secured, it goes back.
   if (obstacle) return { ...failIfUnpaid(order, obstacle), payment: "refundDue" };
   await takeFromCart(trx, order.userId!, order.items);
   return { status: "paid", payment: "charged" };
