@@ -58,3 +58,16 @@ test.each([
     mostPressing(arrangeMyCourses(courses, { a: "waiting" }, at(now)), at(now)),
   ).toBeUndefined();
 });
+
+test.each([
+  ["2027-01-07 09:00", "closes at noon"],
+  ["2027-01-07 13:00", "no hour"],
+  ["2027-01-08 09:00", undefined],
+])("an opening that the site has yet to make hides no other moment: at %s, %s", (now, id) => {
+  const awaited = { applyStartHasTime: false, sourceState: "upcoming" };
+  const courses = [
+    course("no hour", { applyStart: isoAt("2027-01-07 00:00"), ...awaited }),
+    course("closes at noon", { applyEnd: isoAt("2027-01-07 12:00") }),
+  ];
+  expect(mostPressing(arrangeMyCourses(courses, {}, at(now)), at(now))?.course.id).toBe(id);
+});

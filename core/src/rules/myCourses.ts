@@ -1,7 +1,7 @@
 import type { Application } from "../schemas/alert";
 import type { ClassSession, Course } from "../schemas/course";
 import { isListed } from "./courseStatus";
-import { DAY, fromIso, koreaDay, MINUTE } from "./koreaTime";
+import { DAY, endOfKoreaDay, fromIso, koreaDay, MINUTE } from "./koreaTime";
 import { inCurrentRound } from "./rounds";
 import { isOver, shownStatus, type ShownStatus } from "./shownStatus";
 
@@ -81,6 +81,10 @@ export function arrangeMyCourses(
 /** Seats go in the minutes after an opening, so it stays the news for this long. */
 const JUST_OPENED = 30 * MINUTE;
 
+/** An opening with no hour may come at any time of its day. */
+const latestAt = ({ at, hasTime }: RegistrationMoment): number =>
+  hasTime ? fromIso(at!) : endOfKoreaDay(fromIso(at!));
+
 /** The followed course that needs the resident first, if any does within 24 hours. */
 export function mostPressing(
   { registering }: MyCourses,
@@ -94,5 +98,7 @@ export function mostPressing(
       now - fromIso(course.applyStart) < JUST_OPENED,
   );
   if (justOpened) return { ...justOpened, next: openingOf(justOpened.course) };
-  return registering.find(({ next }) => next.at && fromIso(next.at) - now < DAY);
+  return registering
+    .filter(({ next }) => next.at && fromIso(next.at) - now < DAY && latestAt(next) >= now)
+    .sort((a, b) => latestAt(a.next) - latestAt(b.next))[0];
 }
