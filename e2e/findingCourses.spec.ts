@@ -45,6 +45,23 @@ test("a parent free on Saturdays keeps what fits two children, and whatever is u
   expect(sent.filter((request) => /\/api\/.*(2019|2022)/.test(request))).toEqual([]);
 });
 
+test("a wheel and Space reach the last filter, which is the first at the next start", async ({
+  page,
+  server,
+}) => {
+  await server.addCourses({ title: "가", ...friday }, { title: "나", ...friday, applied: 20 });
+  await page.goto("/");
+  const seatsLeft = page.getByRole("checkbox", { name: "Seats left" });
+  await page.getByRole("button", { name: "Audience" }).hover();
+  await expect(seatsLeft).not.toBeInViewport();
+  await page.mouse.wheel(0, 600);
+  await expect(seatsLeft).toBeInViewport();
+  await seatsLeft.press("Space");
+  await expectTitles(page, ["가"]);
+  await page.reload();
+  await expect(seatsLeft).toBeInViewport({ ratio: 0.99 });
+});
+
 test("a search finds institutions, holds while a syllable is built, and leaves the filters alone", async ({
   page,
   server,

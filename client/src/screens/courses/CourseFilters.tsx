@@ -1,8 +1,13 @@
-import { DAY_PARTS, NO_FILTER, type CourseFilter } from "@local-courses/core/rules/courseFilter";
+import {
+  DAY_PARTS,
+  isFiltering,
+  NO_FILTER,
+  type CourseFilter,
+} from "@local-courses/core/rules/courseFilter";
 import { AUDIENCES, SUBJECT_FIELDS } from "@local-courses/core/rules/courseTags";
 import type { Course, Institution } from "@local-courses/core/schemas/course";
 import { weekdayName } from "@local-courses/core/wording/formats";
-import { memo, useMemo, type ReactNode } from "react";
+import { memo, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipRow } from "../../components/controls/Chip";
 import { useCourseFilter } from "./courseFilter";
@@ -11,12 +16,13 @@ import { matcherOn, type ShownSections } from "./useCourseSections";
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 const OLDEST_CHILD = 19;
+const TOGGLES = ["free", "seatsLeft"] as const;
 
 const ToggleChip = memo(function ToggleChip({
   name,
   count,
 }: {
-  name: "free" | "seatsLeft";
+  name: (typeof TOGGLES)[number];
   count: number;
 }): ReactNode {
   const { t } = useTranslation();
@@ -103,13 +109,20 @@ export const CourseFilters = memo(function CourseFilters({
   }, [t, today, institutions]);
 
   const countWith = counterOf([]);
-  return (
-    <ChipRow>
-      {chips.map(([title, lists]) => (
-        <FilterChip key={title} title={title} lists={lists} counterOf={counterOf} />
-      ))}
-      <ToggleChip name="free" count={countWith({ free: true })} />
-      <ToggleChip name="seatsLeft" count={countWith({ seatsLeft: true })} />
-    </ChipRow>
-  );
+  const row = [
+    ...chips.map(([title, lists]) => ({
+      names: lists.map(({ name }) => name),
+      chip: <FilterChip key={title} title={title} lists={lists} counterOf={counterOf} />,
+    })),
+    ...TOGGLES.map((name) => ({
+      names: [name],
+      chip: <ToggleChip key={name} name={name} count={countWith({ [name]: true })} />,
+    })),
+  ];
+  // A remembered filter comes first, or it would hide courses from past the screen's edge. One
+  // chosen since stays under the finger.
+  const [remembered] = useState(filter);
+  const rank = ({ names }: (typeof row)[number]): number =>
+    names.some((name) => isFiltering({ ...NO_FILTER, [name]: remembered[name] })) ? 0 : 1;
+  return <ChipRow>{row.sort((a, b) => rank(a) - rank(b)).map(({ chip }) => chip)}</ChipRow>;
 });

@@ -1,0 +1,2 @@
+/** A phone's own controls need no help. */
+export function supportDeskInput(): void {}
