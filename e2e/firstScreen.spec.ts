@@ -1,7 +1,7 @@
 import { isoAt } from "../server/src/testing/fixedRecords";
-import { courseCard } from "./support/courses";
+import { courseCard, sectionTab } from "./support/courses";
 import { expect, test } from "./support/fixtures";
-import { setTextScale } from "./support/layout";
+import { bottomOf, setTextScale } from "./support/layout";
 
 const PINNED = [
   ["꼬마 과학자의 비눗방울 실험", "2027-01-06 18:00"],
@@ -52,4 +52,50 @@ test("the text size that Settings sets reaches the list and its icons, and is ke
   await page.goto("/");
   await expect(page.getByTestId("course-title").first()).toHaveCSS("font-size", "27px");
   await expect(page.getByRole("switch").first().locator("svg")).toHaveAttribute("width", "36");
+});
+
+test.describe("on a narrow phone", () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test("the heading that sticks after a jump leaves the first course whole", async ({
+    page,
+    server,
+  }) => {
+    const opening = { applyStart: isoAt("2027-01-07 10:00") };
+    await server.addCourses(
+      ...PINNED,
+      ...[..."가나다라마바"].map((title) => ({ title, ...opening })),
+    );
+    await page.goto("/");
+    await sectionTab(page, "Opening soon 6").click();
+    await expect(page.getByText(/^Opens Tomorrow/)).toHaveCount(2);
+    const stuck = page
+      .getByText(/^Opens Tomorrow/)
+      .last()
+      .locator("..");
+    await expect(stuck.getByRole("button", { name: "Refresh" })).toBeVisible();
+    await expect
+      .poll(async () => (await bottomOf(stuck)) - (await courseCard(page, "가").boundingBox()).y)
+      .toBeLessThan(1);
+  });
+
+  test.describe("in Korean", () => {
+    test.use({ locale: "ko-KR" });
+
+    test("a long city name and the largest text leave the bars a line each", async ({
+      page,
+      server,
+    }) => {
+      await server.addCourses(...PINNED);
+      await page.route("**/api/city*", async (route) => {
+        const city = await (await route.fetch()).json();
+        await route.fulfill({ json: { ...city, name: "제주특별자치도 서귀포시" } });
+      });
+      await page.goto("/");
+      await setTextScale(page, 150);
+      await expect(page.getByText("제주특별자치도")).toBeVisible();
+      await expect(page.getByRole("switch").first().locator("svg")).toHaveAttribute("width", "36");
+      expect(await bottomOf(page.getByRole("tablist").first())).toBeLessThan(160);
+    });
+  });
 });

@@ -1,9 +1,12 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 /** Scales text as a browser's or phone's text-size setting does. */
 export async function setTextScale(page: Page, percent: number): Promise<void> {
   await page.addStyleTag({ content: `html { font-size: ${percent}% }` });
 }
+
+export const bottomOf = (element: Locator): Promise<number> =>
+  element.evaluate((found) => found.getBoundingClientRect().bottom);
 
 /** Visible texts that overflow their own box, an ancestor's, or the window's width. */
 export function clippedText(page: Page): Promise<string[]> {

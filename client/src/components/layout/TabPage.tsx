@@ -1,3 +1,4 @@
+import { LARGE_TEXT } from "@local-courses/core/look/textSizes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -8,8 +9,8 @@ import { AppText } from "../text/AppText";
 import { Icon, type Glyph } from "../text/Icon";
 import { BarText, PageTitle } from "../text/Titles";
 
-/** From this text scale on, a title row has no room for an action's label. */
-const ICON_ALONE_FROM = 1.4;
+/** Beside a search box, a title of more letters is set small. */
+const SHORT_TITLE = 4;
 
 /** An action at the end of a tab's title row: an icon over a short label. */
 export function TitleAction({
@@ -21,7 +22,7 @@ export function TitleAction({
   label: string;
   onPress(): void;
 }): ReactNode {
-  const hasRoom = useTextScale() < ICON_ALONE_FROM;
+  const hasRoom = useTextScale() < LARGE_TEXT;
   return (
     <Pressable
       role="button"
@@ -49,6 +50,7 @@ export function TabPage({ title, search, actions, fetching, children }: Props): 
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const sample = useCity()?.sample;
+  const small = search && title.length > SHORT_TITLE;
   return (
     <View className="flex-1 bg-canvas" style={{ paddingTop: top }}>
       <View aria-hidden className={`mb-0.5 h-0.5 ${fetching ? "bg-accent" : "bg-transparent"}`} />
@@ -56,7 +58,13 @@ export function TabPage({ title, search, actions, fetching, children }: Props): 
         className={`min-h-12 flex-row items-center gap-x-2 pl-4 pr-2 ${search ? "" : "flex-wrap"}`}
       >
         <View className={search ? "max-w-[40%] pr-1" : "grow"}>
-          <PageTitle size={sample ? 20 : 24}>{title}</PageTitle>
+          <PageTitle
+            size={small ? 16 : sample ? 20 : 24}
+            growth={search ? 1.1 : undefined}
+            numberOfLines={2}
+          >
+            {title}
+          </PageTitle>
           {sample && (
             <BarText size={14} growth={1.2} tone="inkSoft" aria-label={t("common.sampleData")}>
               {t("common.sample")}

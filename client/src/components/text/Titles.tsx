@@ -2,12 +2,10 @@ import type { ReactNode } from "react";
 import { useTextScale } from "../../services/textScale";
 import { AppText, type AppTextProps } from "./AppText";
 
+type BarTextProps = AppTextProps & { growth?: number };
+
 /** Text in a bar that never scrolls away. It grows by `growth` at most, and so leaves room for the page. */
-export function BarText({
-  size = 16,
-  growth = 1.4,
-  ...props
-}: AppTextProps & { growth?: number }): ReactNode {
+export function BarText({ size = 16, growth = 1.4, ...props }: BarTextProps): ReactNode {
   const fontSize = size * Math.min(useTextScale(), growth);
   return (
     <AppText
@@ -18,7 +16,7 @@ export function BarText({
   );
 }
 
-export function PageTitle(props: AppTextProps): ReactNode {
+export function PageTitle(props: BarTextProps): ReactNode {
   return <BarText role="heading" bold {...props} />;
 }
 

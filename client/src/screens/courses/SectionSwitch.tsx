@@ -9,7 +9,8 @@ import { useTextScale } from "../../services/textScale";
 const SWITCHED = ["closingThisWeek", "open", "openingSoon"] as const;
 /** Below this width, counted in normal-sized text, the first label is cut to one word. */
 const WHOLE_LABEL_FROM = 360;
-
+/** The three short labels need this width, counted likewise, so they grow no further. */
+const ONE_LINE_FROM = 275;
 const LONG_LABEL = 12;
 
 interface Props {
@@ -21,9 +22,10 @@ interface Props {
 /** Says which part of the one list is in view, and jumps to another. */
 export function SectionSwitch({ sections, current, onPick }: Props): ReactNode {
   const { t } = useTranslation();
-  const narrow = useWindowDimensions().width / useTextScale() < WHOLE_LABEL_FROM;
+  const { width } = useWindowDimensions();
+  const narrow = width / useTextScale() < WHOLE_LABEL_FROM;
   return (
-    <View role="tablist" className="flex-row flex-wrap border-b border-outline px-2.5">
+    <View role="tablist" className="flex-row border-b border-outline px-2.5">
       {SWITCHED.map((section) => {
         const selected = section === current;
         const count = sections[section].length;
@@ -36,7 +38,7 @@ export function SectionSwitch({ sections, current, onPick }: Props): ReactNode {
             role="tab"
             aria-selected={selected}
             aria-label={`${t(`courses.sections.${section}`)} ${count}`}
-            className="-mt-1 min-h-12 justify-end px-1.5 active:bg-pressed"
+            className="-mt-1 min-h-12 shrink justify-end px-1.5 active:bg-pressed"
             onPress={() => onPick(section)}
           >
             <View
@@ -46,7 +48,7 @@ export function SectionSwitch({ sections, current, onPick }: Props): ReactNode {
                 size={!selected ? 14 : label.length > LONG_LABEL ? 16 : 18}
                 bold={selected}
                 tone={selected ? "ink" : "inkSoft"}
-                growth={1.35}
+                growth={Math.min(width / ONE_LINE_FROM, 1.35)}
               >
                 {label} {count}
               </BarText>

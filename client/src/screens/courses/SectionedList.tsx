@@ -12,7 +12,7 @@ import SearchOff from "@material-design-icons/svg/filled/search_off.svg";
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { LastUpdated } from "../../components/layout/LastUpdated";
 import { EmptyState } from "../../components/messages/EmptyState";
 import { ListNotices } from "../../components/messages/Notices";
@@ -51,7 +51,7 @@ const keyOf = (row: SectionRow): string => row.key;
 const typeOf = (row: SectionRow): string => row.type;
 
 const NOTICES = (
-  <View className="gap-1 px-4">
+  <View className="gap-1 px-4 pt-1">
     <ListNotices topic="courses" />
   </View>
 );
@@ -70,14 +70,13 @@ export function SectionedList({ catalogue, dataUpdatedAt, ...refresh }: Props): 
   const institutionOf = useInstitutionOf();
   const largeText = useTextScale() >= LARGE_TEXT;
   const { today, now, outlook } = shown;
-  const lastUpdated = <LastUpdated dataUpdatedAt={dataUpdatedAt} onRefresh={refresh.onRefresh} />;
+  const age = { dataUpdatedAt, onRefresh: refresh.onRefresh };
 
   function renderRow({
     item: row,
     index,
     target,
   }: ListRenderItemInfo<SectionRow>): ReactElement | null {
-    const stuck = target === "StickyHeader";
     switch (row.type) {
       case "strip":
         return largeText ? null : (
@@ -93,9 +92,13 @@ export function SectionedList({ catalogue, dataUpdatedAt, ...refresh }: Props): 
         return <WeekEnd shown={shown} institutionOf={institutionOf} />;
       case "heading":
         return (
-          <SectionHeading row={row} today={today} stuck={stuck}>
-            {(stuck || index === headings[0]) && lastUpdated}
-          </SectionHeading>
+          <SectionHeading
+            row={row}
+            today={today}
+            first={index === headings[0]}
+            stuck={target === "StickyHeader"}
+            {...age}
+          />
         );
       case "course":
         return (
@@ -113,7 +116,7 @@ export function SectionedList({ catalogue, dataUpdatedAt, ...refresh }: Props): 
         return (
           <View className="items-center">
             <NoCourses shown={shown} />
-            {lastUpdated}
+            <LastUpdated {...age} />
           </View>
         );
       case "filler":
@@ -138,6 +141,8 @@ export function SectionedList({ catalogue, dataUpdatedAt, ...refresh }: Props): 
         ListHeaderComponent={NOTICES}
         contentContainerStyle={{ paddingBottom: 12 }}
         keyboardShouldPersistTaps="handled"
+        // `keyboardDismissMode` would do it on the web at every scroll, even a search's own.
+        onScrollBeginDrag={Keyboard.dismiss}
         onScroll={onScroll}
         {...refresh}
       />
