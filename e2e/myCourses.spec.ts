@@ -2,6 +2,7 @@ import { signedIn } from "../server/src/testing/accounts";
 import { at, inRounds, isoAt, round } from "../server/src/testing/fixedRecords";
 import { courseCard, expectSaved, heading } from "./support/courses";
 import { expect, test } from "./support/fixtures";
+import { bottomOf, setTextScale } from "./support/layout";
 import { fillSignIn } from "./support/signIn";
 
 test.use({ permissions: ["notifications", "clipboard-read", "clipboard-write"] });
@@ -81,8 +82,11 @@ test("after Apply a guest is asked once, and the course outlasts its deadline wi
   });
   await page.goto("/");
   await button(page, "Apply: 도예").click();
-  await expect(page.getByText("도예 · Did you apply?")).toBeVisible();
+  await expect(page.getByRole("radiogroup", { name: "도예, Did you apply?" })).toBeVisible();
   await page.getByRole("radio", { name: "I applied" }).click();
+  await expect(courseCard(page, "도예")).toContainText("Applied");
+  await expect(page.getByRole("button", { name: /^도예,.*, Applied$/ })).toBeVisible();
+  await expect(button(page, "Apply: 도예")).not.toHaveClass(/bg-accent/);
   await button(page, "Apply: 도예").click();
   await expect(page.getByText("Did you apply?")).toBeHidden();
 
@@ -91,6 +95,32 @@ test("after Apply a guest is asked once, and the course outlasts its deadline wi
   await expect(page.getByText("No courses are listed yet")).toBeVisible();
   await button(page, "My courses").click();
   await expect(rows(page)).toHaveText(["Tue, Feb 910:00도예Next class · 중앙도서관Applied"]);
+  await button(page, "Share my courses").click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain("도예\nApplied · Next class Tue, Feb 9 10:00\n");
+
+  await setTextScale(page, 150);
+  await expect(rows(page)).toHaveText(["Tue, Feb 910:00Applied도예Next class · 중앙도서관"]);
+});
+
+test("neither an unanswered question nor a toast hides an opening", async ({ page, server }) => {
+  const long = "겨울방학 특강, 엄마 아빠와 함께 흙으로 빚는 우리 집 밥그릇과 국그릇";
+  await server.addCourses(
+    { title: long, applyUrl: `${server.url}/api/health` },
+    { title: "바둑", applyStart: isoAt("2027-01-06 15:00") },
+  );
+  await follow(page, server, "바둑");
+  await button(page, `Apply: ${long}`).click();
+  const question = page.getByRole("radiogroup");
+  await expect(question).toBeVisible();
+  await expect(page.getByTestId("pressing-course")).toContainText("바둑");
+  expect((await question.boundingBox()).height).toBeLessThan(80);
+
+  await courseCard(page, long).getByRole("switch").click();
+  await expect
+    .poll(async () => (await bottomOf(page.getByRole("alert"))) - (await question.boundingBox()).y)
+    .toBeLessThan(0);
 });
 
 test("a course with no page of its own says what opens and what to look for", async ({
@@ -139,6 +169,9 @@ test("Detail gives every round and the notes, folds the sessions, and puts the o
   ]) {
     await expect(page.getByText(text)).toBeVisible();
   }
+  expect(await bottomOf(page.getByText(notes.description))).toBeGreaterThan(
+    await bottomOf(page.getByText("Opens Tue, Jan 12 10:00")),
+  );
   await expect(page.getByRole("link", { name: "Call 031-000-0000" })).toBeVisible();
 
   const download = page.waitForEvent("download");

@@ -12,6 +12,7 @@ import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/text/Badge";
 import { useNow } from "../../hooks/useNow";
+import { useApplication } from "./useMyCourses";
 
 /** Keeps its own time, so that a tick re-renders this badge and nothing else. */
 function Countdown({ to, moment }: CountdownTarget): ReactNode {
@@ -22,6 +23,19 @@ function Countdown({ to, moment }: CountdownTarget): ReactNode {
   );
   return (
     minutes !== null && <Badge kind={COUNTDOWN_BADGES[to]} label={countdownText(t, to, minutes)} />
+  );
+}
+
+export function ApplicationBadge({ courseId }: { courseId: string }): ReactNode {
+  const { t } = useTranslation();
+  const application = useApplication(courseId);
+  return (
+    application && (
+      <Badge
+        kind={application === "applied" ? "open" : "plain"}
+        label={t(`myCourses.states.${application}`)}
+      />
+    )
   );
 }
 

@@ -13,6 +13,7 @@ import { confirm } from "../../stores/confirmation";
 import { useConnected } from "../../stores/connection";
 import { useFollows } from "../../stores/follows";
 import { askIfApplied } from "./AppliedQuestion";
+import { useApplication } from "./useMyCourses";
 
 interface Props extends Partial<ButtonProps> {
   course: Course;
@@ -35,6 +36,7 @@ export function ApplyButton({
 }: ApplyProps): ReactNode {
   const { t } = useTranslation();
   const { action, promising } = applyAction(course, status, institution);
+  const application = useApplication(course.id);
   const name = t(`courses.actions.${action}`);
 
   async function open(): Promise<void> {
@@ -51,7 +53,7 @@ export function ApplyButton({
   const quiet = inRow ? "onCard" : "outlined";
   return (
     <Button
-      kind={promising ? "main" : quiet}
+      kind={promising && !application ? "main" : quiet}
       label={inRow ? t(`courses.shortActions.${action}`) : name}
       // A list holds many buttons of one label.
       aria-label={t("courses.actionOn", { action: name, title: course.title })}

@@ -16,6 +16,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../components/controls/Button";
 import { Card } from "../../components/layout/Card";
+import { RowGroup } from "../../components/layout/RowGroup";
 import { ScrollPage } from "../../components/layout/ScrollPage";
 import { Loaded } from "../../components/messages/Loaded";
 import { Notice } from "../../components/messages/Notice";
@@ -28,15 +29,15 @@ import { useNow } from "../../hooks/useNow";
 import { addToCalendar } from "../../services/calendar/addToCalendar";
 import { deadlineEvents, openingEvents, sessionEvents } from "../../services/calendar/courseEvents";
 import { fetchCourse } from "../../services/courses";
-import { useApplications } from "../../stores/follows";
+import { PUBLIC_PAGE } from "../../services/queryClient";
 import { AppliedQuestion, useUnanswered } from "./AppliedQuestion";
-import { CourseBadges } from "./CourseBadges";
+import { ApplicationBadge, CourseBadges } from "./CourseBadges";
 import { ApplyButton, NotifyToggle } from "./CourseButtons";
 import { ClassFacts, RegistrationFacts } from "./CourseFactGroups";
 import { NextAlert } from "./NextAlert";
 import { shareCourses } from "./shareCourses";
 import { useInstitutionOf } from "./useInstitutionOf";
-import { useHeldCourse } from "./useMyCourses";
+import { useApplication, useHeldCourse } from "./useMyCourses";
 
 function CalendarButtons({ course, status }: { course: Course; status: ShownStatus }): ReactNode {
   const { t } = useTranslation();
@@ -73,7 +74,7 @@ function CoursePage({ held, detail }: { held: Course; detail: Detail | undefined
   const institution = institutionOf(course);
   const source = useInstitutions().find(({ id }) => id === course.institutionId);
   const asking = useUnanswered(({ courseId }) => courseId === course.id);
-  const applied = useApplications(({ byCourse }) => course.id in byCourse);
+  const applied = useApplication(course.id);
   const readAt = detail?.readAt ?? source?.lastFetchedAt;
 
   const actions = (
@@ -97,13 +98,13 @@ function CoursePage({ held, detail }: { held: Course; detail: Detail | undefined
       <Card className="gap-2 p-4">
         <View className="flex-row flex-wrap gap-1.5">
           <Badge kind={STATUS_BADGES[status]} label={t(`courses.statuses.${status}`)} />
+          <ApplicationBadge courseId={course.id} />
           {!over && <CourseBadges course={course} status={status} />}
         </View>
         <SectionTitle size={24} selectable>
           {course.title}
         </SectionTitle>
         <AppText tone="inkSoft">{institution?.name}</AppText>
-        {detail?.description && <AppText selectable>{detail.description}</AppText>}
         <NextAlert course={course} />
       </Card>
       {source?.stale && (
@@ -125,6 +126,13 @@ function CoursePage({ held, detail }: { held: Course; detail: Detail | undefined
         readAt={over ? null : source?.lastFetchedAt}
       />
       <ClassFacts course={course} detail={detail} />
+      {detail?.description && (
+        <RowGroup title={t("courses.description")}>
+          <AppText selectable className="px-4 py-3">
+            {detail.description}
+          </AppText>
+        </RowGroup>
+      )}
       {!asking && (applied || (status !== "upcoming" && status !== "cancelled")) && (
         <AppliedQuestion course={course} />
       )}
@@ -152,6 +160,7 @@ export function CourseDetail({ route }: StaticScreenProps<{ id: string }>): Reac
   const { id } = route.params;
   const held = useHeldCourse(id);
   const { data, error, refetch } = useQuery({
+    ...PUBLIC_PAGE,
     queryKey: ["course", id],
     queryFn: () => fetchCourse(id),
   });

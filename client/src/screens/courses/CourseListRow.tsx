@@ -12,8 +12,9 @@ import { CardRow, type CardEdges } from "../../components/layout/CardRow";
 import { AppText } from "../../components/text/AppText";
 import { Badge } from "../../components/text/Badge";
 import { useTextScale } from "../../services/textScale";
-import { CourseBadges } from "./CourseBadges";
+import { ApplicationBadge, CourseBadges } from "./CourseBadges";
 import { ApplyButton, NotifyToggle } from "./CourseButtons";
+import { useApplication } from "./useMyCourses";
 
 interface Props extends CardEdges {
   course: Course;
@@ -35,6 +36,7 @@ export const CourseListRow = memo(function CourseListRow({
   const { navigate } = useNavigation();
   // At large text, buttons beside it would leave it a few letters a line.
   const stacked = useTextScale() >= LARGE_TEXT;
+  const application = useApplication(course.id);
   const over = isOver(status);
   const words = rowWording(t, course, { status, section, today, institution: institution?.name });
 
@@ -42,7 +44,11 @@ export const CourseListRow = memo(function CourseListRow({
     <CardRow testID="course-card" quiet={over} className={stacked ? "" : "flex-row"} {...edges}>
       <Pressable
         role="button"
-        aria-label={words.sentence}
+        aria-label={
+          application
+            ? `${words.sentence}, ${t(`myCourses.states.${application}`)}`
+            : words.sentence
+        }
         className={`justify-center rounded-md py-1.5 pl-3 active:bg-pressed ${stacked || over ? "pr-3" : "pr-1"} ${stacked ? "" : "flex-1"}`}
         onPress={() => navigate("CourseDetail", { id: course.id })}
       >
@@ -54,6 +60,7 @@ export const CourseListRow = memo(function CourseListRow({
               </AppText>
             )}
             {words.state && <Badge kind={STATUS_BADGES[status]} label={words.state} />}
+            <ApplicationBadge courseId={course.id} />
             {!over && <CourseBadges course={course} status={status} />}
           </View>
           <AppText testID="course-title" size={18} bold={!over}>

@@ -1,6 +1,7 @@
-import type { BadgeKind } from "@local-courses/core/look/badges";
+import { COUNTDOWN_BADGES } from "@local-courses/core/look/badges";
+import { LARGE_TEXT } from "@local-courses/core/look/textSizes";
 import { fromIso, koreaDay } from "@local-courses/core/rules/koreaTime";
-import type { MyCourse } from "@local-courses/core/rules/myCourses";
+import type { MyCourse, RegistrationMoment } from "@local-courses/core/rules/myCourses";
 import { cautionTexts, clockText } from "@local-courses/core/wording/courseWording";
 import { joinFacts, nearDay, shortDate } from "@local-courses/core/wording/formats";
 import Bookmark from "@material-design-icons/svg/filled/bookmark_border.svg";
@@ -17,8 +18,10 @@ import { EmptyState } from "../../components/messages/EmptyState";
 import { AppText } from "../../components/text/AppText";
 import { Badge } from "../../components/text/Badge";
 import { setApplication } from "../../services/alerts/applications";
+import { useTextScale } from "../../services/textScale";
 import { AppliedQuestion, useUnanswered } from "./AppliedQuestion";
-import { shareCourses } from "./shareCourses";
+import { ApplicationBadge } from "./CourseBadges";
+import { shareMyCourses } from "./shareCourses";
 import { useInstitutionOf } from "./useInstitutionOf";
 import { useHeldCourse, useMyCourses } from "./useMyCourses";
 
@@ -26,11 +29,13 @@ interface RowProps {
   mine: MyCourse;
   when?: { day: string; clock?: string | null };
   detail: string;
-  badge: { label: string; kind?: BadgeKind };
+  badge: ReactNode;
 }
 
+/** At large text the date and the badge share a line, and the title has the whole width. */
 function MyCourseRow({ mine: { course }, when, detail, badge }: RowProps): ReactNode {
   const { navigate } = useNavigation();
+  const stacked = useTextScale() >= LARGE_TEXT;
   return (
     <Pressable
       testID="my-course"
@@ -39,22 +44,38 @@ function MyCourseRow({ mine: { course }, when, detail, badge }: RowProps): React
       onPress={() => navigate("CourseDetail", { id: course.id })}
     >
       {when && (
-        <View className="min-w-[5.25rem]">
+        <View
+          className={stacked ? "shrink flex-row flex-wrap items-center gap-x-2" : "min-w-[5.25rem]"}
+        >
           <AppText size={14} tone="inkSoft">
             {when.day}
           </AppText>
           {when.clock ? <AppText bold>{when.clock}</AppText> : null}
         </View>
       )}
-      <View className="shrink grow basis-[8rem]">
+      {stacked && badge}
+      <View className={stacked ? "w-full" : "flex-1"}>
         <AppText bold>{course.title}</AppText>
         <AppText size={14} tone="inkSoft">
           {detail}
         </AppText>
       </View>
-      <Badge {...badge} />
+      {!stacked && badge}
     </Pressable>
   );
+}
+
+function MomentBadge({ kind, at }: Omit<RegistrationMoment, "hasTime">): ReactNode {
+  const { t } = useTranslation();
+  if (kind === "deadline" && !at) return <Badge kind="open" label={t("courses.statuses.open")} />;
+  return <Badge kind={COUNTDOWN_BADGES[kind]} label={t(`courses.${kind}`)} />;
+}
+
+function EndBadge({ status, application }: MyCourse): ReactNode {
+  const { t } = useTranslation();
+  if (status === "cancelled")
+    return <Badge kind="urgent" label={t("courses.statuses.cancelled")} />;
+  return <Badge label={t(application ? "myCourses.finished" : `courses.statuses.${status}`)} />;
 }
 
 export function MyCourses(): ReactNode {
@@ -64,7 +85,7 @@ export function MyCourses(): ReactNode {
   const institutionOf = useInstitutionOf();
   const dayText = (day: string | null | undefined): string =>
     day ? (nearDay(t, day, koreaDay(now)) ?? shortDate(t, day)) : t("myCourses.undated");
-  const current = [...registering, ...applied].map(({ course }) => course);
+  const current = registering.length + applied.length;
 
   return (
     <ScrollPage>
@@ -73,7 +94,7 @@ export function MyCourses(): ReactNode {
           <AppliedQuestion course={unanswered} named />
         </View>
       )}
-      {current.length + ended.length === 0 && (
+      {current + ended.length === 0 && (
         <EmptyState icon={Bookmark} title={t("myCourses.empty")} body={t("myCourses.emptyBody")} />
       )}
       {registering.length > 0 && (
@@ -87,13 +108,7 @@ export function MyCourses(): ReactNode {
                 clock: at && hasTime ? clockText(t, fromIso(at)) : null,
               }}
               detail={joinFacts(institutionOf(mine.course)?.name, ...cautionTexts(t, mine.course))}
-              badge={
-                kind === "opening"
-                  ? { label: t("courses.opening"), kind: "soon" }
-                  : at
-                    ? { label: t("courses.deadline"), kind: "urgent" }
-                    : { label: t("courses.statuses.open"), kind: "open" }
-              }
+              badge={<MomentBadge kind={kind} at={at} />}
             />
           ))}
         </RowGroup>
@@ -106,20 +121,17 @@ export function MyCourses(): ReactNode {
               mine={mine}
               when={{ day: dayText(next?.date), clock: next?.start }}
               detail={joinFacts(next && t("myCourses.nextClass"), institutionOf(mine.course)?.name)}
-              badge={{
-                label: t(`myCourses.states.${mine.application!}`),
-                kind: mine.application === "applied" ? "open" : "plain",
-              }}
+              badge={<ApplicationBadge courseId={mine.course.id} />}
             />
           ))}
         </RowGroup>
       )}
-      {current.length > 0 && (
+      {current > 0 && (
         <Button
           kind="outlined"
           icon={Share}
           label={t("myCourses.share")}
-          onPress={() => shareCourses(current, institutionOf, t("myCourses.title"))}
+          onPress={() => shareMyCourses({ registering, applied }, institutionOf)}
         />
       )}
       {ended.length > 0 && (
@@ -129,15 +141,7 @@ export function MyCourses(): ReactNode {
               <MyCourseRow
                 mine={mine}
                 detail={institutionOf(mine.course)?.name ?? ""}
-                badge={
-                  mine.status === "cancelled"
-                    ? { label: t("courses.statuses.cancelled"), kind: "urgent" }
-                    : {
-                        label: mine.application
-                          ? t("myCourses.finished")
-                          : t(`courses.statuses.${mine.status}`),
-                      }
-                }
+                badge={<EndBadge {...mine} />}
               />
               {mine.application && (
                 <Button

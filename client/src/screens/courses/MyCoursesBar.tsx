@@ -8,17 +8,19 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { BarText } from "../../components/text/Titles";
+import { useToastLift } from "../../stores/toastLift";
 import { AppliedQuestion, useUnanswered } from "./AppliedQuestion";
 import { ApplyButton } from "./CourseButtons";
 import { useInstitutionOf } from "./useInstitutionOf";
 import { useHeldCourse, useMyCourses } from "./useMyCourses";
 
-function PressingCourse(): ReactNode {
+function PressingCourse({ exceptId }: { exceptId: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const institutionOf = useInstitutionOf();
   const { now, ...mine } = useMyCourses();
-  const pressing = mostPressing(mine, now);
+  const registering = mine.registering.filter(({ course }) => course.id !== exceptId);
+  const pressing = mostPressing({ ...mine, registering }, now);
   if (!pressing) return null;
 
   const { course, status, next } = pressing;
@@ -65,13 +67,19 @@ function PressingCourse(): ReactNode {
   );
 }
 
-/** Above the tabs: the question after Apply, or else a followed course whose moment is near. */
+/** Above the tabs: the question after Apply, and a followed course whose moment is near. */
 export function MyCoursesBar(): ReactNode {
   const unanswered = useHeldCourse(useUnanswered().courseId);
-  if (!unanswered) return <PressingCourse />;
   return (
-    <View aria-live="polite" className="border-t border-outline bg-canvas px-4 pt-2">
-      <AppliedQuestion course={unanswered} named />
+    <View onLayout={({ nativeEvent }) => useToastLift.setState(nativeEvent.layout.height, true)}>
+      <View aria-live="polite">
+        {unanswered && (
+          <View className="border-t border-outline bg-canvas px-4 pt-2">
+            <AppliedQuestion course={unanswered} named />
+          </View>
+        )}
+      </View>
+      <PressingCourse exceptId={unanswered?.id} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { MINUTE } from "@local-courses/core/rules/koreaTime";
 import { arrangeMyCourses, type MyCourses } from "@local-courses/core/rules/myCourses";
+import type { Application } from "@local-courses/core/schemas/alert";
 import type { Course } from "@local-courses/core/schemas/course";
 import { useQuery } from "@tanstack/react-query";
 import { useNow } from "../../hooks/useNow";
@@ -25,6 +26,9 @@ export function useMyCourses(): MyCourses & { now: number } {
     ),
   };
 }
+
+export const useApplication = (courseId: string): Application | undefined =>
+  useApplications(({ byCourse }) => byCourse[courseId]);
 
 /** A course as the device holds it: in the list, or among the resident's own after it has left. */
 export function useHeldCourse(id: string | null): Course | undefined {

@@ -135,6 +135,7 @@ export const courses = {
   classDates: "Dates",
   classTime: "Time",
   venue: "Venue",
+  description: "About the course",
   materials: "Bring",
   sessions_one: "{{count}} session",
   sessions_other: "{{count}} sessions",

@@ -135,6 +135,7 @@ export const courses = {
   classDates: "기간",
   classTime: "시간",
   venue: "장소",
+  description: "강좌 소개",
   materials: "준비물",
   sessions_one: "수업 {{count}}회",
   sessions_other: "수업 {{count}}회",

@@ -1,0 +1,4 @@
+import { create } from "zustand";
+
+/** The height of the bar above the tabs, which a toast must not cover. */
+export const useToastLift = create(() => 0);
