@@ -33,10 +33,9 @@ export const stateOf = (values: Value[]): Value | undefined =>
 /** The field that a value fills, by its label if it has one and by its type if not. */
 function columnOf({ role, type, text, label }: Value): Column | undefined {
   if (role === "applying") {
-    if (type === "dates" || /까지/.test(text)) return "applyPeriod";
+    if (type === "dates") return "applyPeriod";
     return /\d/.test(text) ? (/모집$/.test(label!.words) ? "seats" : "applied") : undefined;
   }
-  if (role === "hours" || (role === "when" && type !== "dates")) return "schedule";
   if (role) return COLUMNS.find((column) => column === role && column !== "state");
   if (type === "count") return "seats";
   if (type === "fee" || type === "selection") return type;
@@ -51,12 +50,21 @@ export interface ReadValues {
   used: Map<Value, Column>;
 }
 
-/** A field takes its first labelled value. Rounds are joined, as are weekdays and hours. */
+const isRound = ({ label }: Value): boolean => NAMES_ROUND.test(label?.words ?? "");
+
+/** Whether a later value joins a field's first one, as rounds do, and weekdays and hours. */
+function addsTo(first: Value, value: Value, column: Column): boolean {
+  if (/^(schedule|materials|selection)$/.test(column)) return true;
+  if (column === "applyPeriod" && NAMES_ROUND.test(value.text)) return true;
+  if (column === "seats" && !first.label) return true;
+  return /^(applyPeriod|seats|applied)$/.test(column) && (isRound(first) || isRound(value));
+}
+
+/** A field takes its first labelled value, or else its first. */
 export function textsOf(values: Value[]): ReadValues {
   const texts: CourseTexts = {};
   const used = new Map<Value, Column>();
   const firsts = new Map<Column, Value>();
-  const isRound = ({ label }: Value): boolean => NAMES_ROUND.test(label?.words ?? "");
   const hours = values.find(({ role }) => role === "applyHours");
 
   for (const value of values.toSorted((a, b) => Number(!a.label) - Number(!b.label))) {
@@ -70,12 +78,7 @@ export function textsOf(values: Value[]): ReadValues {
     const text = [isNamed && value.label!.words, value.text, takesHours && hours.text]
       .filter(Boolean)
       .join(" ");
-    const adds =
-      !first ||
-      /^(schedule|materials|selection)$/.test(column) ||
-      (/^(applyPeriod|seats|applied)$/.test(column) && (isRound(first) || isRound(value))) ||
-      (!first.label && !value.label && (column === "seats" || NAMES_ROUND.test(value.text)));
-    if (!adds || earlier.length > MAX_TEXT) continue;
+    if ((first && !addsTo(first, value, column)) || earlier.length > MAX_TEXT) continue;
     if (!earlier.includes(text))
       texts[column] = first ? `${earlier}${column === "schedule" ? " " : " / "}${text}` : text;
     firsts.set(column, first ?? value);

@@ -39,6 +39,11 @@ interface Line {
   cells: Element[];
 }
 
+interface Table {
+  header: Line[];
+  body: Line[];
+}
+
 function gridOf(rows: Element[]): Line[] {
   const lines = rows.map((element): Line => ({ element, cells: [] }));
   const spanOf = (cell: Element, name: string): number =>
@@ -57,23 +62,24 @@ function gridOf(rows: Element[]): Line[] {
   return lines;
 }
 
-/** The columns of a table that has its headings down the side and a course in each column. */
-function courseColumns([top, ...lines]: Line[]): Line[] | undefined {
+/** A table that has its headings down the side and a course in each column, set upright. */
+function turnedTable([top, ...lines]: Line[]): Table | undefined {
   const roleOf = (cell?: Element): Role | undefined => labelsOf(textOf(cell))[0]?.role;
   const [corner, ...names] = top?.cells ?? [];
-  const isName = (cell: Element): boolean =>
-    !roleOf(cell) && !/^(\d+ ?[차기]|\S{2})$/.test(textOf(cell));
+  // Under a corner such as `구분`, the columns may as well be terms or groups: `1기`, `관내`.
+  const isTerm = (cell: Element): boolean => /^(\d+ ?[차기]|\S{2})$/.test(textOf(cell));
   const isTurned =
     new Set(names).size > 1 &&
-    lines.length > 1 &&
-    lines.every(({ cells }) => cells.length === top!.cells.length && cells[2]!.name === "td") &&
-    lines.filter(({ cells }) => roleOf(cells[0])).length > lines.length / 2 &&
-    (roleOf(corner) === "title" ? !names.some(roleOf) : !roleOf(corner) && names.every(isName));
+    !names.some(roleOf) &&
+    (roleOf(corner) ? roleOf(corner) === "title" : !names.some(isTerm)) &&
+    lines.every(({ cells }) => cells.filter(Boolean).length === top!.cells.length) &&
+    lines.filter(({ cells }) => roleOf(cells[0])).length > lines.length / 2;
   if (!isTurned) return undefined;
-  return top!.cells.map((element, column) => ({
+  const [side, ...body] = top!.cells.map((element, column) => ({
     element,
     cells: [element, ...lines.map(({ cells }) => cells[column]!)],
   }));
+  return { header: [side!], body };
 }
 
 function headingText(cell?: Element): string {
@@ -97,12 +103,8 @@ function readsAsHeader(cells: Element[]): boolean {
     cell.children.length < 6 && /^\D{0,30}$/.test(textOf(cell));
   if (cells.length < 3 || cells.length > MAX_HEADINGS || !cells.every(isShort)) return false;
   const roles = cells.flatMap((cell) => labelsOf(textOf(cell))[0]?.role ?? []);
-  const isMenu = cells.some((cell) => [cell, ...childrenOf(cell)].some(({ name }) => name === "a"));
-  if (roles.length === cells.length && !isMenu) return true;
   return (
-    roles.length > cells.length / 2 &&
-    roles.includes("title") &&
-    !cells.some(({ name }) => name === "dd")
+    roles.length === cells.length || (roles.length > cells.length / 2 && roles.includes("title"))
   );
 }
 
@@ -134,85 +136,96 @@ function rowsAfter(header: Element, width: number): Element[] {
   return rows.flat();
 }
 
-/** Finds the rows of headings, in tables or drawn with other elements, and labels the cells below. */
-export function readHeadings($: CheerioAPI, pinned: InstitutionSource["columns"]): Headings {
-  const found: Headings = { ofCell: new Map(), rows: new Map(), headers: new Map() };
+const isWide = ({ cells }: Line): boolean => new Set(cells).size === 1;
 
-  function label(header: Line[], body: Line[]): void {
-    // Under two rows of headings, a course may take two rows that are cut the same way.
-    const isStacked =
-      header.length > 1 &&
-      body.every((line, index) => spansOf(line) === spansOf(header[index % header.length]!));
-    const columns = pinned
-      ? [pinned.map((words): Label[] => [{ role: words === "skip" ? "other" : words, words }])]
-      : (isStacked ? header.map((line) => [line]) : [header]).map((lines) =>
-          lines[0]!.cells.map((_, column) => columnLabels(lines, column)),
-        );
-    const labels = columns.flat(2);
-    if (labels.length === 0) return;
-    for (const { element } of header) found.headers.set(element, labels);
-    const name = labels.map(({ words }) => words).join();
-    const isWide = ({ cells }: Line): boolean => new Set(cells).size === 1;
-    // A wide row that alternates with the others holds a course's details, or else its title.
-    const leads = !labels.some(({ role }) => role === "title" || role === "group");
-    const alternates = body.every(
-      (line, index) => isWide(line) === (index % 2 === (leads ? 0 : 1)),
-    );
-    const height = isStacked ? header.length : alternates ? 2 : 1;
-
-    let row: HeadedRow | undefined;
-    body.forEach((line, index) => {
-      const own = columns[index % columns.length]!;
-      const cells = [...new Set(line.cells)].filter(Boolean);
-      let scope: Scope | undefined;
-      // In a row of another width, no cell is sure of its heading.
-      ((isWide(line) && !isStacked) || line.cells.length !== own.length ? [] : cells).forEach(
-        (cell) => {
-          const labels = own[line.cells.indexOf(cell)]!;
-          if (!labels[0] || labels[0].words !== scope?.labels[0]?.words) scope = { labels };
-          if (!found.ofCell.has(cell)) found.ofCell.set(cell, scope!);
-        },
-      );
-      const fresh = cells.filter(({ parent }) => parent === line.element);
-      const addsOneFact =
-        fresh.length === 1 &&
-        !isWide(line) &&
-        found.ofCell.get(fresh[0]!)?.labels[0]?.role !== "title";
-      const continues = row && (index % height > 0 || addsOneFact);
-      if (continues) row!.cells.push(...fresh);
-      else
-        row =
-          isWide(line) && height === 1 ? undefined : { element: line.element, cells, header: name };
-      found.rows.set(line.element, row && !continues ? row : { ...line, cells: [], header: name });
-    });
+/** The labels of each cell in a line. Neighbours under one heading share a scope. */
+function scopesIn({ cells }: Line, columns: Label[][]): Map<Element, Scope> {
+  const scopes = new Map<Element, Scope>();
+  // In a row of another width, no cell is sure of its heading.
+  if (cells.length !== columns.length) return scopes;
+  let scope: Scope | undefined;
+  for (const cell of new Set(cells.filter(Boolean))) {
+    const labels = columns[cells.indexOf(cell)]!;
+    if (!scope || !labels[0] || labels[0].words !== scope.labels[0]?.words) scope = { labels };
+    scopes.set(cell, scope);
   }
+  return scopes;
+}
 
-  for (const table of $("table")) {
-    const rows = $(table).children("thead, tbody").children("tr").toArray();
-    const lines = gridOf(rows);
-    const [side, ...courses] = (!pinned && courseColumns(lines)) || [];
-    if (side) {
-      label([side], courses);
-      continue;
-    }
-    const isHeader = ({ element, cells }: Line): boolean =>
-      (element.parent as Element).name === "thead" || cells.every(({ name }) => name === "th");
-    const firstBody = lines.findIndex((line) => !isHeader(line) && !readsAsHeader(line.cells));
-    const header = lines
-      .slice(0, firstBody < 0 ? undefined : firstBody)
-      .filter(
-        ({ cells }) => new Set(cells).size > 1 || labelsOf(textOf(cells[0]))[0]?.role === "title",
-      );
-    const body = firstBody < 0 ? [] : lines.slice(firstBody).filter((line) => !isHeader(line));
-    const apart =
-      header[0] && firstBody < 0 ? rowsAfter(header[0].element, header[0].cells.length) : [];
-    const fits = pinned ? lines.some(({ cells }) => cells.length === pinned.length) : header[0];
-    if (fits) label(header, [...body, ...gridOf(apart)]);
+/** Gives the body's cells their headings, and gathers its lines into one row for each course. */
+function addTable(found: Headings, { header, body }: Table, pinned?: Label[][]): void {
+  // Under two rows of headings, a course may take two rows that are cut the same way.
+  const isStacked =
+    header.length > 1 &&
+    body.every((line, index) => spansOf(line) === spansOf(header[index % header.length]!));
+  const labelsUnder = (lines: Line[]): Label[][] =>
+    lines[0]!.cells.map((_, column) => columnLabels(lines, column));
+  const tiers = pinned
+    ? [pinned]
+    : (isStacked ? header.map((line) => [line]) : [header]).map(labelsUnder);
+  const labels = tiers.flat(2);
+  if (labels.length === 0) return;
+  for (const { element } of header) found.headers.set(element, labels);
+  const name = labels.map(({ words }) => words).join();
+  // A wide line that alternates with the others holds a course's details, or else its title.
+  const wideTurn = labels.some(({ role }) => role === "title" || role === "group") ? 1 : 0;
+  const alternates = body.every((line, index) => isWide(line) === (index % 2 === wideTurn));
+  const height = isStacked ? header.length : alternates ? 2 : 1;
+
+  let row: HeadedRow | undefined;
+  body.forEach((line, index) => {
+    const { element } = line;
+    const cells = [...new Set(line.cells)].filter(Boolean);
+    const scopes = isWide(line) && !isStacked ? [] : scopesIn(line, tiers[index % tiers.length]!);
+    for (const [cell, scope] of scopes) if (!found.ofCell.has(cell)) found.ofCell.set(cell, scope);
+
+    // A line whose other cells all span from above adds one fact, such as a second round.
+    const [fresh, ...more] = cells.filter(({ parent }) => parent === element);
+    const addsOneFact =
+      fresh && !more[0] && !isWide(line) && found.ofCell.get(fresh)?.labels[0]?.role !== "title";
+    const continued = index % height > 0 || addsOneFact ? row : undefined;
+    if (continued) continued.cells.push(...(fresh ? [fresh, ...more] : []));
+    else row = isWide(line) && height === 1 ? undefined : { element, cells, header: name };
+    found.rows.set(element, row && !continued ? row : { element, cells: [], header: name });
+  });
+}
+
+/** Parts a `table`'s lines into its headings and the rest. */
+function partTable(lines: Line[]): Table {
+  const isHeader = ({ element, cells }: Line): boolean =>
+    (element.parent as Element).name === "thead" || cells.every(({ name }) => name === "th");
+  const isCaption = (line: Line): boolean =>
+    new Set(line.cells).size < 2 && labelsOf(textOf(line.cells[0]))[0]?.role !== "title";
+  const firstBody = lines.findIndex((line) => !isHeader(line) && !readsAsHeader(line.cells));
+  const header = (firstBody < 0 ? lines : lines.slice(0, firstBody)).filter(
+    (line) => !isCaption(line),
+  );
+  if (firstBody >= 0)
+    return { header, body: lines.slice(firstBody).filter((line) => !isHeader(line)) };
+  return {
+    header,
+    body: header[0] ? gridOf(rowsAfter(header[0].element, header[0].cells.length)) : [],
+  };
+}
+
+/** Finds the rows of headings, in tables or drawn with other elements, and labels the cells below. */
+export function readHeadings($: CheerioAPI, columns: InstitutionSource["columns"]): Headings {
+  const found: Headings = { ofCell: new Map(), rows: new Map(), headers: new Map() };
+  const pinned = columns?.map((words): Label[] => [
+    { role: words === "skip" ? "other" : words, words },
+  ]);
+  for (const element of $("table")) {
+    const lines = gridOf($(element).children("thead, tbody").children("tr").toArray());
+    const table = (pinned ? undefined : turnedTable(lines)) ?? partTable(lines);
+    const fits = pinned
+      ? lines.some(({ cells }) => cells.length === pinned.length)
+      : table.header[0];
+    if (fits) addTable(found, table, pinned);
   }
   for (const element of pinned ? [] : $("div, ul, ol, li, dl, dt, p")) {
     const cells = childrenOf(element);
-    const rows = readsAsHeader(cells) ? rowsAfter(element, cells.length) : [];
-    if (rows.length > 0) label([{ element, cells }], gridOf(rows));
+    const body = readsAsHeader(cells) ? gridOf(rowsAfter(element, cells.length)) : [];
+    if (body.length > 0) addTable(found, { header: [{ element, cells }], body });
   }
   return found;
 }

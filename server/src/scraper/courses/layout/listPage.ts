@@ -3,11 +3,12 @@ import { datesIn } from "../../fields/calendarDays";
 import { cleanText, textOf } from "../../html/text";
 import { SourceFailure } from "../../SourceFailure";
 import { voteBadges } from "./badgeVote";
+import type { CourseRecord } from "./candidates";
 import { textsOf, type ReadValues } from "./courseTexts";
 import { saysEmpty } from "./emptyList";
 import { votePeriods } from "./periodVote";
 import type { Piece } from "./pieces";
-import { findLists, type CourseRecord } from "./records";
+import { findLists } from "./records";
 import { checkSelectors, withSelected, type Settings } from "./selectors";
 import { sharePeriods, textAbove } from "./sharedPeriods";
 import type { ShownPage } from "./shownPage";
@@ -88,6 +89,31 @@ const areCopies = (list: CourseItem[], other: CourseItem[]): boolean =>
 const fullness = (list: CourseItem[]): number =>
   mean(list.map(({ texts }) => Object.keys(texts).length + texts.title!.length));
 
+/** Each record's values, the title first. */
+function rowsOf(page: ShownPage, records: CourseRecord[], settings: Settings): Value[][] {
+  voteBadges(records.map(({ pieces }) => pieces));
+  return voteTitles(records).map((title, index) => {
+    const record = records[index]!;
+    const others = valuesOf(record.pieces.filter((piece) => !title.includes(piece)));
+    return withSelected(page, record, [...titleValue(title), ...others], settings);
+  });
+}
+
+/** The items that are courses. A course that has no title fails the read, and is never dropped. */
+function titledOf(items: CourseItem[]): CourseItem[] {
+  const untitled = items.find(
+    ({ texts, used }) =>
+      !texts.title && (texts.applyPeriod || texts.classPeriod || (texts.state && used.size > 1)),
+  );
+  if (untitled) {
+    const text = textOf(untitled.elements[0]).slice(0, 80);
+    throw new SourceFailure("unrecognised", `A course has no title: "${text}"`);
+  }
+  return items.filter(
+    ({ texts, used }) => texts.title && (used.size > 1 || !texts.title.includes("없습니다")),
+  );
+}
+
 /** Reads the courses of a list page. `today` lets the rows' states speak of their dates. */
 export function readListPage(page: ShownPage, settings: Settings, today: string): ListReading {
   checkSelectors(page, settings);
@@ -96,46 +122,22 @@ export function readListPage(page: ShownPage, settings: Settings, today: string)
   const found = recordsOf(page, settings);
   const above = textAbove(page.piecesIn(page.body), found.flat());
   for (const records of found) {
-    voteBadges(records.map(({ pieces }) => pieces));
-    const titles = voteTitles(records);
-    const rows = records.map((record, index) => {
-      const title = titles[index]!;
-      const values = [
-        ...titleValue(title),
-        ...valuesOf(record.pieces.filter((piece) => !title.includes(piece))),
-      ];
-      return withSelected(page, record, values, settings);
-    });
+    const rows = rowsOf(page, records, settings);
     warnings.push(...votePeriods(rows, today));
     turnRatios(rows.flat());
     for (const section of groupBy([...rows.keys()], (row) => records[row]!.elements[0]!.parent)) {
-      sharePeriods(
-        above(records[section[0]!]!),
-        section.map((row) => rows[row]!),
-        today,
-      );
+      const sectionRows = section.map((row) => rows[row]!);
+      sharePeriods(above(records[section[0]!]!), sectionRows, today);
     }
-    const items = rows.map((values, index): CourseItem => {
-      const titleAt = values.find(({ role }) => role === "title")?.element;
-      return { ...records[index]!, ...textsOf(values), values, titleAt };
-    });
-
-    const untitled = items.find(
-      ({ texts, used }) =>
-        !texts.title && (texts.applyPeriod || texts.classPeriod || (texts.state && used.size > 1)),
+    const items = titledOf(
+      rows.map((values, index) => {
+        const titleAt = values.find(({ role }) => role === "title")?.element;
+        return { ...records[index]!, ...textsOf(values), values, titleAt };
+      }),
     );
-    if (untitled) {
-      throw new SourceFailure(
-        "unrecognised",
-        `A course has no title: "${textOf(untitled.elements[0]).slice(0, 80)}"`,
-      );
-    }
-    const titled = items.filter(
-      ({ texts, used }) => texts.title && (used.size > 1 || !texts.title.includes("없습니다")),
-    );
-    const copied = lists.slice(0, MAX_COPIES).findIndex((other) => areCopies(other, titled));
-    if (copied < 0) lists.push(titled);
-    else if (fullness(titled) > fullness(lists[copied]!)) lists[copied] = titled;
+    const copied = lists.slice(0, MAX_COPIES).findIndex((other) => areCopies(other, items));
+    if (copied < 0) lists.push(items);
+    else if (fullness(items) > fullness(lists[copied]!)) lists[copied] = items;
   }
   return { items: lists.flat(), warnings };
 }

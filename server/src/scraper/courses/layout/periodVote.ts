@@ -46,45 +46,46 @@ export function fitsState(value: Value, row: Value[], today: string): number {
   return state === "upcoming" ? -Number(days.first < today) : Number(days.last < today) / 2;
 }
 
+const isOneDay = ({ text }: Value): boolean => !/~|∼|까지/.test(text) && datesIn(text).length === 1;
+
+/** 1 if these days come before the other's, -1 if after, and 0 if neither. */
+const leadOver = (days?: Days, other?: Days): number =>
+  days && other
+    ? Math.sign(other.first.localeCompare(days.first) + other.last.localeCompare(days.last))
+    : 0;
+
+/** Above zero if the dates are a registration's, and below if they are the classes'. */
 function registrationScore(value: Value, row: Value[], today: string): number {
   const days = daysOf(value, today);
-  const isDay = (one: Value): boolean =>
-    !/~|∼|까지/.test(one.text) && datesIn(one.text).length === 1;
   const others = row.filter(
     (one) => one !== value && (isApply(one) || isClass(one) || isUndecided(one)),
   );
-  const order = others.flatMap((one) => {
-    const other = daysOf(one, today);
-    if (!days || !other) return [];
-    const lead = Math.sign(
-      other.first.localeCompare(days.first) + other.last.localeCompare(days.last),
-    );
-    // An earlier day with no label may be the day of posting.
-    return lead < 0 && !one.role && isDay(one) ? [] : lead;
-  });
+  const lead = mean(
+    others.flatMap((one) => {
+      const own = leadOver(days, daysOf(one, today));
+      // An earlier day with no label may be the day of posting.
+      return own < 0 && !one.role && isOneDay(one) ? [] : own;
+    }),
+  );
   const next = row[row.indexOf(value) + 1];
-  const [, afterDates = ""] = /.*\d[./월-] ?\d\d?(.*)/.exec(value.text) ?? [];
   const aloneIsCalled = (name: Role): boolean =>
     value.role === name && !others.some(({ role }) => role === name);
+  const [, afterDates = ""] = /.*\d[./월-] ?\d\d?(.*)/.exec(value.text) ?? [];
   const score = weigh(WEIGHTS.period, {
     saysSo:
       Number(/접수|신청|모집/.test(value.text)) - Number(/교육|수업|강의|운영/.test(value.text)),
     fitsState: fitsState(value, row, today),
-    comesFirst: mean(order),
+    comesFirst: lead,
     otherIsLabelled: Number(others.some(isClass)) - 2 * Number(others.some(isApply)),
-    classHours:
-      /매주|요일/.test(afterDates) ||
-      clocksIn(afterDates).length > 1 ||
-      (next?.type === "hours" && isWeekly(next.text)),
+    classHours: clocksIn(afterDates).length > 1 || (next?.type === "hours" && isWeekly(next.text)),
     lastsMonths: !!days && Date.parse(days.last) - Date.parse(days.first) > LONGEST_REGISTRATION,
     calledPeriod: aloneIsCalled("period"),
     calledOtherPeriod: aloneIsCalled("period") && /[가-힣]기간/.test(value.label!.words),
     calledWhen: aloneIsCalled("when"),
   });
-  if (!isDay(value)) return score;
+  if (!isOneDay(value)) return score;
   // One bare day is never a deadline, and is a class only if something besides the state says so.
-  const isPosted =
-    !value.role && mean(order) >= 0 && !/\d:\d\d.*~/.test(value.text) && next?.type !== "hours";
+  const isPosted = !value.role && lead >= 0 && next?.type !== "hours";
   return isPosted ? 0 : Math.min(score, 0);
 }
 

@@ -28,6 +28,8 @@ const SEPARATOR = new RegExp(
 const BRACKETED_END =
   /^[[(【](?:..[^\])】]{1,8}|마감|종료|폐강)[\])】]|[[(【](?:[^[(【]{3,10}|마감|종료|폐강)[\])】]$/g;
 const WORD_BEFORE_RANGE = /^[가-힣]{2,4}(?= \d[^~]{0,30}~)/;
+/** Labels that may open a line of words with no colon, as in `대상 성인`. */
+const NEEDS_NO_COLON = /^(audience|venue|fee|hours|schedule|other)$/;
 const AMOUNT = /^(월 ?)?[\d,]+ ?[명원]?(?=$|[ /(])/;
 
 /** Parts values that share a line: `성인 | 무료`, `[접수중] 도예`, or one range after another. */
@@ -57,18 +59,14 @@ function isLabel(
     return label.role !== "applyEnd" || !isStem || !!colon;
   // One in brackets is a remark on the value before it.
   if (index > 0 && /\([^)]*$/.test(input.slice(0, index + 1))) return false;
-  if (colon)
-    return (
-      !isStem ||
-      (colon !== "]" && ((index < 3 && label.role !== "classPeriod") || !/^\D+$/.test(after)))
-    );
+  const opensLine = index < 3;
+  if (colon === "]") return !isStem;
+  if (colon) return !isStem || /\d/.test(after) || (opensLine && label.role !== "classPeriod");
   const amount = AMOUNT.exec(after)?.[0];
-  return amount
-    ? fits(typeOf(amount), label)
-    : index < 3 &&
-        !after.startsWith("및") &&
-        words.length < 5 &&
-        /^(audience|venue|fee|hours|schedule|other)$/.test(label.role!);
+  if (amount) return fits(typeOf(amount), label);
+  return (
+    opensLine && words.length < 5 && !after.startsWith("및") && NEEDS_NO_COLON.test(label.role!)
+  );
 }
 
 /** Cuts a text at its labels, as in `접수 : …`, `[교육] …` or `정원 20명`, and between its values. */

@@ -2,7 +2,7 @@ import type { Column, InstitutionSource } from "../../../config/institutionSourc
 import { ancestorsOf } from "../../html/ancestors";
 import { textOf } from "../../html/text";
 import { SourceFailure } from "../../SourceFailure";
-import type { CourseRecord } from "./records";
+import type { CourseRecord } from "./candidates";
 import type { ShownPage } from "./shownPage";
 import type { Value } from "./values";
 

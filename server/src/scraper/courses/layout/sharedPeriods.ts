@@ -3,7 +3,7 @@ import { isFurniture } from "../../html/furniture";
 import { textsOf } from "./courseTexts";
 import { fitsState, isApply, isClass } from "./periodVote";
 import type { Piece } from "./pieces";
-import type { CourseRecord } from "./records";
+import type { CourseRecord } from "./candidates";
 import { mean } from "./tally";
 import { valuesOf, type Value } from "./values";
 

@@ -107,19 +107,13 @@ export function voteTitles(rows: Row[]): Piece[][] {
   // What stands beside a title elsewhere, such as a teacher's name, does not stand in for one.
   const taken = new Set(placed.filter(titleIn).flatMap((row) => row.map(({ place }) => place)));
   const couldBe = ({ place, signs }: Placed): boolean =>
-    !signs.typed &&
-    !signs.labelledOtherwise &&
-    (!taken.has(place) || !!(signs.named || (signs.headline && !signs.byline)));
+    !signs.typed && !signs.labelledOtherwise && !taken.has(place);
+  const isRare = ({ place }: Placed): boolean =>
+    rows.length > 1 && places.get(place)!.inEveryRow <= 0.5;
 
   return placed.map((row) => {
     const title = titleIn(row) ?? highest(row.filter(couldBe), scoreOf);
-    return title
-      ? wholeTitle(
-          row,
-          title,
-          ({ place }) => rows.length > 1 && places.get(place)!.inEveryRow <= 0.5,
-        )
-      : [];
+    return title ? wholeTitle(row, title, isRare) : [];
   });
 }
 
@@ -127,30 +121,21 @@ export function voteTitles(rows: Row[]): Piece[][] {
 function wholeTitle(row: Placed[], title: Placed, isRare: (one: Placed) => boolean): Piece[] {
   const { element, line, heading } = title.piece;
   const link = [element, ...ancestorsOf(element, 1)].find(({ name }) => /^(a|h\d)$/.test(name));
-  const belongs = (one?: Placed): boolean => {
-    if (
-      !one ||
-      one.piece.standsFor ||
-      one.piece.heading !== heading ||
-      /^(state|mark)$/.test(one.piece.type)
-    )
+  function belongs(one?: Placed): boolean {
+    if (!one || one.piece.heading !== heading || /^(state|mark)$/.test(one.piece.type))
       return false;
-    const { piece } = one;
+    const { piece, signs } = one;
     if (piece.element === element) {
-      const isFact = one.signs.labelledOtherwise || piece.labels[0] || /[~∼]/.test(piece.text);
-      if (piece.line === line)
-        return isRare(one) || (!isFact && (element === link || !one.signs.typed));
-      return element === link && isRare(one) && !one.signs.typed;
+      const isWords = !signs.typed && !signs.labelledOtherwise;
+      return piece.line === line
+        ? isRare(one) || isWords
+        : element === link && isRare(one) && isWords;
     }
-    const isInside = piece.element === link || piece.element.parent === (link ?? element);
     const isEmphasis =
-      /^(b|strong|font|mark|u)$/.test(piece.element.name) || piece.element === link;
-    return (
-      isInside &&
-      piece.line === line &&
-      (isEmphasis || (isRare(one) && !piece.element.attribs.class))
-    );
-  };
+      /^(b|strong|font|mark|u)$/.test(piece.element.name) &&
+      piece.element.parent === (link ?? element);
+    return piece.line === line && (isEmphasis || piece.element === link);
+  }
   let [from, to] = [row.indexOf(title), row.indexOf(title) + 1];
   while (belongs(row[from - 1])) from--;
   while (belongs(row[to])) to++;

@@ -38,7 +38,6 @@ const COUNT_WORDS =
   /정원|[인현]원|모집|신청|접수|예약|대기|후보|예비|잔여|현재|온라인|인터넷|방문|현장|전화|선착순|최대|가족|[총명팀자]/g;
 const FEE = /^[^가-힣]*([무유]료(?![가-힣]| [가-힣]{2}(?<!재료|교재))|(월 ?)?\d[\d,]* ?[만천]?원)/;
 const DAY_WORDS = /매주|격주|매월|매일|평일|주말|요일|오[전후]|부터|까지|[일월화수목금토주총회]/g;
-const OPEN_ENDED = /^[^가-힣]*(상시|수시|연중|추후|미정) ?(접수|모집|운영|공지|안내)?[^가-힣]*$/;
 /** How many letters may stand before a date, or beside a single one, as in `2차 접수 2. 1.`. */
 const NOTE_LETTERS = 6;
 
@@ -55,9 +54,7 @@ function timeType(text: string): ValueType | undefined {
   if (dates[0]) {
     // Titles have dates too, but seldom with the year: `설 특강 (2. 3.)`.
     const note = (dates.length > 1 ? gaps[0]! : gaps.join("")).replace(QUALIFIERS, "");
-    return lettersIn(note) <= (dates[0].year || note.includes(":") ? NOTE_LETTERS : 1)
-      ? "dates"
-      : undefined;
+    return lettersIn(note) <= (dates[0].year ? NOTE_LETTERS : 1) ? "dates" : undefined;
   }
   if (tokens.length > 0) return rest <= tokens.length ? "hours" : undefined;
   return rest === 0 && !/\d/.test(text) ? "hours" : undefined;
@@ -67,7 +64,7 @@ function timeType(text: string): ValueType | undefined {
 export function mentionedType(text: string): ValueType {
   if (datesIn(text).some(({ year }) => year)) return "dates";
   if (/\d ?[만천]?원|무료/.test(text)) return "fee";
-  return /\d ?명|\d ?\/ ?\d/.test(text) ? "count" : /\d:\d\d/.test(text) ? "hours" : "text";
+  return /\d ?명|\d ?\/ ?\d/.test(text) ? "count" : "text";
 }
 
 export function typeOf(written: string): ValueType {
@@ -75,11 +72,9 @@ export function typeOf(written: string): ValueType {
   const bare = text.replace(/[^\p{L}\d]/gu, "");
   if (bare === "") return "blank";
   if (MARK.test(bare)) return "mark";
-  if (OPEN_ENDED.test(text)) return "dates";
   if (isStateBadge(text)) return "state";
   if (/^(선착순?|추첨제?)(접수|모집)?$/.test(bare)) return "selection";
   if (FEE.test(text)) return "fee";
-  if (/\d{8}/.test(text)) return timeType(text) ?? "text";
   if (/^[(\s]*(\d{1,3}(,\d{3})+|\d{1,6})[\d\s()]{0,8}$/.test(text)) return "number";
   // `3/10` is a count; as a date it would have a weekday, a year or a second date.
   const hasDateMarks = /[~.-] ?\d|\d:\d|\d{4}\/|\d\d\/\d\d\/\d\d/.test(text);

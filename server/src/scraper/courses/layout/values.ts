@@ -42,15 +42,7 @@ export function scopesOf(pieces: Piece[]): Map<Piece, Scope | undefined> {
   let open: { label: Piece; first?: Piece; last?: Piece } | undefined;
   for (const piece of pieces) {
     if (piece.heading !== open?.label.heading) open = undefined;
-    // Straight after a label, a word such as `운영기관` or `정원` may be the value.
-    const awaitsText =
-      open &&
-      !open.first &&
-      open.label.labels.some(({ role }) => /title|venue|subject/.test(role ?? ""));
-    if (
-      piece.labels.length > 0 &&
-      !(awaitsText && piece.element.name !== open!.label.element.name)
-    ) {
+    if (piece.labels.length > 0) {
       // A cell that repeats its heading, or says only `기간`, adds nothing to it.
       const isVague = /^(period|when)$/.test(piece.labels[0]!.role ?? "");
       const known = piece.heading?.labels.length === 1 && fits("dates", piece.heading.labels[0]!);
@@ -83,13 +75,9 @@ function countValues(pieces: Piece[], labels: Label[], scope: Scope): Value[] {
   const whole = { ...pieces[0]!, text: joined(pieces), scope };
   const own = whole.text.replace(/(대기|예비|후보).*/, "");
   const numbers = own.match(/\d+(,\d{3})*/g) ?? [];
-  const shown =
-    numbers.length < labels.length
-      ? labels.filter(({ role }) => role && role !== "waiting")
-      : labels;
-  if (numbers.length < shown.length || /[가-힣]{2}/.test(own))
+  if (numbers.length < labels.length || /[가-힣]{2}/.test(own))
     return [{ ...whole, label: labels[0], role: "seats" }];
-  return shown.map((label, index) => ({
+  return labels.map((label, index) => ({
     ...whole,
     text: numbers[index]!,
     label,
@@ -106,9 +94,7 @@ function looseLabel({ type }: Piece, { labels }: Scope, last?: Value): Label | u
   // Hours beside a period are left to the vote, and a date is never a count.
   if (fits("dates", only!) ? type === "hours" : type === "dates" && isCountRole(only!.role))
     return undefined;
-  return !last || type === "text" || fits("text", only!) || /^(fee|schedule)$/.test(only!.role!)
-    ? only
-    : undefined;
+  return !last || type === "text" ? only : undefined;
 }
 
 /** Shares a scope's pieces among its labels: by type, and within a type by order. */
@@ -132,10 +118,7 @@ function shareOut(all: Piece[], scope: Scope, values: Map<Piece, Value[]>): void
   // Rounds that follow each other take one turn between them.
   const isRound = (index: number): boolean =>
     types[index] === "dates" && NAMES_ROUND.test(pieces[index]!.text);
-  const hasTurnEach = types.filter((type) => type === "dates").length === fitting("dates").length;
-  const turns = [...pieces.keys()].filter(
-    (index) => hasTurnEach || !(isRound(index) && isRound(index - 1)),
-  );
+  const turns = [...pieces.keys()].filter((index) => !(isRound(index) && isRound(index - 1)));
   let last: Value | undefined;
   pieces.forEach((piece, index) => {
     const type = types[index]!;

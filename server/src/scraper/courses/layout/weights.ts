@@ -3,7 +3,8 @@
  *
  * 1. `pieces` cuts the shown text into pieces. Each has a type (`valueTypes`) or is a label, known
  *    by its head word (`labels`). A column's heading labels its cells (`headings`).
- * 2. `records` finds the repeated element, row or card, that has a name and facts of a course.
+ * 2. `candidates` weighs each row or card by its name and its facts of a course, and `records`
+ *    takes those that repeat.
  * 3. `badgeVote` tells a state from a label, and `titleVote` picks the place of the title.
  * 4. `values` gives every other piece the role of its label, where its type fits.
  * 5. `periodVote` settles the dates and hours that no label explains, or leaves them with a warning.

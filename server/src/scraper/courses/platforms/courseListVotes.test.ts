@@ -21,6 +21,7 @@ const WHOLE = COURSES.map(({ title, closes, first }) => ({
   applyEnd: `${closes}T14:59:59.999Z`,
   classStart: first,
 }));
+const WHOLE_DAY = { applyEnd: WHOLE[0].applyEnd };
 const NO_DEADLINES = COURSES.map(({ title }) => ({ title, applyEnd: null }));
 
 const read = async (html) =>
@@ -120,4 +121,75 @@ test.each([
 ])("an unlabelled %s is a state", async (word, sourceState) => {
   const [course] = await read(cards((one) => `${one.link}${periods(one)}<span>${word}</span>`));
   expect(course).toMatchObject({ title: "도예 교실", sourceState });
+});
+
+describe("a deadline is kept right", () => {
+  const [{ link, apply, classes }] = COURSES;
+  const LATER = "2027-01-18 ~ 2027-01-20";
+  const card = (html) => `<ul><li><h3>${link}</h3>${html}<p>정원 12명</p></li></ul>`;
+  const HEADINGS = "<tr><th>강좌명</th><th>접수기간</th><th>교육기간</th></tr>";
+
+  test.each([
+    [
+      "its hour is on the next line",
+      card(`<p>접수기간 : ${apply}<br>18:00</p><p>10:00~12:00</p>`),
+      { applyEnd: "2027-01-08T09:00:00.000Z" },
+    ],
+    [
+      "a term says only 접수마감",
+      card(`<dl><dt><span>접수마감</span></dt><dd>2027-01-08</dd></dl>`),
+      WHOLE_DAY,
+    ],
+    [
+      "a link's word stands before the classes",
+      card(`<a href="#"><span>수강신청</span></a><span>${classes}</span>`),
+      { applyEnd: null },
+    ],
+    [
+      "two ranges share a line",
+      card(`<p>접수중</p><p>${apply} ${classes}</p>`),
+      { ...WHOLE_DAY, classStart: "2027-02-02" },
+    ],
+    [
+      "another period follows it on a line of its own",
+      card(`<p>접수기간 : ${apply}<br>사물함 배정 ${LATER}</p>`),
+      { ...WHOLE_DAY, rounds: [] },
+    ],
+    [
+      "a cell says only 기간 again",
+      tableOf(["강좌명", "접수기간"], [link, `<b>기간</b> ${apply}`]),
+      WHOLE_DAY,
+    ],
+    [
+      "a waiting list is counted beside it",
+      card(`<dl><dt>접수기간</dt><dd>${apply}</dd><dt>대기</dt><dd>5명</dd></dl>`),
+      { ...WHOLE_DAY, sourceState: null },
+    ],
+    [
+      "a banner above has another",
+      `<aside>접수기간 : ${LATER}</aside>${tableOf(["강좌명", "교육기간"], [link, classes])}`,
+      { applyEnd: null },
+    ],
+    [
+      "the page states another for courses that have none",
+      `<p>접수기간 : ${LATER}</p>${tableOf(["강좌명", "접수기간"], [link, apply])}`,
+      { ...WHOLE_DAY, rounds: [] },
+    ],
+    [
+      "a second round has a row of its own",
+      `<table>${HEADINGS}<tr><td rowspan="2">${link}</td><td>1차 ${apply}</td><td rowspan="2">${classes}</td></tr><tr><td>2차 ${LATER}</td></tr></table>`,
+      { rounds: [WHOLE_DAY, { applyEnd: "2027-01-20T14:59:59.999Z" }] },
+    ],
+  ])("when %s", async (_when, html, facts) => {
+    expect(await read(html)).toMatchObject([{ title: "도예 교실", ...facts }]);
+  });
+});
+
+test("a series in brackets is part of the title, and no label", async () => {
+  const title = "[겨울 독서 프로그램] 이야기 교실";
+  const html = cards(
+    (course, index) =>
+      `<h3><a href="view.do?no=${index}">${index ? course.title : title}</a></h3>${periods(course)}`,
+  );
+  expect((await read(html))[0].title).toBe(title);
 });
