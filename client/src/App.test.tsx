@@ -39,5 +39,5 @@ test("on a phone, Apply opens the in-app browser and a card leaves while the app
   jest.setSystemTime(Date.parse(course.applyEnd) + 1);
   await act(async () => [...listeners].forEach((listener) => listener("active")));
   expect(screen.getByText("Closing this week 0")).toBeTruthy();
-  expect(screen.getByText("Recently closed 1")).toBeTruthy();
+  expect(screen.getByLabelText(/^도예, Closed today 18:00/)).toBeTruthy();
 });

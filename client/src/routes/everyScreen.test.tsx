@@ -77,7 +77,7 @@ test("a chip shows that it is pressed, and its sheet follows the theme and close
 
   fireEvent.press(chip);
   await act(() => usePreferences.setState({ theme: "dark" }));
-  expect(styleOf(screen.getByText("Seniors")).color).toBe(PALETTES.dark.ink);
+  expect(styleOf(screen.getByText(/^Seniors/)).color).toBe(PALETTES.dark.ink);
   expect(dismiss).toHaveBeenCalled();
 });
 
