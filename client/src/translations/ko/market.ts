@@ -46,9 +46,9 @@ export const checkout = {
   changed: "방금 바뀐 내용이 있어요: {{changes}}. 확인하고 결제해 주세요.",
   terms: {
     items: "상품·가격",
-    shippingFee: "배송비({{fee}})",
-    deliveryDate: "받는 날({{date}})",
-    cancelUntil: "취소 기한({{until}})",
+    shippingFee: "배송비 {{fee}}",
+    deliveryDate: "받는 날 {{date}}",
+    cancelUntil: "취소 기한 {{until}}",
     pickup: "수령 장소",
     addressSnapshot: "배송지",
   },
