@@ -5,7 +5,7 @@ import { signedIn } from "../server/src/testing/accounts";
 import { addProduct, shopper } from "../server/src/testing/marketRecords";
 import { addNewCourses } from "../server/src/testing/newCourses";
 import { expect, test } from "./support/fixtures";
-import { fillSignIn, openSignedIn } from "./support/signIn";
+import { fillSignIn, openSignedIn, giveConsent } from "./support/signIn";
 
 const button = (page, name) => page.getByRole("button", { name });
 const box = (page, name) => page.getByRole("textbox", { name, exact: true });
@@ -23,6 +23,7 @@ test("a new resident signs up from a card, and the follow outlives the token", a
   await notifyMe.click();
   await button(page, "Create an account").click();
   await expect(page.getByRole("heading", { name: "Sign in" })).toHaveCount(0);
+  await giveConsent(page);
   await box(page, "Username").fill("Taken");
   await box(page, "Password").fill("short");
   await button(page, "Create account").click();

@@ -3,7 +3,7 @@ import { addProduct, ADDRESS, shopper } from "../server/src/testing/marketRecord
 import { heading } from "./support/courses";
 import { expect, test } from "./support/fixtures";
 import { answerCardPage, button, field, residentWith, shown } from "./support/market";
-import { fillSignIn, openSignedIn } from "./support/signIn";
+import { fillSignIn, openSignedIn, giveConsent } from "./support/signIn";
 
 const expireTokens = (server) => server.context.db.deleteFrom("tokens").execute();
 
@@ -183,6 +183,7 @@ test("a sign-up and a password change whose replies were lost succeed on the nex
   await expect(heading(page, "Sign in")).toHaveCount(0);
   await field(page, "Username").fill("newcomer");
   await field(page, "Password").fill("long enough");
+  await giveConsent(page);
   await pressUnanswered(page, "/auth/sign-up", "Create account");
   await button(page, "Create account").click();
 

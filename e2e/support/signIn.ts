@@ -16,3 +16,9 @@ export async function openSignedIn(page: Page, path: string, account: Credential
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
   await fillSignIn(page, account);
 }
+
+export async function giveConsent(page: Page): Promise<void> {
+  for (const name of [/14 or older/, /the terms/, /use of my data/]) {
+    await page.getByRole("checkbox", { name }).click();
+  }
+}

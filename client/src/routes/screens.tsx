@@ -61,6 +61,12 @@ export const RootStack = createStackNavigator({
     FoundCourses: page(later("FoundCourses"), "alerts/found", "alerts.matches"),
     Feedback: page(later("Feedback"), "feedback", "shell.feedback", "resident"),
     WriteFeedback: page(later("WriteFeedback"), "feedback/new", "feedback.write", "resident"),
+    ReportCourse: page(
+      later("ReportCourse"),
+      "feedback/course/:id",
+      "corrections.report",
+      "resident",
+    ),
     EditFeedback: page(
       later("EditFeedback"),
       "feedback/:id/edit",
@@ -80,6 +86,8 @@ export const RootStack = createStackNavigator({
 
     Admin: page(later("Admin"), "admin", "shell.admin", "staff"),
     AdminScrapeLog: page(later("AdminScrapeLog"), "admin/scrape-log", "admin.scrapeLog", "staff"),
+    AdminCourses: page(later("AdminCourses"), "admin/courses", "corrections.title", "staff"),
+    CorrectCourse: page(later("CorrectCourse"), "admin/courses/:id", "corrections.title", "staff"),
     AdminNews: page(later("AdminNews"), "admin/news", "admin.news", "staff"),
     AdminFeedback: page(later("AdminFeedback"), "admin/feedback", "admin.answers", "staff"),
     AnswerFeedback: page(later("AnswerFeedback"), "admin/feedback/:id", "admin.answers", "staff"),

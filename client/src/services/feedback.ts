@@ -1,9 +1,9 @@
 import type {
   Feedback,
   FeedbackAnswer,
-  FeedbackInput,
   FeedbackPage,
   FeedbackQuery,
+  NewFeedback,
 } from "@local-courses/core/schemas/feedback";
 import { call } from "./call";
 import { queryClient } from "./queryClient";
@@ -21,7 +21,7 @@ async function changePosts(request: Promise<unknown>): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: [POSTS_KEY] });
 }
 
-export const savePost = (body: FeedbackInput, id?: string): Promise<void> =>
+export const savePost = (body: NewFeedback, id?: string): Promise<void> =>
   changePosts(
     id ? call("PUT /feedback/{id}", { path: { id }, body }) : call("POST /feedback", { body }),
   );

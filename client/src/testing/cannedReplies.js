@@ -6,6 +6,7 @@ import {
 } from "@local-courses/core/schemas/alert";
 import { cartSchema } from "@local-courses/core/schemas/cart";
 import { cityStatusSchema } from "@local-courses/core/schemas/city";
+import { staffCourseListSchema, staffCourseSchema } from "@local-courses/core/schemas/correction";
 import { courseDetailSchema, courseListSchema } from "@local-courses/core/schemas/course";
 import { feedbackPageSchema, feedbackSchema } from "@local-courses/core/schemas/feedback";
 import { marketInfoSchema } from "@local-courses/core/schemas/market";
@@ -23,6 +24,7 @@ import {
   paymentPageSchema,
   staffOrderPageSchema,
 } from "@local-courses/core/schemas/order";
+import { overviewSchema } from "@local-courses/core/schemas/overview";
 import {
   productListSchema,
   productPageSchema,
@@ -95,6 +97,7 @@ const post = {
   reply: "",
   createdAt,
   editedAt: null,
+  course,
   mine: true,
 };
 const counts = { found: 0, added: 0, changed: 0, removed: 0 };
@@ -106,9 +109,25 @@ const run = {
   startedAt: createdAt,
   finishedAt: createdAt,
   status: "failed",
+  failureKind: "timeout",
   reason: "",
   warnings: ["날짜"],
   ...counts,
+};
+const period = {
+  label: "",
+  startDay: null,
+  startTime: null,
+  endDay: "2027-01-08",
+  endTime: "18:00",
+};
+const staffCourse = {
+  id: ID,
+  institutionId: source.id,
+  source: { title: course.title, applyUrl: SITE, periods: [period] },
+  corrected: { periods: [period, period] },
+  hidden: true,
+  changedAtSource: ["periods"],
 };
 const page = (list) => ({ ...list, nextCursor: null });
 
@@ -182,6 +201,21 @@ export const REPLIES = {
   }),
   "/feedback": feedbackPageSchema.parse(page({ posts: [post] })),
   [`/feedback/${ID}`]: feedbackSchema.parse(post),
+  "/admin/overview": overviewSchema.parse({
+    sources: [true, false].map((stale) => ({
+      ...run,
+      ...source,
+      id: `${stale}`,
+      url: SITE,
+      stale,
+      courses: 0,
+      reading: false,
+    })),
+    correctionsToReview: 1,
+    missing: ["terms"],
+  }),
+  "/admin/courses": staffCourseListSchema.parse({ courses: [staffCourse] }),
+  [`/admin/courses/${ID}`]: staffCourseSchema.parse(staffCourse),
   "/admin/scrape-runs": scrapeLogSchema.parse({ runs: [run], reading: 0, heldRemovals: [] }),
   "/admin/news": staffNewsPageSchema.parse(
     page({ items: [{ ...story, reprints: [], hidden: true }] }),

@@ -19,7 +19,7 @@ export const feedbackSchema = z.object({
   course: z
     .object({ id: z.uuid(), title: z.string() })
     .nullable()
-    .default(null)
+
     .describe("What it is about"),
   mine: z.boolean(),
 });

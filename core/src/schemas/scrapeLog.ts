@@ -11,7 +11,7 @@ export const scrapeRunSchema = z.object({
   startedAt: instantSchema,
   finishedAt: instantSchema,
   status: sourceHealthSchema.shape.lastStatus,
-  failureKind: z.enum(FAILURE_KINDS).nullable().default(null),
+  failureKind: z.enum(FAILURE_KINDS).nullable(),
   reason: z.string().nullable().describe("The failure in detail, in English"),
   warnings: z.array(z.string()),
   found: z.int(),

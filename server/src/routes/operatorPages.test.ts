@@ -37,6 +37,11 @@ test("with no operator block every page answers, the policies as drafts, and Adm
   ]);
 });
 
+test("a city that sells nothing is not asked for a seller or a refund policy", async () => {
+  const server = await serverForTest({ city: { market: {} } });
+  expect(await missingOn(server)).toEqual(["name", "contact", "privacyNotice", "terms"]);
+});
+
 test("the operator's words stay text, and a reviewed policy is no draft", async () => {
   const folder = folderForTest({
     "own.txt": "# 1. <b>목적</b>\n\n<script>a & b</script>\n#둘째 줄",

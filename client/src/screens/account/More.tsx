@@ -15,10 +15,25 @@ import { RowGroup } from "../../components/layout/RowGroup";
 import { ScrollPage } from "../../components/layout/ScrollPage";
 import { TabPage } from "../../components/layout/TabPage";
 import { AppText } from "../../components/text/AppText";
+import { useCity } from "../../hooks/useCity";
 import { APP_VERSION } from "../../services/appVersion";
 import { askToSignIn, signInFirst } from "../../services/signInFlow";
 import { useUser } from "../../stores/session";
 import { useMarketRows } from "../market/useMarketInUse";
+
+function AdminRow(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const total = useCity()?.sources.filter(({ stale }) => stale).length;
+  return (
+    <Row
+      icon={AdminIcon}
+      label={t("shell.admin")}
+      detail={total ? t("sources.failing", { total }) : undefined}
+      onPress={() => navigate("Admin")}
+    />
+  );
+}
 
 export function More(): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +53,7 @@ export function More(): ReactNode {
       <ScrollPage>
         {user?.role === "staff" && (
           <RowGroup title={t("shell.staff")}>
-            <Row icon={AdminIcon} label={t("shell.admin")} onPress={() => navigate("Admin")} />
+            <AdminRow />
           </RowGroup>
         )}
         <RowGroup title={t("shell.myActivity")}>

@@ -22,6 +22,7 @@ import {
   SCRAPE_LOG_KEY,
 } from "../../services/admin";
 import { showToast } from "../../services/toast";
+import { FailureText } from "./FailureText";
 
 function HeldRemovalCard({ removal }: { removal: HeldRemoval }): ReactNode {
   const { t } = useTranslation();
@@ -45,7 +46,7 @@ function HeldRemovalCard({ removal }: { removal: HeldRemoval }): ReactNode {
 function ScrapeRunCard({ run }: { run: ScrapeRun }): ReactNode {
   const { t } = useTranslation();
   const [expanded, setExpanded] = useState(false);
-  const { status, reason, warnings, found, added, changed, removed } = run;
+  const { status, warnings, found, added, changed, removed } = run;
   return (
     <Card className="gap-1 p-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -57,7 +58,7 @@ function ScrapeRunCard({ run }: { run: ScrapeRun }): ReactNode {
       <AppText size={18} bold>
         {run.sourceName}
       </AppText>
-      {reason && <AppText selectable>{reason}</AppText>}
+      {status === "failed" && <FailureText {...run} />}
       {(status === "ok" || found > 0) && (
         <AppText size={14} tone="inkSoft">
           {t("admin.counts", { found, added, changed, removed })}

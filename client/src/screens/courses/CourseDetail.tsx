@@ -35,6 +35,7 @@ import { ApplicationBadge, CourseBadges } from "./CourseBadges";
 import { ApplyButton, NotifyToggle } from "./CourseButtons";
 import { ClassFacts, RegistrationFacts } from "./CourseFactGroups";
 import { NextAlert } from "./NextAlert";
+import { ReportMistake } from "./ReportMistake";
 import { shareCourses } from "./shareCourses";
 import { useInstitutionOf } from "./useInstitutionOf";
 import { useApplication, useHeldCourse } from "./useMyCourses";
@@ -151,6 +152,7 @@ function CoursePage({ held, detail }: { held: Course; detail: Detail | undefined
           when: dateTime(t, course.updatedAt),
         })}
       </AppText>
+      <ReportMistake id={course.id} />
     </ScrollPage>
   );
 }

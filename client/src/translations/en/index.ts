@@ -5,6 +5,7 @@ import { alerts, calendar } from "./alerts";
 import { common, fieldProblems, problems } from "./common";
 import { feedback } from "./feedback";
 import { addresses, cart, checkout, market, marketFieldProblems, marketProblems } from "./market";
+import { corrections, operatingFieldProblems, operator, sources } from "./operating";
 import { orders, shop } from "./orders";
 import { news } from "./news";
 import { shell } from "./shell";
@@ -18,6 +19,9 @@ export const en = {
   calendar,
   feedback,
   admin,
+  sources,
+  corrections,
+  operator,
   news,
   market: { ...shared.market, ...market },
   cart: { ...shared.cart, ...cart },
@@ -26,5 +30,10 @@ export const en = {
   orders,
   shop,
   problems: { ...problems, ...accountProblems, ...marketProblems },
-  fieldProblems: { ...fieldProblems, ...accountFieldProblems, ...marketFieldProblems },
+  fieldProblems: {
+    ...fieldProblems,
+    ...accountFieldProblems,
+    ...marketFieldProblems,
+    ...operatingFieldProblems,
+  },
 };

@@ -1,3 +1,4 @@
+import { HIDDEN } from "@local-courses/core/rules/hiddenCourse";
 import {
   endOfKoreaDay,
   koreaClock,
@@ -10,12 +11,6 @@ import type { Correction, CourseValues, Period } from "@local-courses/core/schem
 import type { Round } from "@local-courses/core/schemas/course";
 import type { StoredCourse } from "../../models/courses/tables";
 import { periodOf } from "../../scraper/fields/applyPeriod";
-
-/**
- * Closed and then removed, long ago. Every rule on the server and on phones already leaves such a
- * course out of lists and alerts, and tells no follower that it was cancelled.
- */
-const HIDDEN = { sourceState: "closed", removedAt: toIso(0) } as const;
 
 function wallClock(instant: string | null, hasTime: boolean): [string | null, string | null] {
   if (!instant) return [null, null];

@@ -1,9 +1,11 @@
+import { OPERATOR_PAGES, type OperatorPage } from "@local-courses/core/rules/operatorPages";
 import type { SourceTopic } from "@local-courses/core/schemas/city";
 import { dateTime, joinFacts } from "@local-courses/core/wording/formats";
 import OpenInNew from "@material-design-icons/svg/filled/open_in_new.svg";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { OperatorLinks } from "../../../components/controls/OperatorLinks";
 import { Row } from "../../../components/layout/Row";
 import { RowGroup } from "../../../components/layout/RowGroup";
 import { ScrollPage } from "../../../components/layout/ScrollPage";
@@ -46,6 +48,7 @@ export function About(): ReactNode {
         <SectionTitle>{t("shell.notOfficial")}</SectionTitle>
         <AppText>{t("shell.aboutBody")}</AppText>
         <SampleNotice />
+        <OperatorLinks pages={Object.keys(OPERATOR_PAGES) as OperatorPage[]} />
       </View>
       <SourceList topic="courses" />
       <SourceList topic="news" />

@@ -1,9 +1,11 @@
 import { PASSWORD_LENGTH, USERNAME_LENGTH } from "@local-courses/core/rules/accountLimits";
-import { signInSchema, signUpSchema } from "@local-courses/core/schemas/user";
+import { consentSchema, signInSchema, signUpSchema } from "@local-courses/core/schemas/user";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "../../../components/controls/Button";
+import { OperatorLinks } from "../../../components/controls/OperatorLinks";
 import { FormField } from "../../../components/forms/FormField";
 import { ScrollPage } from "../../../components/layout/ScrollPage";
 import { AppText } from "../../../components/text/AppText";
@@ -11,15 +13,18 @@ import { useServerForm } from "../../../hooks/useServerForm";
 import { authenticate } from "../../../services/account";
 import { resumeInterrupted } from "../../../services/signInFlow";
 import { useRememberedName } from "../../../stores/rememberedName";
+import { ConsentFields, NO_CONSENT, type CredentialsDraft } from "./ConsentFields";
 import { PasswordField } from "./PasswordField";
+
+const withConsent = signUpSchema.extend({ consent: consentSchema });
 
 function CredentialsForm({ isNew }: { isNew: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const remembered = useRememberedName(({ username }) => (isNew ? "" : username));
-  const { form, control, submit } = useServerForm({
-    schema: isNew ? signUpSchema : signInSchema,
-    defaults: { username: remembered, password: "" },
+  const { form, control, submit } = useServerForm<CredentialsDraft, CredentialsDraft, void>({
+    schema: isNew ? withConsent : signInSchema,
+    defaults: { username: remembered, password: "", consent: NO_CONSENT },
     guardDraft: false,
     fieldOfProblem: { wrongCredentials: "password", tooManyAttempts: "password" },
     save: (credentials) => authenticate(isNew ? "sign-up" : "sign-in", credentials),
@@ -53,6 +58,7 @@ function CredentialsForm({ isNew }: { isNew: boolean }): ReactNode {
         enterKeyHint="go"
         onSubmitEditing={submit.onPress}
       />
+      {isNew && <ConsentFields control={control} />}
       <Button label={t(isNew ? "account.signUp" : "common.signIn")} {...submit} />
       <Button
         kind="outlined"
@@ -60,9 +66,12 @@ function CredentialsForm({ isNew }: { isNew: boolean }): ReactNode {
         onPress={() => navigation.dispatch(StackActions.replace(isNew ? "SignIn" : "SignUp"))}
       />
       {!isNew && (
-        <AppText size={14} tone="inkSoft">
-          {t("account.forgotten")}
-        </AppText>
+        <View>
+          <AppText size={14} tone="inkSoft">
+            {t("account.forgotten")}
+          </AppText>
+          <OperatorLinks pages={["contact", "privacyNotice"]} />
+        </View>
       )}
     </ScrollPage>
   );

@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../../../components/controls/Button";
+import { OperatorLinks } from "../../../components/controls/OperatorLinks";
 import { RadioGroup } from "../../../components/controls/RadioGroup";
 import { ScrollPage } from "../../../components/layout/ScrollPage";
 import { Loaded } from "../../../components/messages/Loaded";
@@ -92,6 +93,7 @@ export function Checkout(): ReactNode {
         <PriceSummary price={price} items={items} />
         <CartDates cart={cart} />
         {market.payments === "test" && <Notice icon={Science} text={t("orders.testNotice")} />}
+        <OperatorLinks pages={["seller", "refundPolicy", "terms", "privacyNotice"]} />
       </ScrollPage>
     );
   }
