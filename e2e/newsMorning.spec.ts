@@ -1,4 +1,5 @@
 import { DAY } from "../core/src/rules/koreaTime";
+import { setNewsHidden } from "../server/src/controllers/news/newsList";
 import { isoAt } from "../server/src/testing/fixedRecords";
 import { addNews } from "../server/src/testing/newsRecords";
 import { expect, test } from "./support/fixtures";
@@ -25,15 +26,26 @@ test("a screen holds three summaries, or six headlines in a view that is remembe
 }) => {
   const stories = numberedNews(8, "한빛시, 겨울방학 맞아 호수공원에 어린이 썰매장과 쉼터 열어");
   const summary = "한빛시가 호수공원 잔디밭에 썰매장을 열고 다음 달까지 운영한다. ".repeat(4);
-  await addNews(server, WATER_CUT, ...stories.map((story) => ({ ...story, summary })));
+  const [waterCut] = await addNews(
+    server,
+    WATER_CUT,
+    ...stories.map((story) => ({ ...story, summary })),
+  );
   await page.goto("/news");
   await expect(page.getByTestId("coming-notice")).toBeVisible();
   await expect(storyCard(page, stories[2].headline)).toBeInViewport({ ratio: 1 });
 
   await inViewSheet(page, () => chip(page, "Headlines only").click());
+  await expect(storyCard(page, stories[4].headline)).toBeInViewport({ ratio: 1 });
+  // Six of two lines each need the room of the notice.
+  await setNewsHidden(server.context, waterCut.id, true);
   await page.reload();
   await expect(storyCard(page, stories[5].headline)).toBeInViewport({ ratio: 1 });
   await expect(page.getByText(summary)).toHaveCount(0);
+
+  const card = storyCard(page, stories[0].headline);
+  const { y, height } = await card.getByTestId("story-headline").boundingBox();
+  expect((await card.getByText("한빛시청").boundingBox()).y).toBeGreaterThanOrEqual(y + height);
 });
 
 test("Unread only lists the new stories and ends by saying so", async ({ page, server }) => {

@@ -21,7 +21,7 @@ export function ArticleLink({ article, words = [] }: Props): ReactNode {
       className="min-h-12 flex-row items-center gap-2 rounded-md px-3 py-1.5 active:bg-pressed"
       onPress={() => openArticle(article)}
     >
-      <AppText size={14} className="flex-1">
+      <AppText size={14} className="min-w-0 flex-1">
         <AppText size={14} bold>
           {article.publisher}
         </AppText>

@@ -69,6 +69,11 @@ export function StoryList({ reading, target, onReachTarget, onReadAloud }: Props
     }),
   );
 
+  function noteSeen({ viewableItems }: { viewableItems: { item?: NewsRow }[] }): void {
+    if (!tabs.isFocused()) return;
+    news.noteSeen(viewableItems.flatMap(({ item }) => (item?.type === "story" ? item.story : [])));
+  }
+
   function renderRow({ item: row, target: use }: ListRenderItemInfo<NewsRow>): ReactElement | null {
     switch (row.type) {
       case "top":
@@ -111,11 +116,7 @@ export function StoryList({ reading, target, onReachTarget, onReadAloud }: Props
         onEndReached={canLoadOlder ? feed.loadOlder : undefined}
         onEndReachedThreshold={2}
         viewabilityConfig={SEEN_WHEN}
-        onViewableItemsChanged={({ viewableItems }) =>
-          news.noteSeen(
-            viewableItems.flatMap(({ item }) => (item?.type === "story" ? item.story : [])),
-          )
-        }
+        onViewableItemsChanged={noteSeen}
         {...refresh}
       />
       {opened && <StorySheet story={opened} onClose={() => setOpened(undefined)} />}

@@ -63,14 +63,18 @@ export const StoryRow = memo(function StoryRow(props: Props): ReactNode {
       <Pressable
         role="link"
         aria-label={sentence.filter(Boolean).join(", ")}
-        className="rounded-md px-3 pb-7 pt-2 active:bg-pressed"
+        className="rounded-md px-3 pb-[28px] pt-2 active:bg-pressed"
         onPress={() => openArticle(article)}
       >
         <View aria-hidden className="flex-row gap-1.5">
           {isNew && (
             <View className="mt-[0.45rem] h-2.5 w-2.5 rounded-full border border-onBadge bg-accent" />
           )}
-          <AppText testID="story-headline" bold={withSummaries ? !read : isNew} className="flex-1">
+          <AppText
+            testID="story-headline"
+            bold={withSummaries ? !read : isNew}
+            className="min-w-0 flex-1"
+          >
             <Highlighted text={article.headline} words={words} />
           </AppText>
         </View>
