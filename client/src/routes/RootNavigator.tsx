@@ -6,9 +6,17 @@ import { useTranslation } from "react-i18next";
 import { useScheme } from "../hooks/useTheme";
 import { linkPrefixes } from "../services/deepLinks";
 import { navigationRef } from "../services/navigation";
+import { Coverable, KEEP_COVERED } from "./Coverable";
 import { RootStack } from "./screens";
 
-const Navigation = createStaticNavigation(RootStack);
+const Navigation = createStaticNavigation(
+  RootStack.with(({ Navigator }) => (
+    <Navigator
+      screenOptions={KEEP_COVERED}
+      screenLayout={({ children }) => <Coverable>{children}</Coverable>}
+    />
+  )),
+);
 
 // A deep link opens above the tabs, so that Back always leads somewhere.
 const LINKING = { prefixes: linkPrefixes(), config: { initialRouteName: "Tabs" } };

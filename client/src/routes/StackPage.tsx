@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../components/controls/Button";
 import { PageTitle } from "../components/text/Titles";
 import { AccessGate, type Access } from "./AccessGate";
+import { Coverable } from "./Coverable";
 import { ScreenBoundary } from "./ScreenBoundary";
 
 function StackPage({ title, children }: { title: ParseKeys; children: ReactNode }): ReactNode {
@@ -54,11 +55,13 @@ export function page<Screen extends ComponentType<never>>(
     linking: path,
     options: { title },
     layout: ({ children }) => (
-      <StackPage title={title}>
-        <ScreenBoundary>
-          {access ? <AccessGate access={access}>{children}</AccessGate> : children}
-        </ScreenBoundary>
-      </StackPage>
+      <Coverable>
+        <StackPage title={title}>
+          <ScreenBoundary>
+            {access ? <AccessGate access={access}>{children}</AccessGate> : children}
+          </ScreenBoundary>
+        </StackPage>
+      </Coverable>
     ),
   };
 }
