@@ -12,6 +12,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-US",
     timezoneId: "Asia/Seoul",
+    // A worker would take over at a moment of its own, and hide requests from `page.route`.
+    serviceWorkers: "block",
     launchOptions: chromiumLaunchOptions(),
   },
 });

@@ -15,6 +15,12 @@ async function precompress(file: string): Promise<void> {
 await buildIfStale("web", ["core", "client"], async (output) => {
   console.error("Building the app for the web (about a minute the first time)…");
   exportApp(["web"], output, { SERVED_BY_BACKEND: "1" });
+  // Imported here, so that a start with nothing to build does not load their libraries.
+  const { writeManifest, writeServiceWorker } = await import("./installableWeb");
+  const { writePageFrame } = await import("./pageFrame");
+  await writeManifest(output);
+  await writeServiceWorker(output);
+  await writePageFrame(output);
   await Promise.all(
     filesIn(output)
       .filter((file) => COMPRESSIBLE.test(file))

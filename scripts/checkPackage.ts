@@ -20,7 +20,7 @@ async function checkServing(url: string): Promise<void> {
     assert.equal(reply.status, 200, path);
     return reply.text();
   };
-  const [, script] = (await read("/")).match(/<script src="([^"]+)"/) ?? [];
+  const [, script] = (await read("/")).match(/as="script" href="([^"]+)"/) ?? [];
   await read(script!);
   assert(JSON.parse(await read("/api/courses")).courses.length > 0, "The sample has courses");
 }

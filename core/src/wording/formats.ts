@@ -46,6 +46,18 @@ export function recentTime(t: TFunction, instant: number, today: string): string
 export const won = (t: TFunction, amount: number): string =>
   t("common.won", { amount: amount.toLocaleString("en-US") });
 
+const NAMES_SHOWN = 3;
+
+/** A long list of sources would push the deadlines off the screen, so the rest are in About. */
+export function namesInBrief(t: TFunction, names: string[]): { brief: string; isCut: boolean } {
+  const shown = names.slice(0, NAMES_SHOWN).join(", ");
+  const count = names.length - NAMES_SHOWN;
+  return {
+    brief: count > 0 ? t("common.andMore", { names: shown, count }) : shown,
+    isCut: count > 0,
+  };
+}
+
 /** A labelled line of a detail page. */
 export interface Fact {
   label: string;

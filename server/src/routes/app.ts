@@ -12,6 +12,7 @@ import { registerApi } from "./api";
 import { registerAppLinks } from "./appLinks";
 import { limitWrites } from "./limitWrites";
 import { registerOperatorPages } from "./operatorPages";
+import { BOOT_SCRIPT_SOURCE } from "./pages/bootScript";
 import { sendProblem } from "./problems";
 import type { Api } from "./routeTypes";
 import { registerShortcuts } from "./shortcuts";
@@ -42,6 +43,7 @@ export async function buildApp(
       directives: {
         // HTTPS is the proxy's job; upgrading would break the app on a LAN address.
         upgradeInsecureRequests: null,
+        scriptSrc: ["'self'", BOOT_SCRIPT_SOURCE],
         imgSrc: ["'self'", "data:", "blob:"],
         connectSrc: ["'self'", "data:", "blob:"],
         frameSrc: ["'self'", "https:"],
@@ -52,6 +54,6 @@ export async function buildApp(
   await registerApi(app, context);
   registerAppLinks(app, phoneApp);
   registerOperatorPages(app, context.city);
-  await registerWebApp(app);
+  await registerWebApp(app, context);
   return app;
 }

@@ -18,13 +18,15 @@ export type PreparedHandler = (
   reply: FastifyReply,
 ) => void | Promise<void>;
 
-export interface Preparation {
-  json: string;
+/** A public list, or a page with the headers that it needs besides. */
+type Body = { json: string } | { html: string; headers?: OutgoingHttpHeaders };
+
+export type Preparation = Body & {
   /** What the ETag covers, where that is less than the whole body. */
   identity?: string;
   /** When the clock alone makes the body wrong. */
   validUntil?: number;
-}
+};
 
 type Encoding = "br" | "gzip" | "identity";
 const ENCODINGS: Encoding[] = ["br", "gzip", "identity"];
@@ -37,6 +39,15 @@ interface Prepared {
   variants: Record<Encoding, { body: Buffer; headers: OutgoingHttpHeaders }>;
 }
 
+const LIST_HEADERS = {
+  "content-type": "application/json; charset=utf-8",
+  "cache-control": "no-cache",
+  "access-control-allow-origin": "*",
+  "access-control-expose-headers": "etag",
+  "x-content-type-options": "nosniff",
+};
+// With "no-cache", Back and a restored tab would show the browser's old copy.
+const PAGE_HEADERS = { "content-type": "text/html; charset=utf-8", "cache-control": "no-store" };
 /** While one request waits for a rebuild, the others get the former body for this many rechecks. */
 const REBUILD_GRACE = 6;
 // Level 11 takes a hundred times as long, and the default window far more memory, to save little.
@@ -45,7 +56,7 @@ const BROTLI = {
 };
 
 async function encode(preparation: Preparation, revision: string | undefined): Promise<Prepared> {
-  const plain = Buffer.from(preparation.json);
+  const plain = Buffer.from("json" in preparation ? preparation.json : preparation.html);
   const [br, gzipped] = await Promise.all([
     promisify(brotliCompress)(plain, BROTLI),
     promisify(gzip)(plain),
@@ -55,16 +66,12 @@ async function encode(preparation: Preparation, revision: string | undefined): P
   const headers = {
     etag,
     vary: "accept-encoding",
-    "cache-control": "no-cache",
-    "access-control-allow-origin": "*",
-    "access-control-expose-headers": "etag",
-    "x-content-type-options": "nosniff",
+    ...("json" in preparation ? LIST_HEADERS : { ...preparation.headers, ...PAGE_HEADERS }),
   };
   const variant = (body: Buffer, encoding?: Encoding): Prepared["variants"][Encoding] => ({
     body,
     headers: {
       ...headers,
-      "content-type": "application/json; charset=utf-8",
       "content-length": body.length,
       ...(encoding && { "content-encoding": encoding }),
     },
@@ -89,11 +96,24 @@ function send(prepared: Prepared, request: FastifyRequest, reply: FastifyReply):
   response.writeHead(200, headers).end(body);
 }
 
-/** A handler for the list that `prepare` makes and that `markChanged(subject)` outdates. */
+/** Compresses and sends a body that is not worth keeping. */
+export async function sendOnce(
+  preparation: Preparation,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<void> {
+  send(await encode(preparation, undefined), request, reply);
+}
+
+/**
+ * A handler for the body that `prepare` makes and that `markChanged(subject)` outdates. Give
+ * `sendInstead` where a former body must never stand in for one that could not be made in time.
+ */
 export function preparedReply(
   context: Context,
   subject: string,
-  prepare: () => Promise<Preparation>,
+  prepare: (revision: string | undefined) => Promise<Preparation>,
+  sendInstead?: (reply: FastifyReply, error?: unknown) => Promise<void>,
 ): PreparedHandler {
   let current: Prepared | undefined;
   let checkedAt = -Infinity;
@@ -110,7 +130,7 @@ export function preparedReply(
       const revision = await revisionOf(context, subject);
       const now = context.now();
       if (!current || current.revision !== revision || !holdsAt(now)) {
-        current = await encode(await prepare(), revision);
+        current = await encode(await prepare(revision), revision);
         preparedAt = now;
       }
       return current;
@@ -121,9 +141,13 @@ export function preparedReply(
   });
 
   return (request, reply) => {
-    const trusted =
-      performance.now() - checkedAt < context.recheckMs * (checking ? REBUILD_GRACE : 1);
+    const rechecks = checking && !sendInstead ? REBUILD_GRACE : 1;
+    const trusted = performance.now() - checkedAt < context.recheckMs * rechecks;
     if (current && trusted && holdsAt(context.now())) return send(current, request, reply);
-    return refresh().then(({ value }) => send(value, request, reply));
+    return refresh().then(
+      ({ value, isCurrent }) =>
+        isCurrent || !sendInstead ? send(value, request, reply) : sendInstead(reply),
+      sendInstead && ((error) => sendInstead(reply, error)),
+    );
   };
 }

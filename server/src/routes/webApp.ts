@@ -1,11 +1,13 @@
 import staticFiles from "@fastify/static";
 import { WEB_APP_DIR } from "../config/packageInfo";
+import type { Context } from "../context";
 import { notFound } from "../controllers/Refusal";
+import { registerPages } from "./pages";
 import type { Api } from "./routeTypes";
 
 const HASHED_FILE = /[\\/](_expo|assets)[\\/]/;
 
-export async function registerWebApp(app: Api): Promise<void> {
+export async function registerWebApp(app: Api, context: Context): Promise<void> {
   await app.register(staticFiles, {
     root: WEB_APP_DIR,
     preCompressed: true,
@@ -16,6 +18,8 @@ export async function registerWebApp(app: Api): Promise<void> {
       reply.header("cache-control", hashed ? "public, max-age=31536000, immutable" : "no-cache");
     },
   });
+
+  registerPages(app, context);
 
   // Any other page that a browser asks for is a deep link into the app.
   app.setNotFoundHandler((request, reply) => {

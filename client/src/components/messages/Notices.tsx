@@ -1,4 +1,5 @@
 import type { SourceTopic } from "@local-courses/core/schemas/city";
+import { namesInBrief } from "@local-courses/core/wording/formats";
 import CloudOff from "@material-design-icons/svg/filled/cloud_off.svg";
 import Science from "@material-design-icons/svg/filled/science.svg";
 import Warning from "@material-design-icons/svg/filled/warning.svg";
@@ -30,20 +31,16 @@ export function SampleNotice(): ReactNode {
   );
 }
 
-const NAMES_SHOWN = 3;
-
-/** A long list of names would push the deadlines off the screen, so the rest are in About. */
 function StaleSources({ names }: { names: string[] }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const shown = names.slice(0, NAMES_SHOWN).join(", ");
-  const count = names.length - NAMES_SHOWN;
+  const { brief, isCut } = namesInBrief(t, names);
   return (
     <Notice
       icon={Warning}
       text={t("common.staleSources")}
-      detail={count > 0 ? t("common.andMore", { names: shown, count }) : shown}
-      action={count > 0 ? { label: t("common.see"), onPress: () => navigate("About") } : undefined}
+      detail={brief}
+      action={isCut ? { label: t("common.see"), onPress: () => navigate("About") } : undefined}
     />
   );
 }

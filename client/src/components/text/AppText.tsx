@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 
 const SIZES = {
@@ -27,7 +27,8 @@ export interface AppTextProps extends TextProps {
   bold?: boolean;
 }
 
-export function AppText({
+/** Memoised, since a list row that is reused for another item keeps much of its text. */
+export const AppText = memo(function AppText({
   size = 16,
   tone = "ink",
   bold,
@@ -41,4 +42,4 @@ export function AppText({
       {...props}
     />
   );
-}
+});

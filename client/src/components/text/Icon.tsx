@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from "react";
+import { memo, type ComponentType, type ReactNode } from "react";
 import { View } from "react-native";
 import type { SvgProps } from "react-native-svg";
 import { usePalette } from "../../hooks/useTheme";
@@ -17,7 +17,12 @@ interface Props {
   tone?: Tone;
 }
 
-export function Icon({ glyph: Shape, size = 24, tone = "ink" }: Props): ReactNode {
+/** Memoised, since a list row that is reused for another item keeps its icons. */
+export const Icon = memo(function Icon({
+  glyph: Shape,
+  size = 24,
+  tone = "ink",
+}: Props): ReactNode {
   const palette = usePalette();
   const length = size * Math.min(useTextScale(), MOST_GROWTH);
   return (
@@ -25,4 +30,4 @@ export function Icon({ glyph: Shape, size = 24, tone = "ink" }: Props): ReactNod
       <Shape width={length} height={length} viewBox="0 0 24 24" fill={palette[tone]} />
     </View>
   );
-}
+});

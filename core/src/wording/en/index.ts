@@ -29,6 +29,7 @@ export const en = {
   },
   shell: {
     appName: "Local Courses",
+    preview: "Every course in {{city}} in one list, with this week's deadlines first.",
     tabs: { Courses: "Courses", News: "News", Market: "Market", More: "More" },
     lastRead: "Read {{time}}",
   },

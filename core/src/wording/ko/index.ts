@@ -29,6 +29,7 @@ export const ko: typeof en = {
   },
   shell: {
     appName: "우리 동네 강좌",
+    preview: "{{city}} 강좌를 한곳에 모아, 이번 주에 마감하는 것부터 보여 드려요.",
     tabs: { Courses: "강좌", News: "소식", Market: "장터", More: "더보기" },
     lastRead: "{{time}} 확인",
   },

@@ -42,7 +42,7 @@ export async function getCourseDetail(context: Context, id: string): Promise<Cou
   };
 }
 
-async function listInstitutions(context: Context): Promise<Institution[]> {
+export async function listInstitutions(context: Context): Promise<Institution[]> {
   const health = (await sourceHealth(context)).filter(({ topic }) => topic === "courses");
   return context.city.institutions.map((institution) => {
     const { id, name, kind } = institution;
