@@ -30,7 +30,7 @@ const STATE_BADGE =
   /^(?:접수|신청|모집|예약|대기자?|후보|매진|추가|정원|인원|기간|교육|강좌|강의|수업|수강|행사|운영|온라인|인터넷|방문|현장|전화|오늘|일시|진행|안내|추첨|준비|예정|가능|불가|마감|임박|종료|완료|중지|취소|초과|폐강|하기|중|전)+$/;
 
 /** Whatever is applied for or awaited, as in `참가신청` and `오픈예정`. */
-const ONE_WORD_BADGE = /^[가-힣]{2}(신청|예정)(하기)?$/;
+const ONE_WORD_BADGE = /^[가-힣]{2}(신청|접수|예정)(하기)?$/;
 
 const letters = (text: string): string => foldText(text.slice(0, 60)).replace(/[^가-힣]/g, "");
 

@@ -27,10 +27,8 @@ function coursesOf(members: Candidate[]): Candidate[] {
   return members.filter((member) => {
     const { kind, pieces, facts, elements, worth } = member;
     if (kind === "row") {
-      return (
-        pieces.some(({ type }) => type === "dates") ||
-        (facts.size > 0 && !pieces.some(({ text }) => NOTICE_ROW.test(text)))
-      );
+      const isNotice = pieces.some(({ text }) => NOTICE_ROW.test(text));
+      return pieces.some(({ type }) => type === "dates") || (facts.size > 0 && !isNotice);
     }
     const shared = [...usual.facts.keys()].filter((fact) => facts.has(fact)).length;
     const isSibling = parents.has(elements[0]!.parent);

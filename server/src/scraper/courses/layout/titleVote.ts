@@ -27,10 +27,8 @@ export function titleSigns(piece: Piece, scope?: Scope): TitleSigns {
     namedAsCourse: named && /강좌|강의|과목/.test(scope!.labels[0]!.words),
     grouped,
     labelledOtherwise: roles.length > 0 && !named && !grouped,
-    typed: piece.type !== "text" || (piece.labels.length > 0 && element.name !== "a"),
-    linked: around.some(
-      ({ name, attribs }) => name === "a" || name === "button" || "onclick" in attribs,
-    ),
+    typed: piece.type !== "text" || piece.labels.length > 0,
+    linked: around.some(({ name, attribs }) => name === "a" || "onclick" in attribs),
     headline: around.some(
       ({ name, attribs: { class: classes = "" } }) =>
         /^h\d$/.test(name) || (TITLE_CLASS.test(classes) && !BYLINE_CLASS.test(classes)),

@@ -132,7 +132,7 @@ function shareOut(all: Piece[], scope: Scope, values: Map<Piece, Value[]>): void
         labels.at(-1) ??
         looseLabel(piece, scope, last));
     const text = ends.has(piece) ? `${piece.text} ~ ${ends.get(piece)!.text}` : piece.text;
-    const staysApart = /^(period|when|state)$/.test(label?.role ?? "") && type !== "text";
+    const staysApart = /^(period|when|state)$/.test(label?.role ?? "");
     if (label && label === last?.label && !staysApart) {
       last.text += (piece.gap || " ") + text;
       if (last.type === "text") last.type = type;

@@ -117,6 +117,7 @@ test.each([
 
 test.each([
   ["참가신청", "open"],
+  ["예비접수", "waitlist"],
   ["오픈예정", "upcoming"],
 ])("an unlabelled %s is a state", async (word, sourceState) => {
   const [course] = await read(cards((one) => `${one.link}${periods(one)}<span>${word}</span>`));
@@ -192,4 +193,33 @@ test("a series in brackets is part of the title, and no label", async () => {
       `<h3><a href="view.do?no=${index}">${index ? course.title : title}</a></h3>${periods(course)}`,
   );
   expect((await read(html))[0].title).toBe(title);
+});
+
+test.each([
+  [
+    "a class marks the title above a longer line",
+    ({ title }, index) =>
+      `<p class="tit">${title}</p><p>이웃과 함께하는 ${index + 4}주 동안의 특별한 경험</p>`,
+  ],
+  [
+    "only one has a tag before its title",
+    ({ title }, index) =>
+      `${index ? "" : '<span class="pick">이달의 강좌</span>'}<span class="tit">${title}</span>`,
+  ],
+  [
+    "only one has a badge before its title",
+    ({ title }, index) => `${index ? "" : "<b>NEW</b>"}<b>${title}</b>`,
+  ],
+])("every card has its title when %s", async (_when, draw) => {
+  expect(await read(cards((course, index) => draw(course, index) + periods(course)))).toMatchObject(
+    WHOLE,
+  );
+});
+
+test("a card that is marked as the best is no side box", async () => {
+  const html = cards((course) => course.link + periods(course)).replace(
+    "<li>",
+    '<li class="best">',
+  );
+  expect(await read(html)).toMatchObject(WHOLE);
 });
