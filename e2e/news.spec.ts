@@ -303,6 +303,7 @@ for (const [locale, view, largest, close, more] of [
       await page.getByRole("button", { name: view, exact: true }).click();
       await page.getByRole("radio", { name: largest }).click();
       await expect(page.getByTestId("story-headline").first()).toHaveCSS("font-size", "24px");
+      await expect(page.getByRole("radio", { name: largest }).locator("svg")).toBeVisible();
       await page.addStyleTag({ content: "html { font-size: 200% !important }" });
       // The row of chips scrolls sideways.
       const chips = await page.getByRole("radio", { includeHidden: true }).allInnerTexts();

@@ -46,6 +46,14 @@ export const startOfKoreaDay = (instant: number): number =>
 /** The last millisecond of the Korean day that holds `instant`. */
 export const endOfKoreaDay = (instant: number): number => startOfKoreaDay(instant) + DAY - 1;
 
+/** `YYYY-MM-DD`, or null if the calendar has no such day in this century. */
+export function calendarDay(year: number, month: number, day: number): string | null {
+  if (year < 2000 || year > 2099) return null;
+  const date = new Date(Date.UTC(year, month - 1, day));
+  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
+  return exists ? date.toISOString().slice(0, 10) : null;
+}
+
 export const addDays = (day: string, days: number): string =>
   formatISO(addCalendarDays(parseISO(day), days), { representation: "date" });
 

@@ -42,6 +42,7 @@ test.each([
 
 test("a January date that is announced in December is next year's", () => {
   expect(period("도서관 1월 2일(토) 휴관", null, "2026-12-28 09:00")).toBe("01-02 to 01-02");
+  expect(period("도서관 오는 2일 휴관", null, "2026-12-28 09:00")).toBe("01-02 to 01-02");
 });
 
 test.each([

@@ -4,7 +4,16 @@
  * A period is a moment, then perhaps an end or a length. A missing month or year comes from the day
  * of publication. Nothing is guessed: a period that could mean two things is reported as unclear.
  */
-import { addDays, DAY, HOUR, koreaDay, koreaInstant, MINUTE, weekdayOf } from "./koreaTime";
+import {
+  addDays,
+  calendarDay,
+  DAY,
+  HOUR,
+  koreaDay,
+  koreaInstant,
+  MINUTE,
+  weekdayOf,
+} from "./koreaTime";
 
 export interface Period {
   from: number;
@@ -49,11 +58,6 @@ class Scanner {
   }
 }
 
-function dayOf(year: number, month: number, day: number): string | null {
-  const date = new Date(Date.UTC(year, month - 1, day));
-  return date.getUTCDate() === day ? date.toISOString().slice(0, 10) : null;
-}
-
 /** A day from `earliest` on. Undefined if the text has no date here, and null if it is unclear. */
 function takeDay(text: Scanner, earliest: string, mayRollOver: boolean): string | null | undefined {
   const date = DATES.find((pattern) => pattern.test(text.rest));
@@ -63,8 +67,12 @@ function takeDay(text: Scanner, earliest: string, mayRollOver: boolean): string 
   const years = year ? [Number(year)] : [thisYear, thisYear + 1];
   const monthsOn = nextMonth ? [1] : mayRollOver ? [0, 1] : [0];
   const candidates = month
-    ? years.map((one) => dayOf(one, Number(month), Number(day)))
-    : monthsOn.map((on) => dayOf(thisYear, thisMonth + on, Number(day)));
+    ? years.map((one) => calendarDay(one, Number(month), Number(day)))
+    : monthsOn.map((on) =>
+        thisMonth + on > 12
+          ? calendarDay(thisYear + 1, 1, Number(day))
+          : calendarDay(thisYear, thisMonth + on, Number(day)),
+      );
   const ahead = month || nextMonth ? DAYS_AHEAD.noYear : DAYS_AHEAD.noMonth;
   const found = candidates.find((one) => one && one >= earliest && one <= addDays(earliest, ahead));
 

@@ -19,6 +19,7 @@ export function Row({ label, detail, icon, endIcon = Chevron, ...props }: Props)
   const tone = props.disabled ? "inkSoft" : "ink";
   // Large text needs the room of icons that only decorate, to keep its words whole.
   const plain = useTextScale() >= LARGE_TEXT;
+  const showsChoice = props["aria-checked"] !== undefined;
   return (
     <Pressable
       role="button"
@@ -26,7 +27,7 @@ export function Row({ label, detail, icon, endIcon = Chevron, ...props }: Props)
       className="min-h-12 flex-row items-center gap-3 rounded-md px-4 py-3 active:bg-pressed"
       {...props}
     >
-      {icon && !plain && <Icon glyph={icon} size={22} tone={tone} />}
+      {icon && (showsChoice || !plain) && <Icon glyph={icon} size={22} tone={tone} />}
       <View className="flex-1">
         <AppText size={18} bold={!props.disabled} tone={tone}>
           {label}

@@ -1,6 +1,13 @@
-import { DAY, koreaClock, koreaDay, weekdayOf } from "@local-courses/core/rules/koreaTime";
+import {
+  DAY,
+  koreaClock,
+  koreaDay,
+  startOfKoreaDay,
+  weekdayOf,
+} from "@local-courses/core/rules/koreaTime";
 import { isMuted, passesFilter } from "@local-courses/core/rules/newsStories";
 import type { ComingNotice } from "@local-courses/core/schemas/news";
+import { clockText } from "@local-courses/core/wording/courseWording";
 import { useQuery } from "@tanstack/react-query";
 import type { TFunction } from "i18next";
 import { useCallback, useState, type ReactNode } from "react";
@@ -33,7 +40,7 @@ function periodLines(t: TFunction, notice: ComingNotice, today: string): string[
   const [first, last] = [nameOf(start), nameOf(end - 1)];
   if (!notice.hasTime) return first === last ? [first] : [first, range("", last)];
   const opens = koreaClock(start);
-  const closes = koreaClock(end) === "00:00" ? "24:00" : koreaClock(end);
+  const closes = clockText(t, end === startOfKoreaDay(end) ? end - 1 : end);
   return end - start < DAY
     ? [first, range(opens, closes)]
     : [`${first} ${opens}`, range("", `${last} ${closes}`)];

@@ -1,4 +1,4 @@
-import { DAY, koreaDay, weekdayOf } from "@local-courses/core/rules/koreaTime";
+import { calendarDay, DAY, koreaDay, weekdayOf } from "@local-courses/core/rules/koreaTime";
 import { plainSpelling } from "./spelling";
 import { isDate, timeTokens, type DateToken } from "./timeTokens";
 
@@ -13,14 +13,6 @@ export interface YearHints {
 /** Sites announce a few months ahead, but leave the past up for long. */
 const FUTURE_WEIGHT = 1.5;
 const FURTHEST_AHEAD = 300 * DAY;
-
-/** `YYYY-MM-DD`, or null if the calendar has no such day in this century. */
-export function calendarDay(year: number, month: number, day: number): string | null {
-  if (year < 2000 || year > 2099) return null;
-  const date = new Date(Date.UTC(year, month - 1, day));
-  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
-  return exists ? date.toISOString().slice(0, 10) : null;
-}
 
 /** Each date takes what it leaves out from the one before it. */
 function daysFrom(firstYear: number, dates: DateToken[]): (string | null)[] {

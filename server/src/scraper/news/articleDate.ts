@@ -1,4 +1,5 @@
 import {
+  calendarDay,
   DAY,
   HOUR,
   koreaDay,
@@ -8,7 +9,6 @@ import {
   startOfKoreaDay,
 } from "@local-courses/core/rules/koreaTime";
 import type { Published } from "@local-courses/core/rules/newsOrder";
-import { calendarDay } from "../fields/calendarDays";
 
 const LONGEST_DATE = 80;
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
