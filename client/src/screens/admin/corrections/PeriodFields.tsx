@@ -46,7 +46,7 @@ function PartField({ control, index, part }: PartProps): ReactNode {
             onPress={() => field.onChange(isDay ? today : "09:00")}
           />
         ) : (
-          <View className="min-w-52 flex-1 flex-row items-start">
+          <View className="w-full flex-row items-start">
             <View className="flex-1">
               <DatePicker
                 label={label}
