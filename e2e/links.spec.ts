@@ -214,6 +214,20 @@ test.describe("what the server sends", () => {
     }
   });
 
+  test("has the same bundle in any encoding, and no other release's", async ({ server }) => {
+    const [bundle] = (await read(server)).match(/\/_expo\/[^"]+\.js/);
+    const get = (path, encoding) =>
+      fetch(server.url + path, { headers: { "accept-encoding": encoding } });
+    const plain = await (await get(bundle, "identity")).text();
+    for (const encoding of ["br", "br", "gzip"]) {
+      const reply = await get(bundle, encoding);
+      expect(reply.headers.get("content-encoding")).toBe(encoding);
+      expect(reply.headers.get("cache-control")).toContain("immutable");
+      expect((await reply.text()) === plain).toBe(true);
+    }
+    expect((await get(bundle.replace(".js", "0.js"), "br")).status).toBe(404);
+  });
+
   test("is the plain shell for a hidden or unknown course", async ({ server }) => {
     const [{ id }] = await server.addCourses({});
     expect(isShell(await read(server, `/courses/${id}`))).toBe(false);
