@@ -31,13 +31,11 @@ export function placesOf<Item>(
   nameOf?: (item: Item) => string | undefined,
 ): { item: Item; row: Item[] }[][] {
   const all = rows.flatMap((row) =>
-    row
-      .filter(pick)
-      .map((item, turn, { length }) => ({
-        item,
-        row,
-        place: `${nameOf?.(item)} ${turn}/${length}`,
-      })),
+    row.filter(pick).map((item, turn, { length }) => ({
+      item,
+      row,
+      place: `${nameOf?.(item)} ${turn}/${length}`,
+    })),
   );
   return groupBy(all, ({ place }) => place);
 }
