@@ -44,10 +44,11 @@ function otherCourses(shown: ShownPage, url: string): Piece[] {
 export function readCoursePage(page: Page): CourseTexts {
   const shown = showPage(page.text);
   const furniture = shown
-    .$("body *")
+    .$(shown.body)
+    .find("*")
+    .filter((_, element) => isFurniture(element))
     .not(":is(article, main) header")
-    .toArray()
-    .filter(isFurniture);
+    .toArray();
   const foreign = new Set([
     ...furniture.flatMap((element) => shown.piecesIn(element, 1000)),
     ...otherCourses(shown, page.url),

@@ -1,4 +1,5 @@
 import { isTag, isText, type AnyNode, type Element } from "domhandler";
+import { LRUCache } from "lru-cache";
 import { datesIn } from "../../fields/calendarDays";
 import { cleanText, isBlock, isUnseen, textOf } from "../../html/text";
 import type { Headings, Scope } from "./headings";
@@ -109,6 +110,13 @@ function ownHeading({ attribs }: Element): Scope | undefined {
   return labels.length > 0 ? { labels } : undefined;
 }
 
+/** Rows repeat most of their texts, and every page of a site its menus. */
+const knownParts = new LRUCache<string, Part[], Run>({
+  maxSize: 200_000,
+  sizeCalculation: (_parts, key) => key.length,
+  memoMethod: (_key, _stale, { context }) => partsOf(context.text, context.gap),
+});
+
 /** Cuts all that `root` shows into pieces. */
 export function readPieces(root: Element, hidden: Set<Element>, headings: Headings): PageText {
   const runs: Run[] = [];
@@ -145,13 +153,12 @@ export function readPieces(root: Element, hidden: Set<Element>, headings: Headin
   }
   visit(root, root);
 
-  // Rows repeat most of their texts.
-  const known = new Map<string, Part[]>();
-  const byRun = runs.map((run) => {
-    const key = `${run.gap}\n${run.text}`;
-    if (!known.has(key)) known.set(key, partsOf(run.text, run.gap));
-    return known.get(key)!.map((part): Piece => ({ ...run, ...part }));
-  });
+  const byRun = runs.map((run) =>
+    knownParts
+      .memo(`${run.gap}\n${run.text}`, { context: run })
+      .map((part): Piece => ({ ...run, ...part })),
+  );
+
   byRun.forEach((pieces, index) => {
     const [last, before] = [pieces.at(-1)!, pieces.at(-2) ?? byRun[index - 1]?.at(-1)];
     const isValue = pieces.at(-2)?.labels[0] !== undefined;
