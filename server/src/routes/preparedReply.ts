@@ -96,13 +96,21 @@ function send(prepared: Prepared, request: FastifyRequest, reply: FastifyReply):
   response.writeHead(200, headers).end(body);
 }
 
-/** Compresses and sends a body that is not worth keeping. */
-export async function sendOnce(
-  preparation: Preparation,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): Promise<void> {
-  send(await encode(preparation, undefined), request, reply);
+/** For bodies that are not kept. A crowd that asks for one at the same moment shares its making. */
+export function unkeptReply(
+  prepare: (id: string) => Promise<Preparation>,
+): (id: string, request: FastifyRequest, reply: FastifyReply) => Promise<void> {
+  const making = new Map<string, Promise<Prepared>>();
+  return async (id, request, reply) => {
+    if (!making.has(id)) {
+      const body = prepare(id).then((preparation) => encode(preparation, undefined));
+      making.set(
+        id,
+        body.finally(() => making.delete(id)),
+      );
+    }
+    send(await making.get(id)!, request, reply);
+  };
 }
 
 /**

@@ -11,7 +11,12 @@ import { marketInfo } from "../../controllers/market/marketInfo";
 import { Refusal } from "../../controllers/Refusal";
 import { sourceHealth } from "../../controllers/sources/cityStatus";
 import { StorageError } from "../../StorageError";
-import { preparedReply, sendOnce, type Preparation, type PreparedHandler } from "../preparedReply";
+import {
+  preparedReply,
+  unkeptReply,
+  type Preparation,
+  type PreparedHandler,
+} from "../preparedReply";
 import type { Api } from "../routeTypes";
 import { coursePage, productPage } from "./detailPages";
 import { homeOutline, nextRewording, type HomeOutline } from "./homeOutline";
@@ -66,15 +71,13 @@ export function registerPages(app: Api, context: Context): void {
     ["/courses/:id", coursePage],
     ["/products/:id", productPage],
   ] as const) {
+    const sendPage = unkeptReply(async (id) => ({
+      html: await wholePage(context, await pageOf(context, id)),
+    }));
     app.get(path, HIDDEN, async (request, reply) => {
       const id = idParamsSchema.safeParse(request.params).data?.id;
       if (!id) return sendShell(reply);
-      try {
-        const html = await wholePage(context, await pageOf(context, id));
-        await sendOnce({ html }, request, reply);
-      } catch (error) {
-        await sendShell(reply, error);
-      }
+      await sendPage(id, request, reply).catch((error) => sendShell(reply, error));
     });
   }
 }

@@ -32,6 +32,8 @@ export interface Page {
 
 const LONGEST_DESCRIPTION = 200;
 
+let frame: string | undefined;
+
 /** The page in both languages, of which the browser shows one, in the frame of the web build. */
 export async function wholePage({ city, publicUrl = "" }: Context, page: Page): Promise<string> {
   const korean = i18n.getFixedT("ko");
@@ -52,6 +54,6 @@ export async function wholePage({ city, publicUrl = "" }: Context, page: Page): 
       markup`<div lang="${language}" class="screen">${page.screen(i18n.getFixedT(language))}</div>`,
   );
   const slots = { head, page: markup`<main id="prepared">${screens}</main>` };
-  const frame = await readFile(join(WEB_APP_DIR, "frame.html"), "utf8");
+  frame ??= await readFile(join(WEB_APP_DIR, "frame.html"), "utf8");
   return frame.replace(/<!--(head|page)-->/g, (_, slot: keyof typeof slots) => slots[slot].text);
 }
