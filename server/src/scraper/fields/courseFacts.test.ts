@@ -17,6 +17,7 @@ it.each([
   ["2027.01.04 ~ 2027.01.11 00:00", "2027-01-10T14:59:59.999Z", true],
   ["1. 4.(월) ~ 1. 8.(금) 09:00~18:00", "2027-01-08T09:00:00.000Z", true],
   ["12월 28일 ~ 1월 8일 오후 6시", "2027-01-08T09:00:00.000Z", true],
+  ["２０２７．０１．０４ ～ ２０２７．０１．１０", "2027-01-10T14:59:59.999Z", false],
   ["2027.01.04 ~ 마감 시까지", null, false],
 ])("reads the deadline of %s", (applyPeriod, applyEnd, applyEndHasTime) => {
   expect(read({ applyPeriod }).facts).toMatchObject({ applyEnd, applyEndHasTime });
@@ -39,4 +40,8 @@ it("gives valid facts for any wording", () => {
   const texts = fc.record(Object.fromEntries(columns.map((column) => [column, text])));
   const isValid = (written) => courseFactsSchema.safeParse(read(written).facts).success;
   fc.assert(fc.property(texts, isValid), { seed: 1, numRuns: 2000 });
+});
+
+it("reads a fee in full-width digits", () => {
+  expect(read({ fee: "２００００" }).facts.fee).toBe(20_000);
 });

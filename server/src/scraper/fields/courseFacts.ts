@@ -23,7 +23,7 @@ const MAX_WORDING = 200;
 
 /** The source's wording, or null where it is blank or a mere dash. */
 const wording = (text = ""): string | null =>
-  /[\p{L}\d]/u.test(text) ? clip(text, MAX_WORDING) || null : null;
+  /[\p{L}\p{Nd}]/u.test(text) ? clip(text, MAX_WORDING) || null : null;
 
 export const span = (start = "", end = ""): string => (start || end ? `${start} ~ ${end}` : "");
 

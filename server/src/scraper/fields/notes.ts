@@ -8,7 +8,7 @@ const PHONE = /(?<![\d.-])(?:(0\d{1,3})[ ).-]{0,2}(\d{3,4})|(1[5-8]\d\d))[ .-]?(
 /** Long prose is cut after a sentence where one ends in its second half, and else between words. */
 function note(written = ""): string | null {
   const text = cleanText(written);
-  if (!/[\p{L}\d]/u.test(text)) return null;
+  if (!/[\p{L}\p{Nd}]/u.test(text)) return null;
   if (text.length <= MAX_NOTE) return text;
   const start = clip(text, MAX_NOTE - 1);
   const sentences = /^.*[가-힣][.!?](?= )/.exec(start)?.[0] ?? "";

@@ -128,7 +128,7 @@ export function readPieces(root: Element, hidden: Set<Element>, headings: Headin
     const isNear = block === lastBlock || block.parent === lastBlock.parent;
     if (last && isNear && continues(last, run, block === lastBlock))
       last.text += run.gap + run.text;
-    else if (run.standsFor || /[\p{L}\d]|^-$/u.test(run.text)) runs.push(run);
+    else if (run.standsFor || /[\p{L}\p{Nd}]|^-$/u.test(run.text)) runs.push(run);
     else return void (gap += `${run.text} `);
     [gap, lastBlock] = ["", block];
   }

@@ -223,3 +223,9 @@ test("a card that is marked as the best is no side box", async () => {
   );
   expect(await read(html)).toMatchObject(WHOLE);
 });
+
+test("a cell of full-width digits is not taken for a blank one", async () => {
+  const fullWidth = (text) => text.replace(/\d/g, (digit) => "０１２３４５６７８９"[digit]);
+  const rows = COURSES.map(({ link, apply, classes }) => [link, fullWidth(apply), classes]);
+  expect(await read(tableOf(["강좌명", "접수기간", "교육기간"], ...rows))).toMatchObject(WHOLE);
+});
