@@ -1,6 +1,7 @@
 import type { KeywordAlertInput } from "../schemas/alert";
 import type { Course } from "../schemas/course";
 import type { KeywordNotice } from "../schemas/notification";
+import { groupedBy } from "./groupedBy";
 import { opensAt } from "./rounds";
 import { isOver, shownStatus, type ShownCourse } from "./shownStatus";
 
@@ -28,15 +29,6 @@ export const isSameAlert = (a: KeywordAlertInput, b: KeywordAlertInput): boolean
   a.audience === b.audience &&
   a.institutionId === b.institutionId;
 
-function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
-}
-
 /**
  * One notice per user and keyword, even when the user holds the keyword under several filters.
  * `isNewFor` lets a phone leave out what an alert has met before.
@@ -53,9 +45,9 @@ export function keywordNotices<
   const courses = newCourses.filter((course) => takesApplications(course, now));
   const titles = courses.map(({ title }) => foldKeyword(title));
   const notices = [];
-  for (const [folded, sharing] of groupBy(alerts, ({ keyword }) => foldKeyword(keyword))) {
+  for (const [folded, sharing] of groupedBy(alerts, ({ keyword }) => foldKeyword(keyword))) {
     const named = courses.filter((_course, index) => titles[index]!.includes(folded));
-    for (const own of groupBy(sharing, ({ userId = "" }) => userId).values()) {
+    for (const own of groupedBy(sharing, ({ userId = "" }) => userId).values()) {
       const matches = named.filter((course) =>
         own.some((alert) => passesAlertFilters(alert, course) && isNewFor(alert, course)),
       );

@@ -43,6 +43,8 @@ export const koreaInstant = (day: string, clock = "00:00"): number =>
 export const startOfKoreaDay = (instant: number): number =>
   Math.floor((instant + OFFSET_MS) / DAY) * DAY - OFFSET_MS;
 
+export const nextWholeMinute = (instant: number): number => instant - (instant % MINUTE) + MINUTE;
+
 /** The last millisecond of the Korean day that holds `instant`. */
 export const endOfKoreaDay = (instant: number): number => startOfKoreaDay(instant) + DAY - 1;
 

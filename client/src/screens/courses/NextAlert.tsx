@@ -1,4 +1,4 @@
-import { MINUTE } from "@local-courses/core/rules/koreaTime";
+import { nextWholeMinute } from "@local-courses/core/rules/koreaTime";
 import type { Course } from "@local-courses/core/schemas/course";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,8 +8,6 @@ import { nextAlertOf, nextAlertText } from "../../services/alerts/nextAlert";
 import { useUnscheduled } from "../../stores/alertSettings";
 import { useApplications, useFollows } from "../../stores/follows";
 
-const nextMinute = (now: number): number => now - (now % MINUTE) + MINUTE;
-
 /** When a followed course will next alert, or why it will not. */
 export function NextAlert({ course }: { course: Course }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +15,7 @@ export function NextAlert({ course }: { course: Course }): ReactNode {
   useFollows();
   useApplications();
   useUnscheduled();
-  const next = nextAlertOf(course, useNow(nextMinute));
+  const next = nextAlertOf(course, useNow(nextWholeMinute));
   if (!next) return null;
   return (
     <AppText size={14} tone="inkSoft">

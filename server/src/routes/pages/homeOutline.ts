@@ -1,7 +1,7 @@
 import { filterMatcher, NO_FILTER } from "@local-courses/core/rules/courseFilter";
 import { buildSections, nextBoundary } from "@local-courses/core/rules/courseSections";
 import { countdownTarget, nextCountdownChange } from "@local-courses/core/rules/deadline";
-import { koreaDay, MINUTE } from "@local-courses/core/rules/koreaTime";
+import { koreaDay, nextWholeMinute } from "@local-courses/core/rules/koreaTime";
 import { sectionRows, type SectionRow } from "@local-courses/core/rules/sectionRows";
 import { shownStatus } from "@local-courses/core/rules/shownStatus";
 import { weekOutlook, type WeekOutlook } from "@local-courses/core/rules/weekOutlook";
@@ -56,5 +56,5 @@ export function nextRewording({ rows, validUntil }: HomeOutline, now: number): n
       row.type === "course" && countdownTarget(row.course, shownStatus(row.course, now));
     return target ? nextCountdownChange(target.moment, now) : Infinity;
   });
-  return Math.min(validUntil, now - (now % MINUTE) + MINUTE, ...ticks);
+  return Math.min(validUntil, nextWholeMinute(now), ...ticks);
 }

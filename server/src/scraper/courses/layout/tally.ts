@@ -1,3 +1,5 @@
+import { groupedBy } from "@local-courses/core/rules/groupedBy";
+
 export const sum = (numbers: number[]): number => numbers.reduce((total, one) => total + one, 0);
 export const mean = (numbers: number[]): number => sum(numbers) / (numbers.length || 1);
 
@@ -11,14 +13,9 @@ export const weigh = <Sign extends string>(
     0,
   );
 
-export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Item[][] {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return [...groups.values()];
-}
+export const groupBy = <Item, Key>(items: Item[], keyOf: (item: Item) => Key): Item[][] => [
+  ...groupedBy(items, keyOf).values(),
+];
 
 /** The first of the items with the highest score. */
 export const highest = <Item>(items: Item[], scoreOf: (item: Item) => number): Item | undefined =>
